@@ -1,0 +1,35 @@
+import type { Logger } from 'pino';
+import { createAccountDependencies, type AccountDependencies } from './accounts/dependencies';
+import { systemClock, type Clock } from './clock';
+import { createDatabase, type Database } from './database/database';
+import { createLogger } from './logger';
+import type { Settings } from './settings';
+
+export interface CoreDependencies {
+  settings: Settings;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+}
+
+export type ServerContext = CoreDependencies & AccountDependencies;
+export type ContextOverrides = Partial<Omit<ServerContext, 'settings' | 'database'>>;
+
+/** Builds the production dependencies from `settings`, except for those in `overrides`. */
+export async function createContext(
+  settings: Settings,
+  overrides: ContextOverrides = {},
+): Promise<ServerContext> {
+  const logger = overrides.logger ?? createLogger(settings.LOG_LEVEL);
+  const core: CoreDependencies = {
+    settings,
+    logger,
+    clock: overrides.clock ?? systemClock,
+    database: createDatabase(settings, logger),
+  };
+  return { ...core, ...(await createAccountDependencies(core)), ...overrides };
+}
+
+export async function closeContext(context: ServerContext): Promise<void> {
+  await context.database.$client.end();
+}

@@ -1,0 +1,4 @@
+import type { ServerContext } from './context';
+import type { AppInstance } from './http/app-instance';
+
+export async function registerOwnerFeatures(_app: AppInstance, _context: ServerContext): Promise<void> {}

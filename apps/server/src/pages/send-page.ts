@@ -1,0 +1,43 @@
+import { isRightToLeft } from '@menu/food';
+import type { FastifyReply } from 'fastify';
+import { html, type Html } from './html';
+
+export interface Page {
+  language: string;
+  /** Both the document title and the heading. */
+  title: string;
+  body: Html;
+}
+
+// prettier-ignore
+const STYLE = html`<style>
+  :root { color-scheme: light dark; font: 1.0625rem/1.5 system-ui, sans-serif; }
+  main { max-width: 26rem; margin: 3rem auto; padding: 0 1rem; overflow-wrap: anywhere; }
+  h1 { font-size: 1.75rem; line-height: 1.2; }
+  label { display: block; font-weight: 600; }
+  input, button, .button { display: block; box-sizing: border-box; width: 100%; min-height: 3rem;
+    margin: 0.5rem 0 1rem; padding: 0.7rem 1rem; border: 1px solid GrayText; border-radius: 0.375rem; font: inherit; }
+  button, .button { background: CanvasText; color: Canvas; font-weight: 600; text-align: center; text-decoration: none; }
+  code { font-size: 2rem; font-weight: 700; letter-spacing: 0.15em; }
+  [role='alert'] { padding-inline-start: 0.75rem; border-inline-start: 0.25rem solid #d93025; font-weight: 600; }
+</style>`;
+
+export function sendPage(reply: FastifyReply, { language, title, body }: Page): FastifyReply {
+  const document = html`<!doctype html>
+    <html lang="${language}" dir="${isRightToLeft(language) ? 'rtl' : 'ltr'}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>${title}</title>
+        ${STYLE}
+      </head>
+      <body>
+        <main>
+          <h1><bdi>${title}</bdi></h1>
+          ${body}
+        </main>
+      </body>
+    </html>`;
+  return reply.type('text/html; charset=utf-8').send(document.markup);
+}

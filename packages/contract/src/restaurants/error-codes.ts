@@ -1,0 +1,1 @@
+export type RestaurantErrorCode = 'restaurant_suspended';
