@@ -1,0 +1,3 @@
+import type { LocalServer } from '../server/local-server';
+
+export async function seedDemoAccounts(_server: LocalServer, _restaurantId: string): Promise<void> {}
