@@ -10,10 +10,13 @@ import {
 } from 'fastify-type-provider-zod';
 import { registerAccessControl } from './accounts/access-control';
 import { registerAccountFeatures } from './account-features';
+import { registerAssociationRoutes } from './app-links/association-routes';
 import type { ServerContext } from './context';
 import type { AppInstance } from './http/app-instance';
 import { handleError, handleUnknownRoute } from './http/error-handler';
+import { registerInputGuard } from './http/input-guard';
 import { RequestLogController } from './http/request-log';
+import { registerRequestMetrics } from './operation/metrics';
 import { registerOperationRoutes } from './operation/routes';
 import { registerOwnerFeatures } from './owner-features';
 
@@ -42,6 +45,8 @@ export async function buildServer(context: ServerContext, options: ServerOptions
   app.setNotFoundHandler(handleUnknownRoute);
 
   await options.registerPlugins?.(app);
+  registerRequestMetrics(app, context.metrics);
+  registerInputGuard(app);
   // Pages load no subresources, and upgrading would break form posts to an http:// PUBLIC_URL.
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await app.register(formBody);
@@ -53,6 +58,7 @@ export async function buildServer(context: ServerContext, options: ServerOptions
   await app.register(async (api: AppInstance) => {
     await registerAccessControl(api, context);
     registerOperationRoutes(api, context);
+    registerAssociationRoutes(api, context);
     await registerAccountFeatures(api, context);
     await registerOwnerFeatures(api, context);
   });

@@ -1,8 +1,10 @@
 import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
 import { createAccountDependencies, type AccountDependencies } from './accounts/dependencies';
 import { systemClock, type Clock } from './clock';
 import { createDatabase, type Database } from './database/database';
 import { createLogger } from './logger';
+import { createMetricsRegistry } from './operation/metrics';
 import type { Settings } from './settings';
 
 export interface CoreDependencies {
@@ -10,6 +12,7 @@ export interface CoreDependencies {
   clock: Clock;
   logger: Logger;
   database: Database;
+  metrics: Registry;
 }
 
 export type ServerContext = CoreDependencies & AccountDependencies;
@@ -21,11 +24,13 @@ export async function createContext(
   overrides: ContextOverrides = {},
 ): Promise<ServerContext> {
   const logger = overrides.logger ?? createLogger(settings.LOG_LEVEL);
+  const database = createDatabase(settings, logger);
   const core: CoreDependencies = {
     settings,
     logger,
     clock: overrides.clock ?? systemClock,
-    database: createDatabase(settings, logger),
+    database,
+    metrics: createMetricsRegistry(database),
   };
   return { ...core, ...(await createAccountDependencies(core)), ...overrides };
 }

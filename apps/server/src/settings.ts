@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountSettingsShape } from './accounts/settings';
+import { appLinkSettingsShape } from './app-links/settings';
 import { restaurantSettingsShape } from './restaurants/settings';
 import { StartupError } from './startup-error';
 
@@ -16,8 +17,11 @@ const settingsSchema = z.object({
   /** Addresses or CIDR ranges, separated by commas, whose X-Forwarded-For header is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
-  APP_STORE_URL: httpUrlSchema.optional(),
-  PLAY_STORE_URL: httpUrlSchema.optional(),
+  PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  MENU_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(128),
+  ...appLinkSettingsShape,
   ...accountSettingsShape,
   ...restaurantSettingsShape,
 });

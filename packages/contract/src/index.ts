@@ -5,5 +5,6 @@ export * from './loyalty';
 export * from './menus/menu-api';
 export * from './menus/menu-code';
 export * from './menus/menu-limits';
+export * from './menus/translate-dish';
 export * from './profile';
 export * from './restaurants';
