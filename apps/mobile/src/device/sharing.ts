@@ -1,0 +1,32 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { z } from 'zod';
+import type { Sharing } from '../services/app-services';
+
+/** On iOS, closing the print dialog rejects with this code. */
+const printCancellationSchema = z.object({ code: z.literal('ERR_PRINT_INCOMPLETE') });
+
+export const sharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  async shareFile({ fileName, mimeType, content }) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+  async shareHtmlAsPdf(html) {
+    const { uri } = await printToFileAsync({ html });
+    await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+  async printHtml(html) {
+    try {
+      await printAsync({ html });
+    } catch (error) {
+      if (!printCancellationSchema.safeParse(error).success) throw error;
+    }
+  },
+};

@@ -1,0 +1,5 @@
+import type { OwnerServices } from './services';
+
+export function createOwnerServices(): OwnerServices {
+  return {};
+}

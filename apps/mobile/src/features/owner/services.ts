@@ -1,0 +1,2 @@
+/** The device capabilities that only this feature uses. */
+export type OwnerServices = Record<never, never>;

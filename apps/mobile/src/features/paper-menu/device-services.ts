@@ -1,0 +1,5 @@
+import type { PaperMenuServices } from './services';
+
+export function createPaperMenuServices(): PaperMenuServices {
+  return {};
+}

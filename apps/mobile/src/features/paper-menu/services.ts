@@ -1,0 +1,2 @@
+/** The device capabilities that only this feature uses. */
+export type PaperMenuServices = Record<never, never>;

@@ -1,0 +1,44 @@
+import { resolveLanguage } from '@menu/food';
+import { useMemo } from 'react';
+import { useServices } from '../services/services-context';
+import { useLanguage } from './language-provider';
+
+export interface Formatters {
+  /** `time` is an ISO string or milliseconds since the Unix epoch. */
+  formatDate(time: number | string): string;
+  formatDateTime(time: number | string): string;
+  /** Without an ISO 4217 `currency`, formats the amount alone. */
+  formatPrice(amount: number, currency?: string | null): string;
+}
+
+const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const DATE_TIME_OPTIONS = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
+
+export function createFormatters(locale: string): Formatters {
+  // Constructing a NumberFormat is slow on Hermes, and a menu formats one price a row.
+  const priceFormats = new Map<string, Intl.NumberFormat>();
+
+  function getPriceFormat(currency: string): Intl.NumberFormat {
+    const priceFormat =
+      priceFormats.get(currency) ??
+      new Intl.NumberFormat(locale, /^[A-Z]{3}$/.test(currency) ? { style: 'currency', currency } : {});
+    priceFormats.set(currency, priceFormat);
+    return priceFormat;
+  }
+
+  return {
+    formatDate: (time) => new Date(time).toLocaleDateString(locale, DATE_OPTIONS),
+    formatDateTime: (time) => new Date(time).toLocaleString(locale, DATE_TIME_OPTIONS),
+    formatPrice: (amount, currency) => getPriceFormat(currency ?? '').format(amount),
+  };
+}
+
+/** Formats in the display language, with the device's region when the device lists that language. */
+export function useFormatters(): Formatters {
+  const language = useLanguage();
+  const { localization } = useServices();
+  return useMemo(() => {
+    const deviceTag = localization.listLanguageTags().find((tag) => resolveLanguage(tag) === language);
+    return createFormatters(deviceTag ?? language);
+  }, [language, localization]);
+}

@@ -1,0 +1,5 @@
+import type { OwnerServices } from '../../apps/mobile/src/features/owner/services';
+
+export function createBrowserOwnerServices(): OwnerServices {
+  return {};
+}

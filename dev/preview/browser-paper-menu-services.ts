@@ -1,0 +1,5 @@
+import type { PaperMenuServices } from '../../apps/mobile/src/features/paper-menu/services';
+
+export function createBrowserPaperMenuServices(): PaperMenuServices {
+  return {};
+}
