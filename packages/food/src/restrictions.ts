@@ -17,6 +17,7 @@ export const EU_ALLERGEN_ORDER: readonly AllergenCode[] = [
 /** The foods for which every composite entry of the graph states an answer. */
 export const TRACKED_FOOD_IDS: readonly string[] = [
   ...ALLERGEN_CODES,
+  'seafood',
   'meat',
   'pork',
   'beef',

@@ -1,0 +1,128 @@
+import type { MarkerId } from '../data/data-schemas';
+import type { Term } from '../lexicon/match-terms';
+import { assignScopes, type Scope } from './assign-scopes';
+
+export interface ScopedTerm {
+  term: Term;
+  scope: Scope;
+  /** The index among all terms of the text. */
+  termIndex: number;
+}
+
+/** A noun phrase: the terms between two separators or connectives. */
+export interface Phrase {
+  terms: ScopedTerm[];
+  /** The phrases in the brackets that follow this one, or after its colon. */
+  children: Phrase[];
+  /** The children follow a colon, so the end of their list is not marked. */
+  hasColon: boolean;
+  /** The connective that introduces this phrase or the list that it belongs to. */
+  connective: MarkerId | undefined;
+}
+
+interface PhraseList {
+  phrases: Phrase[];
+  openPhrase: Phrase | undefined;
+  connective: MarkerId | undefined;
+  isColonList: boolean;
+}
+
+/** Deeper brackets are read as separators. */
+const MAX_NESTING_DEPTH = 12;
+
+// prettier-ignore
+const PHRASE_INTERNAL_MARKERS = new Set<MarkerId | undefined>([
+  undefined, 'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix',
+]);
+
+function createPhraseList(phrases: Phrase[], isColonList: boolean): PhraseList {
+  return { phrases, openPhrase: undefined, connective: undefined, isColonList };
+}
+
+function getOpenPhrase(list: PhraseList): Phrase {
+  if (!list.openPhrase) {
+    list.openPhrase = { terms: [], children: [], hasColon: false, connective: list.connective };
+    list.phrases.push(list.openPhrase);
+  }
+  return list.openPhrase;
+}
+
+function appendTerm(list: PhraseList, scopedTerm: ScopedTerm): void {
+  const { marker, foods } = scopedTerm.term;
+  if (!PHRASE_INTERNAL_MARKERS.has(marker)) {
+    list.openPhrase = undefined;
+    if (marker !== 'and' && marker !== 'or') list.connective = marker;
+    if (foods.length === 0) return;
+  }
+  // A word after a closed bracket starts a new phrase, so the bracket cannot become its breakdown.
+  if (list.openPhrase?.children.length) list.openPhrase = undefined;
+  getOpenPhrase(list).terms.push(scopedTerm);
+}
+
+/** Builds the tree of phrases. Unbalanced brackets lose no term. */
+export function parsePhrases(terms: readonly Term[]): Phrase[] {
+  const scopes = assignScopes(terms);
+  const rootList = createPhraseList([], false);
+  const enclosingLists: PhraseList[] = [];
+  let list = rootList;
+
+  const openList = (isColonList: boolean): void => {
+    if (enclosingLists.length >= MAX_NESTING_DEPTH) {
+      list.openPhrase = undefined;
+      return;
+    }
+    const parentPhrase = getOpenPhrase(list);
+    parentPhrase.hasColon ||= isColonList;
+    enclosingLists.push(list);
+    list = createPhraseList(parentPhrase.children, isColonList);
+  };
+  const closeList = (): void => {
+    list = enclosingLists.pop() ?? rootList;
+  };
+  /** In "a: b, c: d" the phrase "c" starts a sibling of "a". */
+  const moveOpenPhraseOutOfColonList = (): void => {
+    const movedPhrase = list.openPhrase && list.phrases.pop();
+    closeList();
+    list.openPhrase = movedPhrase;
+    if (movedPhrase) list.phrases.push(movedPhrase);
+  };
+
+  terms.forEach((term, termIndex) => {
+    switch (term.type) {
+      case 'symbol':
+        return;
+      case 'open_bracket':
+        return openList(false);
+      case 'colon':
+        if (list.isColonList) moveOpenPhraseOutOfColonList();
+        return openList(true);
+      case 'close_bracket':
+        if (list.isColonList) closeList();
+        return closeList();
+      case 'sentence_end':
+        if (list.isColonList) closeList();
+        list.connective = undefined;
+        list.openPhrase = undefined;
+        return;
+      case 'separator':
+        list.openPhrase = undefined;
+        return;
+      default:
+        return appendTerm(list, { term, scope: scopes[termIndex] ?? 'named', termIndex });
+    }
+  });
+  return rootList.phrases;
+}
+
+/** The ids of the foods and menu words that the phrase itself names as present. */
+export function listNamedIds(phrase: Phrase): string[] {
+  const foodIds: string[] = [];
+  for (const { term, scope } of phrase.terms) {
+    if (scope === 'named') for (const { foodId } of term.foods) foodIds.push(foodId);
+  }
+  return foodIds;
+}
+
+export function listDescendantPhrases(phrase: Phrase): Phrase[] {
+  return phrase.children.flatMap((child) => [child, ...listDescendantPhrases(child)]);
+}

@@ -1,0 +1,111 @@
+import {
+  type Composition,
+  expandIdentities,
+  getCertainAllergens,
+  getCertainIds,
+  getComposition,
+  listConstituentIds,
+  listOftenConstituentIds,
+  omitEmptyFields,
+} from '../graph/composition';
+import { getFoodEntry, getIdentityIds } from '../graph/food-graph';
+import { hasCommonId, subtractIds } from '../graph/id-lists';
+import { memoise } from '../memoise';
+import { TRACKED_FOOD_IDS } from '../restrictions';
+
+/** What a phrase says that its food is free from. */
+export interface Claim {
+  freeFromIds: readonly string[];
+  isImitation: boolean;
+}
+
+/** The food without its recipe, for when the text states what it is made of. */
+export const getIdentityComposition = memoise((foodId: string): Composition => ({
+  is: getIdentityIds(foodId),
+}));
+
+/** The food with only what it contains by definition. */
+export const getCertainComposition = memoise((foodId: string): Composition => {
+  const { is, always } = getComposition(foodId);
+  return omitEmptyFields({ is, always });
+});
+
+/** A named source replaces a product's raw material ("rice flour"), but not a whole recipe ("chickpea pasta"). */
+export const getSourcedComposition = memoise((foodId: string): Composition => {
+  const { is, always, often = [], unverified = [], isComposite } = getComposition(foodId);
+  if (!isComposite || getCertainAllergens(foodId).length === 0) return getIdentityComposition(foodId);
+  const openIds = [...(always ?? []), ...often, ...unverified];
+  return { is, unverified: openIds.filter((id) => TRACKED_FOOD_IDS.includes(id)), isComposite };
+});
+
+/** On a simple food a claim reaches only a removable constituent: lactose-free milk is still milk. */
+function applyClaimToSimpleFood(composition: Composition, { freeFromIds }: Claim): Composition {
+  const { is = [], always = [] } = composition;
+  const removableIds = [...is, ...always].flatMap((id) => getFoodEntry(id).removable ?? []);
+  const claimedFree = freeFromIds.filter((id) => removableIds.includes(id));
+  if (claimedFree.length === 0) return composition;
+  return omitEmptyFields({
+    ...composition,
+    is: subtractIds(is, claimedFree),
+    always: subtractIds(always, claimedFree),
+    claimedFree,
+  });
+}
+
+/**
+ * Lowers what a claim denies by one step, and never as far as green. Whatever replaces a denied ingredient is
+ * unknown, so the usual replacements become unverified.
+ */
+export function applyClaim(foodId: string, composition: Composition, claim: Claim): Composition {
+  if (!composition.isComposite && !claim.isImitation) return applyClaimToSimpleFood(composition, claim);
+
+  const { is = [], always = [], often = [], unspecified = [] } = composition;
+  if (!hasCommonId([...is, ...always, ...often], claim.freeFromIds)) return composition;
+
+  const isAllowed = (id: string): boolean => !hasCommonId(getCertainIds(id), claim.freeFromIds);
+  const selectAllowed = (ids: readonly string[], constituentIds: readonly string[]): string[] => {
+    const allowedIds = expandIdentities(constituentIds.filter(isAllowed));
+    return ids.filter((id) => allowedIds.includes(id));
+  };
+  const isImitated = claim.isImitation && !isAllowed(foodId);
+  const allowedAlways = selectAllowed(always, listConstituentIds(foodId));
+  const isRecipeReplaced = unspecified.length === 0;
+  return omitEmptyFields({
+    is: isImitated ? [] : is,
+    always: allowedAlways,
+    often: selectAllowed(often, listOftenConstituentIds(foodId)),
+    claimedFree: claim.isImitation ? [] : subtractIds(always, allowedAlways),
+    unverified: isRecipeReplaced ? [] : listReplacementRisks(composition, claim),
+    unspecified: unspecified.filter(isAllowed),
+    isComposite: !isRecipeReplaced,
+  });
+}
+
+/** What kitchens put in place of gluten, milk, egg or meat. */
+const REPLACEMENT_IDS = [
+  'gluten',
+  'soy',
+  'lupin',
+  'tree_nuts',
+  'peanuts',
+  'sesame',
+  'mustard',
+  'celery',
+  'eggs',
+  'milk',
+];
+
+function listReplacementRisks(
+  { is = [], always = [], often = [], unverified = [] }: Composition,
+  claim: Claim,
+): string[] {
+  const openIds = expandIdentities([
+    ...is,
+    ...always,
+    ...often,
+    ...unverified,
+    ...claim.freeFromIds,
+    ...REPLACEMENT_IDS,
+  ]);
+  return openIds.filter((id) => TRACKED_FOOD_IDS.includes(id));
+}

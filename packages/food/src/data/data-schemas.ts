@@ -1,0 +1,159 @@
+import { z } from 'zod';
+import { ALLERGEN_CODES, DIET_CODES, SEVERITIES } from '../restrictions';
+
+const textSchema = z.string().min(1);
+const textListSchema = z.array(textSchema);
+const flagSchema = z.literal(true).optional();
+
+/** A node of the food graph: a food, or a menu word when `wordClass` is set. */
+const foodEntrySchema = z.strictObject({
+  wordClass: z.enum(['adjective', 'part', 'noun', 'phrase']).optional(),
+  is: textListSchema.optional(),
+  always: textListSchema.optional(),
+  often: textListSchema.optional(),
+  /** Tracked food ids, or `all`. An entry that sets this inherits no `often` or `unverified` ids. */
+  unverified: textListSchema.optional(),
+  /** A single ingredient. It inherits no `often` or `unverified` ids. */
+  isSimple: flagSchema,
+  /** Cooked in a fryer, so a shared fryer's allergens apply. */
+  isFried: flagSchema,
+  isUsuallyPlural: flagSchema,
+  /** Classes of food that replace this entry's recipe when one modifies it ("rice flour"). */
+  sources: textListSchema.optional(),
+  /** Constituents that processing can remove from a simple food (lactose from milk). */
+  removable: textListSchema.optional(),
+  /** Foods of which a breakdown must list one before it may omit this allergen. */
+  substitutes: textListSchema.optional(),
+  freeFrom: textListSchema.optional(),
+  /** The claim turns the food that it modifies into an imitation ("vegan cheese"). */
+  isImitation: flagSchema,
+  /** Latin-script names that match on a menu in any language. The first is the romanisation. */
+  internationalNames: textListSchema.optional(),
+  /** A descriptive English name, used for output only. */
+  englishName: textSchema.optional(),
+  /** The id whose names translate this entry. */
+  translateAs: textSchema.optional(),
+  ruling: textSchema.optional(),
+});
+
+export const foodEntriesSchema = z.record(z.string().regex(/^[a-z][a-z0-9_]*$/), foodEntrySchema);
+
+const positionSchema = z.enum(['before', 'after']);
+
+const nameEntrySchema = z.strictObject({
+  name: textSchema,
+  gender: z.enum(['m', 'f', 'n', 'c']).optional(),
+  plural: textSchema.optional(),
+  /** `name` is grammatically plural. */
+  isPlural: flagSchema,
+  /** The form that modifies another noun: a compound stem or an attributive form. */
+  modifier: textSchema.optional(),
+  /** The relational adjective, which agrees with the noun that it modifies. */
+  adjective: textSchema.optional(),
+  /** Irregular forms, by the form keys of the grammar. */
+  forms: z.record(z.string(), textSchema).optional(),
+  /** The end of `name` that does not inflect. */
+  invariantSuffix: textSchema.optional(),
+  isInvariant: flagSchema,
+  /** Overrides the grammar's `adjectivePosition`. */
+  position: positionSchema.optional(),
+  /** Takes the `portion_of` template ("slice of bread"). */
+  isPortion: flagSchema,
+  /** `name` is generated but not matched, because it is also the name of another food. */
+  isOutputOnly: flagSchema,
+  synonyms: textListSchema.optional(),
+});
+
+export const nameEntriesSchema = z.record(z.string(), nameEntrySchema);
+
+/** Function words. A `_suffix` marker follows its object; every other marker precedes it. */
+// prettier-ignore
+const markerIdSchema = z.enum([
+  'and', 'or', 'article', 'not',
+  'of', 'of_suffix', 'flavoured', 'with', 'with_suffix', 'in', 'in_suffix', 'on', 'for',
+  'served_with', 'stuffed_with', 'topped_with',
+  'without', 'without_suffix', 'contains', 'contains_suffix', 'may_contain', 'may_contain_suffix',
+  'suggestion', 'suggestion_suffix', 'suitable_for', 'suitable_for_suffix',
+]);
+
+/** By form key, `[pattern, replacement]` pairs of which the first match applies. */
+const formRulesSchema = z.record(z.string(), z.array(z.tuple([z.string(), z.string()])));
+
+const inflectionRuleSchema = z.strictObject({
+  lemmaEnding: z.string(),
+  endings: z.array(z.string()),
+  isPlural: flagSchema,
+  /** The ending makes the word a modifier of another noun. */
+  isModifier: flagSchema,
+  /** The ending has the meaning of this marker. */
+  marker: markerIdSchema.optional(),
+});
+
+export const grammarSchema = z.strictObject({
+  // prettier-ignore
+  script: z.enum(['Latin', 'Cyrillic', 'Greek', 'Japanese', 'Han', 'Hangul', 'Thai', 'Arabic', 'Hebrew', 'Devanagari']),
+  wordSeparation: z.enum(['spaces', 'compounds', 'none']),
+  /** Lower-case spelling variants, replaced in names and in menu text alike. */
+  foldings: z.record(textSchema, z.string()).optional(),
+  inflections: z.array(inflectionRuleSchema),
+  /** Clitics written as part of the next word. */
+  prefixes: z.record(textSchema, markerIdSchema).optional(),
+  linkers: textListSchema.optional(),
+  /** Words under the minimum length that may still be part of a compound. */
+  shortCompoundParts: textListSchema.optional(),
+  markers: z.partialRecord(markerIdSchema, textListSchema),
+  /** The meaning of menu numbers: `eu` for Annex II of EU 1169/2011, or food ids by number. */
+  allergenNumbers: z.union([z.literal('eu'), z.record(z.string(), textSchema)]).optional(),
+  modifierPosition: positionSchema,
+  adjectivePosition: positionSchema,
+  marksPlural: z.boolean(),
+  joinsCompounds: flagSchema,
+  /** Every word of a multi-word noun inflects, not only the last. */
+  inflectsEveryWord: flagSchema,
+  templates: z.record(z.string(), textSchema),
+  nounForms: formRulesSchema.optional(),
+  adjectiveForms: formRulesSchema.optional(),
+  /** Replacements in a template's own text, conditional on patterns of the adjacent text (NFD, lower case). */
+  contractions: z
+    .array(
+      z.strictObject({
+        text: textSchema,
+        replacement: z.string(),
+        previousPattern: textSchema.optional(),
+        nextPattern: textSchema.optional(),
+      }),
+    )
+    .optional(),
+});
+
+const headingsSchema = z.record(z.enum([...SEVERITIES, 'diet']), textSchema);
+
+export const cardSentencesSchema = z.strictObject({
+  title: textSchema,
+  firstPersonHeadings: headingsSchema,
+  namedPersonHeadings: headingsSchema,
+  diets: z.record(z.enum(DIET_CODES), textSchema),
+  /** Labels that tell kitchen staff what each allergen covers. */
+  allergens: z.record(z.enum(ALLERGEN_CODES), textSchema),
+  hiddenSourcesNote: textSchema,
+  listSeparator: textSchema,
+  /** By allergen or food id, the ids of this cuisine's foods that commonly contain it. */
+  hiddenSources: z.record(z.string(), textListSchema),
+  untranslatedNote: textSchema,
+  closingSentences: textListSchema,
+  questions: z.record(z.enum(['dish', 'ingredient', 'crossContact', 'diet']), textSchema),
+  answers: z.record(z.enum(['yes', 'no', 'notSure']), textSchema),
+  emergency: z.record(z.enum(['request', 'numberLabel']), textSchema),
+});
+
+export const stopWordsSchema = textListSchema;
+
+export type FoodEntry = z.infer<typeof foodEntrySchema>;
+export type FoodEntries = z.infer<typeof foodEntriesSchema>;
+export type NameEntry = z.infer<typeof nameEntrySchema>;
+export type NameEntries = z.infer<typeof nameEntriesSchema>;
+export type MarkerId = z.infer<typeof markerIdSchema>;
+export type InflectionRule = z.infer<typeof inflectionRuleSchema>;
+export type FormRules = z.infer<typeof formRulesSchema>;
+export type Grammar = z.infer<typeof grammarSchema>;
+export type CardSentences = z.infer<typeof cardSentencesSchema>;

@@ -1,0 +1,53 @@
+import { CORE_FOOD_LOADERS, CUISINE_LOADERS } from '../data/data-loaders';
+import type { FoodEntries, FoodEntry } from '../data/data-schemas';
+import { createLazyGetter, memoise } from '../memoise';
+
+function loadEntries(loaders: Record<string, () => FoodEntries>): ReadonlyMap<string, FoodEntry> {
+  const entries = new Map<string, FoodEntry>();
+  for (const loadFile of Object.values(loaders)) {
+    for (const [foodId, entry] of Object.entries(loadFile())) entries.set(foodId, entry);
+  }
+  return entries;
+}
+
+/** The foods and menu words that every language names. */
+export const getCoreEntries = createLazyGetter(() => loadEntries(CORE_FOOD_LOADERS));
+
+/** Each cuisine's own dishes and ingredients. */
+export const getCuisineEntries = createLazyGetter(() => loadEntries(CUISINE_LOADERS));
+
+export function findFoodEntry(foodId: string): FoodEntry | undefined {
+  return getCoreEntries().get(foodId) ?? getCuisineEntries().get(foodId);
+}
+
+export function getFoodEntry(foodId: string): FoodEntry {
+  const entry = findFoodEntry(foodId);
+  if (!entry) throw new Error(`foodId must be an id of the food graph, received "${foodId}"`);
+  return entry;
+}
+
+/** Returns `rootIds` and every id reachable from them, in breadth-first order. */
+export function collectReachableIds(
+  rootIds: readonly string[],
+  listNextIds: (foodId: string) => readonly string[],
+): string[] {
+  const reachedIds = new Set(rootIds);
+  // A Set iterator also visits the elements that are added during iteration.
+  for (const foodId of reachedIds) {
+    for (const nextId of listNextIds(foodId)) reachedIds.add(nextId);
+  }
+  return [...reachedIds];
+}
+
+/** `foodId` followed by all its ancestors under the `is` relation. */
+export const getIdentityIds = memoise((foodId: string): readonly string[] =>
+  collectReachableIds([foodId], (id) => getFoodEntry(id).is ?? []),
+);
+
+export function isKindOf(foodId: string, ancestorId: string): boolean {
+  return getIdentityIds(foodId).includes(ancestorId);
+}
+
+export function isMenuWord(foodId: string): boolean {
+  return getFoodEntry(foodId).wordClass !== undefined;
+}

@@ -1,0 +1,11 @@
+export function removeDuplicates<Value>(values: readonly Value[]): Value[] {
+  return [...new Set(values)];
+}
+
+export function subtractIds(ids: readonly string[], excludedIds: readonly string[]): string[] {
+  return ids.filter((id) => !excludedIds.includes(id));
+}
+
+export function hasCommonId(ids: readonly string[], otherIds: readonly string[]): boolean {
+  return ids.some((id) => otherIds.includes(id));
+}

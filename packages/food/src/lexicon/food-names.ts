@@ -1,0 +1,21 @@
+import { NAME_LOADERS } from '../data/data-loaders';
+import type { NameEntry } from '../data/data-schemas';
+import { getOwnValue } from '../data/get-own-value';
+import { findFoodEntry } from '../graph/food-graph';
+import { type LanguageCode, resolveLanguage } from '../languages';
+import { memoise } from '../memoise';
+
+export const getNameEntries = memoise((language: LanguageCode) => NAME_LOADERS[language]());
+
+export function findNameEntry(foodId: string, language: LanguageCode): NameEntry | undefined {
+  const entry = getOwnValue(getNameEntries(language), foodId);
+  if (entry) return entry;
+  const substituteId = findFoodEntry(foodId)?.translateAs;
+  return substituteId === undefined ? undefined : getOwnValue(getNameEntries(language), substituteId);
+}
+
+/** The food's name in the language, else its English or international name; undefined for an unknown id. */
+export function getFoodName(foodId: string, languageTag: string): string | undefined {
+  const entry = findNameEntry(foodId, resolveLanguage(languageTag) ?? 'en');
+  return entry?.name ?? findFoodEntry(foodId)?.internationalNames?.[0] ?? findNameEntry(foodId, 'en')?.name;
+}

@@ -1,0 +1,76 @@
+import type { InflectionRule } from '../data/data-schemas';
+import { memoise } from '../memoise';
+import type { Dictionary, Meaning } from './dictionary';
+
+/** A dictionary word of which a word in the text is a form. */
+export interface Lemma {
+  key: string;
+  /** Absent for an uninflected match. */
+  rule?: InflectionRule;
+}
+
+const MAX_ENDING_LENGTH = 10;
+
+/** In syllabic and logographic scripts one character can be a whole stem. */
+const SYLLABIC_SCRIPTS = ['Japanese', 'Han', 'Hangul'];
+
+const getRulesByEnding = memoise((dictionary: Dictionary): Map<string, InflectionRule[]> => {
+  const rulesByEnding = new Map<string, InflectionRule[]>();
+  for (const rule of dictionary.grammar.inflections) {
+    const foldedRule = { ...rule, lemmaEnding: dictionary.foldText(rule.lemmaEnding) };
+    for (const ending of rule.endings.map(dictionary.foldText)) {
+      rulesByEnding.set(ending, [...(rulesByEnding.get(ending) ?? []), foldedRule]);
+    }
+  }
+  return rulesByEnding;
+});
+
+/** `word` itself, then the result of reversing each inflection rule that fits it, shortest ending first. */
+export function listLemmaCandidates(word: string, dictionary: Dictionary): Lemma[] {
+  const candidates: Lemma[] = [{ key: word }];
+  const rulesByEnding = getRulesByEnding(dictionary);
+  if (rulesByEnding.size === 0) return candidates;
+
+  const minStemLength = SYLLABIC_SCRIPTS.includes(dictionary.grammar.script) ? 1 : 2;
+  const shortestStemLength = Math.max(minStemLength, word.length - MAX_ENDING_LENGTH);
+  for (let stemLength = word.length; stemLength >= shortestStemLength; stemLength--) {
+    const rules = rulesByEnding.get(word.slice(stemLength));
+    if (!rules) continue;
+    const stem = word.slice(0, stemLength);
+    for (const rule of rules) candidates.push({ key: stem + rule.lemmaEnding, rule });
+  }
+  return candidates;
+}
+
+export function selectKnownLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
+  return candidates.filter(({ key }) => dictionary.words.has(key));
+}
+
+/** The dictionary words that differ from the candidates only by having accents. */
+export function selectAccentedLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
+  const accentedWords = dictionary.getAccentedWords();
+  return candidates.flatMap(({ key, rule }) =>
+    (accentedWords.get(key) ?? []).map((accentedKey) => ({ key: accentedKey, rule })),
+  );
+}
+
+/** Uninflected matches exclude inflected ones. Among the rest every sense is kept, so none can hide an allergen. */
+export function mergeMeanings(lemmas: readonly Lemma[], dictionary: Dictionary): Meaning | undefined {
+  const namedLemmas = lemmas.filter(({ key }) => dictionary.meanings.has(key));
+  if (namedLemmas.length === 0) return undefined;
+  const exactLemmas = namedLemmas.filter(({ rule }) => !rule);
+
+  const mergedMeaning: Meaning = { foods: [] };
+  for (const { key, rule } of exactLemmas.length > 0 ? exactLemmas : namedLemmas) {
+    const { foods = [], marker } = dictionary.meanings.get(key) ?? {};
+    // Function words do not inflect, unless they are part of a phrase.
+    if (!rule || key.includes(' ')) mergedMeaning.marker ??= marker;
+    else if (marker && namedLemmas.length === 1 && foods.length === 0) return undefined;
+    for (const sense of foods) {
+      if (mergedMeaning.foods.some(({ foodId }) => foodId === sense.foodId)) continue;
+      const isPlural = sense.isPlural ?? rule?.isPlural;
+      mergedMeaning.foods.push({ ...sense, isPlural, isModifier: sense.isModifier ?? rule?.isModifier });
+    }
+  }
+  return mergedMeaning;
+}

@@ -1,0 +1,75 @@
+import type { Dictionary, Meaning } from './dictionary';
+import { removeAccents } from './fold-text';
+import {
+  type Lemma,
+  listLemmaCandidates,
+  mergeMeanings,
+  selectAccentedLemmas,
+  selectKnownLemmas,
+} from './lemmatise-word';
+import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
+
+export interface WordLookup {
+  /** The word's meaning on its own; absent when the word is unknown or occurs only in phrases. */
+  meaning?: Meaning;
+  lemmas: readonly Lemma[];
+  loanLemmas: readonly Lemma[];
+}
+
+/** Shorter words coincide across languages too often to be read as inflected or respelled loan words. */
+const MIN_ALTERED_LOAN_LENGTH = 5;
+const MIN_LOAN_LENGTH = 3;
+
+const E_NUMBER_PATTERN = /^(?:[eеε]|ins)[\s-]*(\d{3,4})([a-f]?)/;
+
+function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): Lemma[] {
+  const [, digits, letter] = E_NUMBER_PATTERN.exec(word) ?? [];
+  const loanDictionary = getDictionary(LOAN_LANGUAGE);
+  if (digits) {
+    const fullKey = `e${digits}${letter ?? ''}`;
+    return [{ key: loanDictionary.meanings.has(fullKey) ? fullKey : `e${digits}` }];
+  }
+  const alteredCandidates = [
+    ...listLemmaCandidates(removeAccents(word), loanDictionary),
+    ...nativeCandidates,
+  ];
+  return [
+    { key: word },
+    ...alteredCandidates.filter(
+      ({ key }) =>
+        Math.max(key.length, word.length - 1) >= MIN_ALTERED_LOAN_LENGTH &&
+        key.length >= MIN_ALTERED_LOAN_LENGTH - 1,
+    ),
+  ];
+}
+
+function findLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
+  const lemmas = selectKnownLemmas(candidates, dictionary);
+  const hasExactName = lemmas.some(({ key, rule }) => !rule && dictionary.meanings.has(key));
+  return hasExactName ? lemmas : [...lemmas, ...selectAccentedLemmas(candidates, dictionary)];
+}
+
+/** Only foods are borrowed: another language's stop words and function words mean nothing here. */
+export function selectLoanMeaning(lemmas: readonly Lemma[]): Meaning | undefined {
+  const foods = mergeMeanings(lemmas, getDictionary(LOAN_LANGUAGE))?.foods ?? [];
+  return foods.length > 0 ? { foods } : undefined;
+}
+
+/** Looks one folded word up in the menu's language, and as a loan word. */
+export function lookUpWord(word: string, dictionary: Dictionary): WordLookup {
+  const candidates = listLemmaCandidates(word, dictionary).filter(({ rule }) => !rule?.marker);
+  const lemmas = findLemmas(candidates, dictionary);
+  const nativeMeaning = mergeMeanings(lemmas, dictionary);
+  const loanLemmas = findLemmas(listLoanCandidates(word, candidates), getDictionary(LOAN_LANGUAGE));
+  if (dictionary.meanings.has(word)) return { meaning: nativeMeaning, lemmas, loanLemmas };
+
+  const isBorrowable = word.length >= MIN_LOAN_LENGTH || /\d/.test(word);
+  // An exact loan word competes with a native reading that needs inflection, so both are kept.
+  const competingLemmas = nativeMeaning ? loanLemmas.filter(({ key }) => key === word) : loanLemmas;
+  const loanMeaning = isBorrowable ? selectLoanMeaning(competingLemmas) : undefined;
+  if (!nativeMeaning || !loanMeaning) return { meaning: nativeMeaning ?? loanMeaning, lemmas, loanLemmas };
+
+  const nativeIds = nativeMeaning.foods.map(({ foodId }) => foodId);
+  const loanFoods = loanMeaning.foods.filter(({ foodId }) => !nativeIds.includes(foodId));
+  return { meaning: { ...nativeMeaning, foods: [...nativeMeaning.foods, ...loanFoods] }, lemmas, loanLemmas };
+}

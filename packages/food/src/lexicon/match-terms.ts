@@ -1,0 +1,157 @@
+import type { MarkerId } from '../data/data-schemas';
+import type { LanguageCode } from '../languages';
+import type { Dictionary, FoodSense, Meaning } from './dictionary';
+import { type Lemma, mergeMeanings } from './lemmatise-word';
+import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
+import { selectLoanMeaning } from './look-up-word';
+import { splitWord } from './resolve-word';
+import { type Segment, segmentText } from './segment-text';
+import type { PunctuationType } from './tokenise-text';
+
+/** A word, phrase or punctuation mark of a text. A `known` term without foods or a marker is a stop word. */
+export interface Term {
+  type: 'known' | 'unknown' | 'number' | 'symbol' | PunctuationType;
+  start: number;
+  end: number;
+  foods: readonly FoodSense[];
+  marker: MarkerId | undefined;
+  /** Other readings: a name inside an unknown word, or a phrase that overlaps this one. */
+  possibleFoods: readonly FoodSense[];
+}
+
+interface PhraseMatch {
+  segmentCount: number;
+  meaning: Meaning;
+}
+
+const NO_FOODS: readonly FoodSense[] = [];
+
+function findLongestPhrase(
+  segments: readonly Segment[],
+  startIndex: number,
+  dictionary: Dictionary,
+  lemmaField: 'lemmas' | 'loanLemmas',
+): PhraseMatch | undefined {
+  let longestMatch: PhraseMatch | undefined;
+  let phrases = segments[startIndex]?.part[lemmaField] ?? [];
+  for (let index = startIndex + 1; phrases.length > 0; index++) {
+    const nextLemmas = segments[index]?.part[lemmaField] ?? [];
+    const longerPhrases: Lemma[] = [];
+    for (const phrase of phrases) {
+      if (!dictionary.phrasePrefixes.has(phrase.key)) continue;
+      for (const lemma of nextLemmas) {
+        const key = `${phrase.key} ${lemma.key}`;
+        const isKnown = dictionary.meanings.has(key) || dictionary.phrasePrefixes.has(key);
+        if (isKnown) longerPhrases.push({ key, rule: phrase.rule ?? lemma.rule });
+      }
+    }
+    phrases = longerPhrases;
+    if (phrases.length === 0) break;
+    const meaning = lemmaField === 'lemmas' ? mergeMeanings(phrases, dictionary) : selectLoanMeaning(phrases);
+    if (meaning) longestMatch = { segmentCount: index - startIndex + 1, meaning };
+  }
+  return longestMatch;
+}
+
+/** The longest phrase of two or more segments. A loan phrase wins only when it is longer than a native one. */
+function findPhrase(
+  segments: readonly Segment[],
+  index: number,
+  dictionary: Dictionary,
+): PhraseMatch | undefined {
+  if (!segments[index]?.part.canStartPhrase) return undefined;
+  const nativeMatch = findLongestPhrase(segments, index, dictionary, 'lemmas');
+  const loanDictionary = getDictionary(LOAN_LANGUAGE);
+  if (dictionary === loanDictionary) return nativeMatch;
+  const loanMatch = findLongestPhrase(segments, index, loanDictionary, 'loanLemmas');
+  return loanMatch && loanMatch.segmentCount > (nativeMatch?.segmentCount ?? 0) ? loanMatch : nativeMatch;
+}
+
+/** "Hazelnut milk chocolate" matches "hazelnut milk" first, which must not hide "milk chocolate". */
+function listOverlappingFoods(
+  segments: readonly Segment[],
+  startIndex: number,
+  endIndex: number,
+  dictionary: Dictionary,
+): readonly FoodSense[] {
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const match = findPhrase(segments, index, dictionary);
+    if (match && index + match.segmentCount > endIndex) return match.meaning.foods;
+  }
+  return NO_FOODS;
+}
+
+function createSegmentTerm({ type, start, end, part: { meaning, isUncertain } }: Segment): Term {
+  if (meaning && !isUncertain) {
+    return {
+      type: 'known',
+      start,
+      end,
+      foods: meaning.foods,
+      marker: meaning.marker,
+      possibleFoods: NO_FOODS,
+    };
+  }
+  const termType = type === 'word' ? 'unknown' : type;
+  return {
+    type: termType,
+    start,
+    end,
+    foods: NO_FOODS,
+    marker: undefined,
+    possibleFoods: meaning?.foods ?? NO_FOODS,
+  };
+}
+
+function matchSegments(segments: readonly Segment[], dictionary: Dictionary): Term[] {
+  const terms: Term[] = [];
+  let index = 0;
+  for (let segment = segments[0]; segment; segment = segments[index]) {
+    const match = findPhrase(segments, index, dictionary);
+    if (!match) {
+      terms.push(createSegmentTerm(segment));
+      index++;
+      continue;
+    }
+    const endIndex = index + match.segmentCount;
+    terms.push({
+      type: 'known',
+      start: segment.start,
+      end: segments[endIndex - 1]?.end ?? segment.end,
+      foods: match.meaning.foods,
+      marker: match.meaning.marker,
+      possibleFoods: listOverlappingFoods(segments, index, endIndex, dictionary),
+    });
+    index = endIndex;
+  }
+  return terms;
+}
+
+/** Divides `text` into terms from left to right. The longest phrase wins. */
+export function matchTerms(text: string, language: LanguageCode): Term[] {
+  const dictionary = getDictionary(language);
+  return matchSegments(segmentText(text, dictionary), dictionary);
+}
+
+/** Divides the text of one term into smaller terms: "zuppa di pesce" into soup, of and fish. */
+export function matchSubterms(termText: string, language: LanguageCode): Term[] {
+  const dictionary = getDictionary(language);
+  const segments = segmentText(termText, dictionary);
+  if (segments.length > 1) {
+    const divisions = segments
+      .slice(1)
+      .map((_, index) => [segments.slice(0, index + 1), segments.slice(index + 1)])
+      .map((halves) => halves.flatMap((half) => matchSegments(half, dictionary)));
+    return divisions.reduce((shortest, terms) => (terms.length < shortest.length ? terms : shortest));
+  }
+  const word = dictionary.foldText(termText);
+  if (dictionary.grammar.wordSeparation === 'spaces' || word.length !== termText.length) return [];
+  return splitWord(word, dictionary, word.length - 1).map((part) =>
+    createSegmentTerm({
+      type: 'word',
+      start: part.start,
+      end: part.end,
+      part: { ...part, canStartPhrase: false },
+    }),
+  );
+}

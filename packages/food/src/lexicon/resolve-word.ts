@@ -1,0 +1,92 @@
+import type { MarkerId } from '../data/data-schemas';
+import type { Dictionary } from './dictionary';
+import { filterCoincidences } from './filter-coincidences';
+import { listLemmaCandidates } from './lemmatise-word';
+import { lookUpWord } from './look-up-word';
+import { getScriptLimits } from './script-limits';
+import { createUnknownPart, splitCompound, type WordPart } from './split-compound';
+
+/** Above any real run of letters, including a Thai sentence. A longer run is unrecognised. */
+const MAX_WORD_LENGTH = 600;
+
+function createMarkerPart(marker: MarkerId, start: number, end: number): WordPart {
+  return { ...createUnknownPart(start, end), meaning: { foods: [], marker } };
+}
+
+function isUnderstood(parts: readonly WordPart[]): boolean {
+  return parts.every((part) => part.meaning && !part.isUncertain);
+}
+
+function canBeCompound(word: string, { grammar }: Dictionary): boolean {
+  if (grammar.wordSeparation === 'spaces') return false;
+  return (
+    grammar.script === 'Latin' || [...word].some((character) => !getScriptLimits(character).isAlphabetic)
+  );
+}
+
+/** Reads a clitic such as Arabic "بال" or Hebrew "ו". An article stays in its word, so phrases match across it. */
+function splitPrefix(word: string, wholePart: WordPart, dictionary: Dictionary): WordPart[] | undefined {
+  const readings = Object.entries(dictionary.grammar.prefixes ?? {})
+    .filter(([prefix]) => word.length > prefix.length && word.startsWith(dictionary.foldText(prefix)))
+    .sort(([firstPrefix], [secondPrefix]) => firstPrefix.length - secondPrefix.length)
+    .map(([prefix, marker]) => ({
+      prefix,
+      marker,
+      lookup: lookUpWord(word.slice(prefix.length), dictionary),
+    }))
+    .filter(({ marker }) => marker === 'article' || wholePart.lemmas.every(({ rule }) => rule));
+  const reading =
+    readings.find(({ lookup }) => lookup.meaning) ?? readings.find(({ lookup }) => lookup.lemmas.length > 0);
+  if (!reading) return undefined;
+
+  const { prefix, marker, lookup } = reading;
+  if (marker === 'article' || wholePart.meaning) {
+    const isExactName = dictionary.meanings.has(word);
+    const foods = [
+      ...(wholePart.meaning?.foods ?? []),
+      ...(isExactName ? [] : (lookup.meaning?.foods ?? [])),
+    ];
+    const meaning = wholePart.meaning ? { ...wholePart.meaning, foods } : lookup.meaning;
+    return [{ ...wholePart, meaning, lemmas: [...wholePart.lemmas, ...lookup.lemmas] }];
+  }
+  return [createMarkerPart(marker, 0, prefix.length), { ...lookup, start: prefix.length, end: word.length }];
+}
+
+/** Reads a case ending that has a marker's meaning, such as Turkish "-siz" or Hungarian "-val". */
+function splitMarkerEnding(word: string, dictionary: Dictionary): WordPart[] | undefined {
+  for (const { key, rule } of listLemmaCandidates(word, dictionary)) {
+    if (!rule?.marker) continue;
+    const isDictionaryWord = dictionary.words.has(key);
+    if (!isDictionaryWord && !canBeCompound(key, dictionary)) continue;
+    const stemParts = isDictionaryWord
+      ? [{ ...lookUpWord(key, dictionary), start: 0, end: key.length }]
+      : splitWord(key, dictionary);
+    if (!isDictionaryWord && !isUnderstood(stemParts)) continue;
+    const stemEnd = Math.min(key.length, word.length - 1);
+    const clippedParts = stemParts.map((part) => ({ ...part, end: Math.min(part.end, stemEnd) }));
+    return [...clippedParts, createMarkerPart(rule.marker, stemEnd, word.length)];
+  }
+  return undefined;
+}
+
+export function splitWord(word: string, dictionary: Dictionary, maxPartLength?: number): WordPart[] {
+  return filterCoincidences(word, splitCompound(word, dictionary, maxPartLength));
+}
+
+/** Divides a folded word into the parts that the dictionary knows, and the rest. */
+export function resolveWord(word: string, dictionary: Dictionary): WordPart[] {
+  if (word.length > MAX_WORD_LENGTH) return [createUnknownPart(0, word.length)];
+
+  const wholePart: WordPart = { ...lookUpWord(word, dictionary), start: 0, end: word.length };
+  const prefixedParts = splitPrefix(word, wholePart, dictionary);
+  if (prefixedParts) return prefixedParts;
+  if (wholePart.meaning) return [wholePart];
+
+  const suffixedParts = splitMarkerEnding(word, dictionary);
+  if (suffixedParts) return suffixedParts;
+  if (!canBeCompound(word, dictionary)) return [wholePart];
+
+  const parts = splitWord(word, dictionary);
+  const occursInPhrase = wholePart.lemmas.length > 0 || wholePart.loanLemmas.length > 0;
+  return occursInPhrase && !isUnderstood(parts) ? [wholePart] : parts;
+}

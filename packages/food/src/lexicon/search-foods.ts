@@ -1,0 +1,74 @@
+import { getCoreEntries, isKindOf, isMenuWord } from '../graph/food-graph';
+import { type LanguageCode, resolveLanguage } from '../languages';
+import { memoise } from '../memoise';
+import { foldPhrase, removeAccents } from './fold-text';
+import { getNameEntries } from './food-names';
+import { LOAN_LANGUAGE } from './load-dictionary';
+import { matchTerms } from './match-terms';
+
+export interface FoodSuggestion {
+  foodId: string;
+  name: string;
+}
+
+interface SearchEntry extends FoodSuggestion {
+  nameKey: string;
+  synonymKeys: string[];
+}
+
+const KATAKANA_OFFSET = 0x60;
+
+/** Search ignores accents and the kind of kana: a diner confirms the suggestion, so a loose match is harmless. */
+function createSearchKey(text: string): string {
+  return removeAccents(foldPhrase(text)).replace(/[ァ-ヶ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
+}
+
+const getSearchEntries = memoise((language: LanguageCode): SearchEntry[] =>
+  Object.entries(getNameEntries(language))
+    .filter(([foodId, entry]) => getCoreEntries().has(foodId) && !entry.isOutputOnly)
+    .filter(([foodId]) => !isMenuWord(foodId) && !isKindOf(foodId, 'dish'))
+    .map(([foodId, { name, plural = name, synonyms = [] }]) => ({
+      foodId,
+      name,
+      nameKey: createSearchKey(name),
+      synonymKeys: [plural, ...synonyms].map(createSearchKey),
+    })),
+);
+
+/** Lower is better; -1 is no match. */
+function computeMatchRank({ nameKey, synonymKeys }: SearchEntry, queryKey: string): number {
+  return [
+    nameKey === queryKey,
+    synonymKeys.includes(queryKey),
+    nameKey.startsWith(queryKey),
+    synonymKeys.some((key) => key.startsWith(queryKey)),
+    nameKey.includes(queryKey),
+  ].indexOf(true);
+}
+
+/** Suggests foods for what a diner has typed so far. */
+export function searchFoods(query: string, languageTag: string, limit: number): FoodSuggestion[] {
+  const queryKey = createSearchKey(query);
+  if (queryKey === '') return [];
+  const matches = getSearchEntries(resolveLanguage(languageTag) ?? LOAN_LANGUAGE)
+    .map((entry) => ({ entry, rank: computeMatchRank(entry, queryKey) }))
+    .filter(({ rank }) => rank !== -1)
+    .sort((first, second) => first.rank - second.rank || first.entry.name.length - second.entry.name.length);
+
+  // Of two foods with one name, the more general one protects the diner from both.
+  const suggestionsByName = new Map<string, FoodSuggestion>();
+  for (const { foodId, name } of matches.map(({ entry }) => entry)) {
+    const homonym = suggestionsByName.get(name);
+    if (!homonym || isKindOf(homonym.foodId, foodId)) suggestionsByName.set(name, { foodId, name });
+  }
+  return [...suggestionsByName.values()].slice(0, limit);
+}
+
+/** The foods of which the whole of `text` is a name, in the language or as a loan word. */
+export function findFoodIds(text: string, languageTag: string): string[] {
+  const terms = matchTerms(text, resolveLanguage(languageTag) ?? LOAN_LANGUAGE);
+  const foodIds = terms.length === 1 ? terms.flatMap(({ foods }) => foods.map(({ foodId }) => foodId)) : [];
+  return foodIds.filter((foodId) => !isMenuWord(foodId));
+}

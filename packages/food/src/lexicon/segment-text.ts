@@ -1,0 +1,117 @@
+import { memoise } from '../memoise';
+import type { Dictionary } from './dictionary';
+import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
+import { resolveWord } from './resolve-word';
+import { getScriptLimits } from './script-limits';
+import type { WordPart } from './split-compound';
+import { type Token, tokeniseText } from './tokenise-text';
+
+interface SegmentPart extends WordPart {
+  canStartPhrase: boolean;
+}
+
+/** A token, or one part of a compound token, with offsets in the original text. */
+export interface Segment {
+  type: Token['type'];
+  start: number;
+  end: number;
+  part: SegmentPart;
+}
+
+const MAX_CACHED_WORD_COUNT = 10_000;
+
+const getWordResolver = memoise((dictionary: Dictionary) =>
+  memoise((tokenText: string): SegmentPart[] => {
+    const loanPrefixes = getDictionary(LOAN_LANGUAGE).phrasePrefixes;
+    return resolveWord(dictionary.createTokenKey(tokenText), dictionary).map((part) => ({
+      start: part.start,
+      end: part.end,
+      meaning: part.meaning,
+      lemmas: part.lemmas,
+      loanLemmas: part.loanLemmas,
+      isUncertain: part.isUncertain,
+      canStartPhrase:
+        part.lemmas.some(({ key }) => dictionary.phrasePrefixes.has(key)) ||
+        part.loanLemmas.some(({ key }) => loanPrefixes.has(key)),
+    }));
+  }, MAX_CACHED_WORD_COUNT),
+);
+
+/** Numbers and punctuation match literally inside phrases such as "4 formaggi" and "St. Jacques". */
+const getLiteralResolver = memoise((dictionary: Dictionary) =>
+  memoise((tokenText: string): SegmentPart => {
+    const key = tokenText.toLowerCase();
+    const lemmas = [{ key }];
+    const canStartPhrase = dictionary.phrasePrefixes.has(key);
+    return {
+      start: 0,
+      end: key.length,
+      meaning: undefined,
+      lemmas,
+      loanLemmas: lemmas,
+      isUncertain: undefined,
+      canStartPhrase,
+    };
+  }, MAX_CACHED_WORD_COUNT),
+);
+
+/** Folding changes a word's length (ß, half-width kana), so a part's offset is searched in the original. */
+function findOriginalOffset(originalWord: string, foldedOffset: number, dictionary: Dictionary): number {
+  let offset = 0;
+  while (
+    offset < originalWord.length &&
+    dictionary.foldText(originalWord.slice(0, offset + 1)).length <= foldedOffset
+  ) {
+    offset++;
+  }
+  return offset;
+}
+
+function appendWordSegments(segments: Segment[], token: Token, text: string, dictionary: Dictionary): void {
+  const parts = getWordResolver(dictionary)(token.text);
+  const foldedLength = parts[parts.length - 1]?.end;
+  let start = token.start;
+  for (const part of parts) {
+    let end = token.start + part.end;
+    if (part.end === foldedLength) end = token.end;
+    else if (foldedLength !== token.end - token.start) {
+      end = token.start + findOriginalOffset(text.slice(token.start, token.end), part.end, dictionary);
+    }
+    segments.push({ type: 'word', start, end, part });
+    start = end;
+  }
+}
+
+/** Where words are written without spaces, a space divides list elements as a comma does. */
+function isListGap(previousToken: Token, token: Token): boolean {
+  if (previousToken.type !== 'word' || token.type !== 'word' || previousToken.end === token.start)
+    return false;
+  const adjacentCharacters = [previousToken.text.slice(-1), token.text.charAt(0)];
+  return adjacentCharacters.some((character) => !getScriptLimits(character).isAlphabetic);
+}
+
+export function segmentText(text: string, dictionary: Dictionary): Segment[] {
+  const segments: Segment[] = [];
+  const resolveLiteral = getLiteralResolver(dictionary);
+  let previousToken: Token | undefined;
+  for (const token of tokeniseText(text)) {
+    if (dictionary.grammar.wordSeparation === 'none' && previousToken && isListGap(previousToken, token)) {
+      segments.push({
+        type: 'separator',
+        start: previousToken.end,
+        end: token.start,
+        part: resolveLiteral(','),
+      });
+    }
+    if (token.type === 'word') appendWordSegments(segments, token, text, dictionary);
+    else
+      segments.push({
+        type: token.type,
+        start: token.start,
+        end: token.end,
+        part: resolveLiteral(token.text),
+      });
+    previousToken = token;
+  }
+  return segments;
+}

@@ -1,0 +1,80 @@
+import type { Grammar } from '../data/data-schemas';
+import { getFoodEntry, isKindOf } from '../graph/food-graph';
+import type { NounModifier, NounPhrase, Word } from './syntax-tree';
+
+export function createNounPhrase(nouns: Word[], adjectives: Word[] = []): NounPhrase {
+  return { nouns, adjectives, modifiers: [] };
+}
+
+export function createModifier(relation: NounModifier['relation'], nounPhrase: NounPhrase): NounModifier {
+  return { relation, conjuncts: [{ conjunction: 'space', nounPhrase }] };
+}
+
+export function isPart(word: Word | undefined): boolean {
+  return word?.foodId !== undefined && getFoodEntry(word.foodId).wordClass === 'part';
+}
+
+/** In "pizza margherita" or "spaghetti carbonara" neither noun is what the other is made of. */
+function isApposition(first: Word, second: Word, { modifierPosition, templates }: Grammar): boolean {
+  if (first.isModifier || second.isModifier) return false;
+  if (!first.foodId || !second.foodId) return true;
+  const isDish = (foodId: string): boolean => isKindOf(foodId, 'dish') || isKindOf(foodId, 'pasta');
+  const isVariety = isKindOf(second.foodId, first.foodId) || isKindOf(first.foodId, 'pasta');
+  if (isDish(first.foodId) && isVariety && first.end !== second.start && !isKindOf(second.foodId, 'salad'))
+    return true;
+  // A language whose `part_of` template has a preposition does not modify nouns by juxtaposition.
+  const needsPreposition = /\} *[^\s{][^{]*\{/.test(templates.part_of ?? templates.of ?? '');
+  return modifierPosition === 'after' && needsPreposition;
+}
+
+/** Groups a run of content words into nouns in apposition, each group with its own adjectives. */
+function groupWords(words: readonly Word[], grammar: Grammar): NounPhrase[] {
+  const groups: NounPhrase[] = [];
+  let pendingAdjectives: Word[] = [];
+  for (const word of words) {
+    const group = groups[groups.length - 1];
+    const previousNoun = group?.nouns[group.nouns.length - 1];
+    if (word.role === 'adjective') {
+      (group && grammar.adjectivePosition === 'after' ? group.adjectives : pendingAdjectives).push(word);
+      continue;
+    }
+    if (group && previousNoun && isApposition(previousNoun, word, grammar)) {
+      group.nouns.push(word);
+      group.adjectives.push(...pendingAdjectives);
+    } else {
+      groups.push(createNounPhrase([word], pendingAdjectives));
+    }
+    pendingAdjectives = [];
+  }
+  return pendingAdjectives.length > 0 ? [...groups, createNounPhrase([], pendingAdjectives)] : groups;
+}
+
+/** Builds the noun phrase of a run of nouns, adjectives and unknown words, by the source language's order. */
+export function buildNounPhrase(words: readonly Word[], grammar: Grammar): NounPhrase {
+  const groups = groupWords(words, grammar);
+  const detachedAdjectives = groups
+    .filter(({ nouns }) => nouns.length === 0)
+    .flatMap(({ adjectives }) => adjectives);
+  const nounGroups = groups.filter(({ nouns }) => nouns.length > 0);
+  const isHeadFinal = grammar.modifierPosition === 'before';
+  // An adjective before a chain of nouns ("grilled beef fillet") belongs to the head of the chain.
+  const outerGroup = grammar.adjectivePosition === 'before' ? nounGroups[0] : undefined;
+  detachedAdjectives.unshift(...(outerGroup?.adjectives.splice(0) ?? []));
+
+  const chain = isHeadFinal ? nounGroups.reverse() : nounGroups;
+  const head = chain.find(({ nouns }) => !nouns[0]?.isModifier) ?? chain[0] ?? createNounPhrase([]);
+  head.adjectives.unshift(...detachedAdjectives);
+  let modifiedGroup = head;
+  for (const group of chain.filter((candidate) => candidate !== head)) {
+    if (group.nouns[0]?.isModifier) {
+      head.modifiers.push(createModifier('of', group));
+    } else {
+      modifiedGroup.modifiers.push(createModifier('of', group));
+      modifiedGroup = group;
+    }
+  }
+  // A noun that modifies by position has no number of its own: "mushroom soup" is "zuppa di funghi".
+  for (const noun of chain.flatMap((group) => (group === head ? [] : group.nouns)))
+    noun.isPlural ||= undefined;
+  return head;
+}

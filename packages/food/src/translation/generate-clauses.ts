@@ -1,0 +1,67 @@
+import type { MarkerId } from '../data/data-schemas';
+import { applyContractions, fillTemplate, type Fragment, parseTemplate } from './fill-template';
+import { findTemplate, generateList, type GenerationContext } from './generate-noun-phrase';
+import type { Clause, Complement, Word } from './syntax-tree';
+
+/** A noun-modifying marker that has no noun to modify is generated as a plain preposition. */
+const TEMPLATE_KEYS: Partial<Record<MarkerId, string[]>> = {
+  of: ['portion_of', 'of'],
+  of_suffix: [],
+  flavoured: ['with'],
+  served_with: ['served_with', 'with'],
+  stuffed_with: ['stuffed_with', 'with'],
+  topped_with: ['topped_with', 'with'],
+};
+
+/** The marks of other scripts that NFKC does not map to ASCII. */
+const ASCII_PUNCTUATION: Record<string, string> = {
+  '、': ',',
+  '・': ',',
+  '،': ',',
+  '。': '.',
+  '।': '.',
+  '؛': ';',
+  '【': '(',
+  '】': ')',
+};
+
+function generateComplements(complements: readonly Complement[], context: GenerationContext): Fragment[] {
+  let head: Fragment[] = [];
+  for (const { connective, conjuncts } of complements) {
+    const templateKeys = connective ? (TEMPLATE_KEYS[connective] ?? [connective]) : [];
+    const template = parseTemplate(findTemplate(templateKeys, conjuncts, context));
+    head = fillTemplate(template, { head, object: generateList(conjuncts, template.cases.object, context) });
+  }
+  return applyContractions(head, context.grammar);
+}
+
+/** Keeps the source's spacing around the mark. A full-width mark, which needs no space, gains one as ASCII. */
+function generatePunctuation(
+  { text, start, end }: Word,
+  sourceText: string,
+  context: GenerationContext,
+): string {
+  const normalisedMark = text.normalize('NFKC');
+  const asciiMark = ASCII_PUNCTUATION[normalisedMark] ?? normalisedMark;
+  const mark = context.grammar.wordSeparation === 'none' ? text : asciiMark;
+  const needsSpace = mark !== text;
+  const hasSpaceBefore = sourceText.charAt(start - 1) === ' ' || (needsSpace && mark === '(');
+  const hasSpaceAfter = sourceText.charAt(end) === ' ' || (needsSpace && mark !== '(');
+  return `${hasSpaceBefore && start > 0 ? ' ' : ''}${mark}${hasSpaceAfter && end < sourceText.length ? ' ' : ''}`;
+}
+
+export function generateClauses(
+  clauses: readonly Clause[],
+  sourceText: string,
+  context: GenerationContext,
+): Fragment[] {
+  const fragments: Fragment[] = [];
+  for (const { complements, terminator } of clauses) {
+    fragments.push(...generateComplements(complements, context));
+    if (!terminator) continue;
+    const punctuation = generatePunctuation(terminator, sourceText, context);
+    const followsSpace = fragments[fragments.length - 1]?.text.endsWith(' ');
+    fragments.push({ text: followsSpace ? punctuation.replace(/^ /, '') : punctuation });
+  }
+  return fragments;
+}

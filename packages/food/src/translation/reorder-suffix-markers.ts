@@ -1,0 +1,63 @@
+import type { MarkerId } from '../data/data-schemas';
+import type { Word } from './syntax-tree';
+
+const PREFIX_MARKERS: Partial<Record<MarkerId, MarkerId>> = {
+  with_suffix: 'with',
+  in_suffix: 'in',
+  without_suffix: 'without',
+  contains_suffix: 'contains',
+  may_contain_suffix: 'may_contain',
+  suggestion_suffix: 'suggestion',
+  suitable_for_suffix: 'suitable_for',
+};
+
+/** These markers state something about a whole list, and modify no following noun. */
+const STATEMENT_MARKERS: readonly MarkerId[] = ['contains', 'may_contain', 'suggestion', 'suitable_for'];
+
+export function isContentWord(word: Word | undefined): boolean {
+  return word?.role === 'noun' || word?.role === 'adjective' || word?.role === 'unknown';
+}
+
+export function isComma(word: Word | undefined): boolean {
+  return word?.role === 'punctuation' && /^[,，、،・･]$/.test(word.text);
+}
+
+function isConjunction(word: Word | undefined): boolean {
+  return word?.marker === 'and' || word?.marker === 'or';
+}
+
+/** The index at which the object of a suffix marker starts, in the words that precede the marker. */
+function findObjectStart(words: readonly Word[], marker: MarkerId): number {
+  let start = words.length;
+  if (marker === 'without') return isContentWord(words[start - 1]) ? start - 1 : start;
+  const isStatement = STATEMENT_MARKERS.includes(marker);
+  for (let word = words[start - 1]; word; word = words[--start - 1]) {
+    const nextWord = words[start];
+    const isSeparateNoun = word.role === 'noun' && isContentWord(nextWord) && word.end !== nextWord?.start;
+    const continuesList =
+      isConjunction(word) || (isStatement && (isComma(word) || word.marker === 'of_suffix'));
+    if (!continuesList && (!isContentWord(word) || (isSeparateNoun && !isStatement))) break;
+  }
+  return start;
+}
+
+/** Rewrites "object MARKER head" and "head object MARKER" as "head MARKER object", the order that the parser reads. */
+export function reorderSuffixMarkers(sourceWords: readonly Word[]): Word[] {
+  const words: Word[] = [];
+  let deferredWords: Word[] = [];
+  for (const word of sourceWords) {
+    const marker = word.marker && PREFIX_MARKERS[word.marker];
+    if (marker) {
+      deferredWords.push({ ...word, marker }, ...words.splice(findObjectStart(words, marker)));
+    }
+    const continuesHead = marker
+      ? !STATEMENT_MARKERS.includes(marker)
+      : isContentWord(word) || word.marker === 'of_suffix';
+    if (!continuesHead) {
+      words.push(...deferredWords);
+      deferredWords = [];
+    }
+    if (!marker) words.push(word);
+  }
+  return [...words, ...deferredWords];
+}

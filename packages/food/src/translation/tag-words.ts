@@ -1,0 +1,105 @@
+import { getFoodEntry } from '../graph/food-graph';
+import type { LanguageCode } from '../languages';
+import type { FoodSense } from '../lexicon/dictionary';
+import { findNameEntry } from '../lexicon/food-names';
+import { getGrammar } from '../lexicon/load-dictionary';
+import { matchSubterms, matchTerms, type Term } from '../lexicon/match-terms';
+import { getScriptLimits } from '../lexicon/script-limits';
+import type { Word } from './syntax-tree';
+
+export interface LanguagePair {
+  from: LanguageCode;
+  to: LanguageCode;
+}
+
+export interface TaggedText {
+  words: Word[];
+  /** The dishes that the target language has no name for. */
+  unnamedDishes: Word[];
+}
+
+function getRole({ foodId }: FoodSense): 'noun' | 'adjective' | 'phrase' {
+  const { wordClass } = getFoodEntry(foodId);
+  return wordClass === 'adjective' || wordClass === 'phrase' ? wordClass : 'noun';
+}
+
+function hasNounSense(term: Term | undefined): boolean {
+  return term?.foods.some((sense) => getRole(sense) === 'noun') ?? false;
+}
+
+/** A word that is both noun and adjective ("arrosto") is an adjective where a noun is next to it. */
+function selectSense(term: Term, neighbour: Term | undefined): FoodSense | undefined {
+  const preferredRole = hasNounSense(neighbour) ? 'adjective' : 'noun';
+  return term.foods.find((sense) => getRole(sense) === preferredRole) ?? term.foods[0];
+}
+
+function determinePlural({ foodId, isPlural }: FoodSense, language: LanguageCode): boolean | undefined {
+  if (isPlural) return true;
+  const hasSingularForm = findNameEntry(foodId, language)?.plural !== undefined;
+  return getGrammar(language).marksPlural && hasSingularForm ? false : undefined;
+}
+
+function tagTerm(term: Term, neighbour: Term | undefined, text: string, language: LanguageCode): Word {
+  const { type, start, end, marker } = term;
+  const word = { text: text.slice(start, end), start, end };
+  if (type === 'number') return { ...word, role: 'number' };
+  if (type !== 'known' && type !== 'unknown') return { ...word, role: 'punctuation' };
+  const sense = selectSense(term, neighbour);
+  // A suggestion marker that is also a menu word ("optional") has an exact translation as that word.
+  if (marker && !(sense && marker.startsWith('suggestion'))) return { ...word, role: 'marker', marker };
+  if (!sense) return { ...word, role: 'unknown' };
+  const { foodId, isModifier } = sense;
+  return { ...word, role: getRole(sense), foodId, isModifier, isPlural: determinePlural(sense, language) };
+}
+
+function isTranslatable(term: Term, language: LanguageCode): boolean {
+  return term.marker !== undefined || term.foods.some(({ foodId }) => findNameEntry(foodId, language));
+}
+
+/** A descriptive dish name ("zuppa di cozze") translates better by its parts than it reads untranslated. */
+function splitDishName(term: Term, text: string, { from, to }: LanguagePair): Term[] {
+  const subterms = matchSubterms(text.slice(term.start, term.end), from);
+  const isDescriptive =
+    subterms.some(hasNounSense) && subterms.every((subterm) => isTranslatable(subterm, to));
+  if (!isDescriptive) return [term];
+  return subterms.map((subterm) => ({
+    ...subterm,
+    start: term.start + subterm.start,
+    end: term.start + subterm.end,
+  }));
+}
+
+/** A compound with an unknown part stays whole, because a partial translation would be a guess. */
+function mergeUnknownCompounds(words: readonly Word[], text: string): Word[] {
+  const compounds: Word[][] = [];
+  for (const word of words) {
+    const isJoined = /^\p{L}{2}$/u.test(text.slice(Math.max(0, word.start - 1), word.start + 1));
+    const compound =
+      isJoined && getScriptLimits(text.charAt(word.start)).isAlphabetic && compounds[compounds.length - 1];
+    if (compound) compound.push(word);
+    else compounds.push([word]);
+  }
+  return compounds.flatMap((parts): Word[] => {
+    if (parts.length === 1 || parts.every(({ role }) => role !== 'unknown')) return parts;
+    const start = parts[0]?.start ?? 0;
+    const end = parts[parts.length - 1]?.end ?? 0;
+    return [{ role: 'unknown', text: text.slice(start, end), start, end }];
+  });
+}
+
+export function tagWords(text: string, languages: LanguagePair): TaggedText {
+  const unnamedDishes: Word[] = [];
+  const terms = matchTerms(text, languages.from).flatMap((term) => {
+    if (term.foods.length === 0 || isTranslatable(term, languages.to)) return [term];
+    const dish = tagTerm(term, undefined, text, languages.from);
+    unnamedDishes.push(dish);
+    const hasEnglishName = languages.to === 'en' && dish.foodId && getFoodEntry(dish.foodId).englishName;
+    return hasEnglishName ? [term] : splitDishName(term, text, languages);
+  });
+  const { adjectivePosition } = getGrammar(languages.from);
+  const words = terms.map((term, index) => {
+    const nounIndex = adjectivePosition === 'before' ? index + 1 : index - 1;
+    return tagTerm(term, terms[nounIndex], text, languages.from);
+  });
+  return { words: mergeUnknownCompounds(words, text), unnamedDishes };
+}
