@@ -36,5 +36,6 @@ export async function createContext(
 }
 
 export async function closeContext(context: ServerContext): Promise<void> {
+  await context.jobQueue.close();
   await context.database.$client.end();
 }

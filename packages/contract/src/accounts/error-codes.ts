@@ -1,1 +1,17 @@
-export type AccountErrorCode = 'unauthenticated' | 'forbidden';
+export type AccountErrorCode =
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'restaurant_suspended'
+  | 'invalid_credentials'
+  | 'wrong_password'
+  | 'email_taken'
+  | 'password_too_common'
+  | 'profile_conflict'
+  | 'profile_implicit_deletion'
+  | 'loyalty_token_unknown'
+  | 'loyalty_token_expired'
+  | 'loyalty_token_used'
+  | 'duplicate_stamp'
+  | 'no_reward_ready'
+  | 'undo_unavailable'
+  | 'idempotency_key_reused';

@@ -1,0 +1,3 @@
+export * from './loyalty-api';
+export * from './loyalty-code';
+export * from './stamp-arithmetic';
