@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+import { joinIngredients, splitIngredients } from './ingredient-list';
+
+it.each([
+  ['tomato, basil; salt', ['tomato', 'basil', 'salt']],
+  ['pesto (basil, pine nuts), pasta', ['pesto (basil, pine nuts)', 'pasta']],
+  ['Milch 3,5%, Zucker', ['Milch 3,5%', 'Zucker']],
+  ['えび、たれ（醤油、みりん）', ['えび', 'たれ（醤油、みりん）']],
+  ['flour\n\nmay contain nuts, sesame', ['flour', 'may contain nuts, sesame']],
+  [' , ', []],
+])('splits %j', (text, expected) => {
+  expect(splitIngredients(text)).toEqual(expected);
+});
+
+it.each([[['salt, pepper']], [['a (b', 'c']], [['egg', 'milk']]])(
+  'splits the joined list %j back',
+  (ingredients) => {
+    expect(splitIngredients(joinIngredients(ingredients))).toEqual(ingredients);
+  },
+);

@@ -1,0 +1,103 @@
+import { normaliseDeclaration, type DeclaredAllergens } from '@menu/contract';
+import {
+  ALLERGEN_CODES,
+  analyseDish,
+  EU_ALLERGEN_ORDER,
+  findFoodIds,
+  getFoodName,
+  LANGUAGE_CODES,
+  summariseAllergens,
+  type AllergenCode,
+} from '@menu/food';
+import { once } from 'es-toolkit';
+import { matchHeaderPrefix } from '../table/match-header';
+import { createLabelSet, normaliseLabel } from './normalise-label';
+
+/** Returns what a name or an EU number declares, or undefined when it names no allergen. */
+export type AllergenNameResolver = (
+  name: string,
+  options?: { isHeader: boolean },
+) => DeclaredAllergens | undefined;
+
+/** Wordings of allergen charts that are not the lexicon's display name of the allergen. */
+const CHART_LABELS: Record<AllergenCode, string> = {
+  gluten:
+    'cereals; cereals containing gluten; glutenhaltiges getreide; cereali; cereales; cereali contenenti glutine',
+  peanuts: 'peanut',
+  tree_nuts: 'tree nut; treenuts; schalenfrüchte; frutos de cáscara',
+  milk: 'dairy; lactose; 乳; 乳成分',
+  eggs: 'egg',
+  crustaceans: 'crustacean; crustacea',
+  fish: 'finfish',
+  soy: 'soy; soya; soybeans',
+  sesame: 'sesame seeds',
+  celery: 'celeriac',
+  mustard: 'mustard seeds',
+  lupin: 'lupine; lupins',
+  molluscs: 'mollusc; mollusk; mollusks',
+  sulphites: 'sulphur; sulfur; sulphite; sulfites; sulphur dioxide; so2',
+};
+
+/** A kitchen that writes "nuts" may be including peanuts, and "shellfish" covers two allergens. */
+const GENERAL_LABELS: [string, DeclaredAllergens][] = [
+  ['nuts', { contains: ['tree_nuts'], mayContain: ['peanuts'] }],
+  ['nut', { contains: ['tree_nuts'], mayContain: ['peanuts'] }],
+  ['shellfish', { contains: ['crustaceans', 'molluscs'], mayContain: [] }],
+  ['seafood', { contains: ['crustaceans', 'fish', 'molluscs'], mayContain: [] }],
+];
+
+const getDeclarationsByLabel = once(() => {
+  const declarations = new Map<string, DeclaredAllergens>();
+  for (const code of ALLERGEN_CODES) {
+    const displayNames = LANGUAGE_CODES.flatMap((language) => getFoodName(code, language) ?? []);
+    for (const label of createLabelSet([code, CHART_LABELS[code], ...displayNames].join(';'))) {
+      declarations.set(label, { contains: [code], mayContain: [] });
+    }
+  }
+  return new Map([...declarations, ...GENERAL_LABELS]);
+});
+
+export function findAllergenLabel(label: string): DeclaredAllergens | undefined {
+  return getDeclarationsByLabel().get(normaliseLabel(label));
+}
+
+/** Resolves a food such as "almonds" or "えび" to the allergens that it always contains. */
+function resolveFoodName(name: string, languages: readonly string[]): DeclaredAllergens | undefined {
+  const language = languages.find((candidate) => findFoodIds(name, candidate).length > 0);
+  if (language === undefined) return undefined;
+  const { contains } = summariseAllergens(analyseDish({ name: '', ingredients: [name] }, [language]));
+  return contains.length > 0 ? normaliseDeclaration(contains, []) : undefined;
+}
+
+function resolveName(name: string, languages: readonly string[]): DeclaredAllergens | undefined {
+  if (/^\d+$/.test(name)) {
+    const code = EU_ALLERGEN_ORDER[Number(name) - 1];
+    return code && { contains: [code], mayContain: [] };
+  }
+  return findAllergenLabel(name) ?? resolveFoodName(name, languages);
+}
+
+/** Extracts "Milk" from a header such as "7. Milk (including lactose)" or "Contains Milk". */
+function getHeaderName(header: string): string {
+  const prefixMatch = matchHeaderPrefix(header);
+  const name =
+    prefixMatch && ['contains', 'may_contain'].includes(prefixMatch.role) && /\p{L}/u.test(prefixMatch.suffix)
+      ? prefixMatch.suffix
+      : header;
+  return name
+    .replace(/^\d+[\s.):-]+(?=\p{L})/u, '')
+    .replace(/[(（/].*/s, '')
+    .trim();
+}
+
+export function createAllergenNameResolver(language = 'en'): AllergenNameResolver {
+  const declarationsByCellName = new Map<string, DeclaredAllergens | undefined>();
+  return (name, options) => {
+    // Most unknown headers are not foods, so they do not justify loading the lexicon of every language.
+    if (options?.isHeader) return resolveName(getHeaderName(name), [language]);
+    if (!declarationsByCellName.has(name)) {
+      declarationsByCellName.set(name, resolveName(name, [language, ...LANGUAGE_CODES]));
+    }
+    return declarationsByCellName.get(name);
+  };
+}

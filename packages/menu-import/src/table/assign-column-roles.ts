@@ -1,0 +1,77 @@
+import type { ColumnRole } from '@menu/contract';
+import { isAllergenCode } from '@menu/food';
+import type { AllergenNameResolver } from '../cells/allergen-names';
+import { isPriceLike } from '../cells/parse-price';
+import { isBlank } from '../files/sheet';
+import { matchHeader, matchHeaderPrefix, MAX_HEADER_LENGTH } from './match-header';
+
+interface RoleCandidate {
+  role: ColumnRole;
+  rank: number;
+}
+
+const IGNORED: RoleCandidate = { role: 'ignore', rank: 0 };
+const BOOLEAN_FLAG_PATTERN = /^(y|n|yes|no|true|false)$/i;
+
+/** Several columns can share these roles: dropping one would drop allergen information. */
+export function isRepeatableRole(role: ColumnRole): boolean {
+  return ['ingredients', 'contains', 'may_contain'].includes(role) || isAllergenCode(role);
+}
+
+export function listColumnValues(rows: string[][], columnIndex: number): string[] {
+  return rows.map((row) => row[columnIndex]?.trim() ?? '').filter((cell) => !isBlank(cell));
+}
+
+export function assignRolesByHeader(
+  headers: string[],
+  rows: string[][],
+  resolveAllergenName: AllergenNameResolver,
+): ColumnRole[] {
+  const candidates = headers.map((header, columnIndex) =>
+    findRoleCandidate(header, () => listColumnValues(rows, columnIndex), resolveAllergenName),
+  );
+  const roles = candidates.map((candidate) => {
+    const rivals = candidates.filter(({ role }) => role === candidate.role);
+    const preferred = rivals.reduce((best, rival) => (rival.rank < best.rank ? rival : best));
+    return candidate === preferred || isRepeatableRole(candidate.role) ? candidate.role : 'ignore';
+  });
+  // An allergen matrix often leaves the header above the dish names empty.
+  const firstFilledIndex = roles.findIndex(
+    (_, columnIndex) => listColumnValues(rows, columnIndex).length > 0,
+  );
+  if (!roles.includes('name') && roles[firstFilledIndex] === 'ignore') roles[firstFilledIndex] = 'name';
+  return roles;
+}
+
+function findRoleCandidate(
+  header: string,
+  getValues: () => string[],
+  resolveAllergenName: AllergenNameResolver,
+): RoleCandidate {
+  if (isBlank(header) || header.length > MAX_HEADER_LENGTH) return IGNORED;
+  const match = matchHeader(header);
+  if (match) return match;
+
+  const allergenCode = resolveAllergenName(header, { isHeader: true })?.contains[0];
+  if (allergenCode) return { role: allergenCode, rank: 0 };
+  const prefixMatch = matchHeaderPrefix(header);
+  // "Contains Alcohol" is a yes-or-no column, not a list of allergens.
+  return prefixMatch && !getValues().every((value) => BOOLEAN_FLAG_PATTERN.test(value))
+    ? prefixMatch
+    : IGNORED;
+}
+
+/** For cells without a header: the first two text columns are name and description, the last numeric one price. */
+export function assignRolesByContent(rows: string[][], columnCount: number): ColumnRole[] {
+  const roles = Array.from({ length: columnCount }, (): ColumnRole => 'ignore');
+  const textRoles: ColumnRole[] = ['name', 'description'];
+  let priceIndex: number | undefined;
+  for (const columnIndex of roles.keys()) {
+    const values = listColumnValues(rows, columnIndex);
+    if (values.length === 0) continue;
+    if (values.filter(isPriceLike).length * 2 > values.length) priceIndex = columnIndex;
+    else roles[columnIndex] = textRoles.shift() ?? 'ignore';
+  }
+  if (priceIndex !== undefined) roles[priceIndex] = 'price';
+  return roles;
+}

@@ -1,0 +1,59 @@
+import type { DeclaredAllergens } from '@menu/contract';
+import { isAllergenCode } from '@menu/food';
+import { memoize } from 'es-toolkit';
+import { combineDeclarations, lowerToMayContain, parseAllergenList } from '../cells/parse-allergen-list';
+import { createMarkParser } from '../cells/parse-marks';
+import { matchHeaderPrefix } from './match-header';
+import type { Column, TableContext, TableRow } from './table-row';
+
+/** Creates the parser that combines a row's allergen lists and matrix cells. */
+export function createDeclarationParser(
+  rows: TableRow[],
+  context: TableContext,
+): (row: TableRow) => DeclaredAllergens {
+  const { columns, language, resolveAllergenName } = context;
+  const matrixColumns = columns.flatMap((column, index) => {
+    const declaration = getMatrixDeclaration(column, context);
+    if (!declaration) return [];
+    return {
+      declaration:
+        matchHeaderPrefix(column.header)?.role === 'may_contain'
+          ? lowerToMayContain(declaration)
+          : declaration,
+      getCell: (row: TableRow) => row.cells[index]?.trim() ?? '',
+    };
+  });
+  const parseMark = memoize(
+    createMarkParser(
+      matrixColumns.flatMap(({ getCell }) => rows.map(getCell)),
+      language,
+    ),
+  );
+  const parseList = memoize((cell: string) => parseAllergenList(cell.trim(), resolveAllergenName));
+
+  return (row) =>
+    combineDeclarations([
+      ...row.listCells('contains').map((cell) => parseList(cell)),
+      ...row.listCells('may_contain').map((cell) => lowerToMayContain(parseList(cell))),
+      ...matrixColumns.flatMap(({ declaration, getCell }) => {
+        const mark = parseMark(getCell(row));
+        if (mark === 'undeclared') return [];
+        return mark === 'contains' ? declaration : lowerToMayContain(declaration);
+      }),
+    ]);
+}
+
+/** A general header such as "Shellfish" also declares its other allergens, unless they have their own column. */
+function getMatrixDeclaration(
+  { header, role }: Column,
+  context: TableContext,
+): DeclaredAllergens | undefined {
+  if (!isAllergenCode(role)) return undefined;
+  const named = context.resolveAllergenName(header, { isHeader: true });
+  if (!named?.contains.includes(role)) return { contains: [role], mayContain: [] };
+  const lacksColumn = (code: string): boolean => context.columns.every((column) => column.role !== code);
+  return {
+    contains: [role, ...named.contains.filter(lacksColumn)],
+    mayContain: named.mayContain.filter(lacksColumn),
+  };
+}

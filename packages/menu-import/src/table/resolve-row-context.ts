@@ -1,0 +1,74 @@
+import { getNameKey } from '@menu/contract';
+import { countBy } from 'es-toolkit';
+import { countFilledCells } from '../files/sheet';
+import type { TableRow } from './table-row';
+
+/** A dish row, with the section and name that it can inherit from the rows above it. */
+export interface DishRow {
+  row: TableRow;
+  section: string;
+  name: string;
+}
+
+export function createDishRow(row: TableRow): DishRow {
+  return { row, section: row.getText('section'), name: row.getText('name') };
+}
+
+/** Resolves the layouts in which a row depends on others: heading rows, merged cells and variants. */
+export function resolveRowContext(rows: TableRow[]): DishRow[] {
+  return resolveVariants(resolveSections(rows));
+}
+
+function hasOnly(row: TableRow, role: 'name' | 'section'): boolean {
+  return countFilledCells(row.cells) === 1 && row.getText(role) !== '';
+}
+
+/** A name alone can be a dish without a price, so names are headings only if the table starts with one and repeats it. */
+function listNameHeadings(rows: TableRow[]): TableRow[] {
+  if (rows.some((row) => row.getText('section') !== '')) return [];
+  const headings = rows.filter(
+    (row, index) => hasOnly(row, 'name') && Boolean(rows[index + 1]?.getText('price')),
+  );
+  return headings.length >= 2 && headings[0] === rows[0] ? headings : [];
+}
+
+/** Merged cells are exported as one value followed by empty cells, so no value occurs twice. */
+function hasMergedSectionCells(rows: TableRow[]): boolean {
+  const sections = rows.map((row) => row.getText('section'));
+  const filledSections = sections.filter((section) => section !== '');
+  return sections[0] !== '' && new Set(filledSections).size === filledSections.length;
+}
+
+function resolveSections(rows: TableRow[]): DishRow[] {
+  const nameHeadings = new Set(listNameHeadings(rows));
+  const isSectionInherited = hasMergedSectionCells(rows);
+  const dishRows: DishRow[] = [];
+  let inheritedSection = '';
+  for (const dishRow of rows.map(createDishRow)) {
+    if (nameHeadings.has(dishRow.row) || hasOnly(dishRow.row, 'section')) {
+      inheritedSection = dishRow.section || dishRow.name;
+      continue;
+    }
+    const section = dishRow.section || inheritedSection;
+    if (isSectionInherited) inheritedSection = section;
+    dishRows.push({ ...dishRow, section });
+  }
+  return dishRows;
+}
+
+/** Point-of-sale exports have a row for each variant, and some leave the name empty after the first. */
+function resolveVariants(dishRows: DishRow[]): DishRow[] {
+  const namedRows: DishRow[] = [];
+  for (const dishRow of dishRows) {
+    const previous = namedRows.at(-1);
+    const isContinuation = previous && dishRow.name === '' && dishRow.row.getText('variant') !== '';
+    namedRows.push(isContinuation ? { ...previous, row: dishRow.row } : dishRow);
+  }
+  const getItemKey = ({ section, name }: DishRow): string => getNameKey(`${section}/${name}`);
+  const rowCountsByItem = countBy(namedRows, getItemKey);
+  return namedRows.map((dishRow) => {
+    const variant = dishRow.row.getText('variant');
+    const hasVariants = variant !== '' && rowCountsByItem[getItemKey(dishRow)] !== 1;
+    return hasVariants ? { ...dishRow, name: `${dishRow.name} (${variant})` } : dishRow;
+  });
+}
