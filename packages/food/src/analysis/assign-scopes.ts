@@ -111,8 +111,12 @@ export function assignScopes(terms: readonly Term[]): Scope[] {
       case 'without_suffix':
         return assignNegation(scopes, terms, index, direction);
       case 'contains':
-      case 'contains_suffix':
         return assignScope(listAllergenIndices(terms, index, direction), 'declared');
+      case 'contains_suffix': {
+        // The verb also closes "kann Spuren von Ei enthalten", whose scope is already assigned.
+        const indices = listAllergenIndices(terms, index, direction);
+        return assignScope(indices.filter((next) => scopes[next] === 'named'), 'declared');
+      }
       case 'may_contain':
       case 'may_contain_suffix':
         return assignScope(listAllergenIndices(terms, index, direction), 'may_contain');
