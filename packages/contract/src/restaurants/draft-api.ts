@@ -24,6 +24,8 @@ export const menuReadinessSchema = z.object({
 });
 
 export const draftReviewSchema = draftRevisionSchema.extend({
+  /** The languages in which the dishes are analysed: the detected one, then the declared one if it differs. */
+  sourceLanguages: z.array(z.string()),
   publishedVersion: z.int().nullable(),
   unpublishedChanges: z.array(menuChangeSchema),
   readiness: menuReadinessSchema,

@@ -1,4 +1,4 @@
-import { ALLERGEN_CODES, LANGUAGE_CODES } from '@menu/food';
+import { ALLERGEN_CODES, LANGUAGE_CODES, type DishText } from '@menu/food';
 import { z } from 'zod';
 import { MENU_LIMITS } from '../menus/menu-limits';
 
@@ -6,6 +6,7 @@ export const DRAFT_LIMITS = {
   ...MENU_LIMITS,
   ingredientListLength: 10_000,
   componentCount: 500,
+  menuBytes: 10 * 1024 * 1024,
   correctionCount: 5000,
   price: 99_999_999,
 } as const;
@@ -92,9 +93,7 @@ export function createDraftDish(fields: Pick<DraftDish, 'id'> & Partial<DraftDis
   };
 }
 
-export function listDishTexts(
-  dish: Pick<DraftDish, 'section' | 'name' | 'description' | 'ingredients'>,
-): string[] {
+export function listDishTexts(dish: Required<DishText>): string[] {
   return [dish.section, dish.name, dish.description, ...dish.ingredients].filter((text) => text !== '');
 }
 
