@@ -1,6 +1,7 @@
 import { buildMenuUrl } from '@menu/contract';
 import QRCode from 'qrcode';
 import { SOLE } from './restaurants/sole';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './seed-demo-accounts';
 import { DEMO_RESTAURANTS } from './seed-demo-data';
 
 export async function printDemoGuide(
@@ -13,8 +14,8 @@ export async function printDemoGuide(
     'Menu codes': DEMO_RESTAURANTS.map(({ menuCode, menuLanguage }) => `${menuCode} (${menuLanguage})`).join(
       ', ',
     ),
-    Accounts: 'diner@example.test, staff@example.test, owner@example.test',
-    Password: 'demo-password-1',
+    Accounts: DEMO_ACCOUNTS.map(({ email }) => email).join(', '),
+    Password: DEMO_PASSWORD,
   };
   const menuUrl = buildMenuUrl(publicUrl, SOLE.menuCode);
   console.log(`\n${SOLE.name}: ${menuUrl}`);

@@ -37,10 +37,6 @@ export async function startDevServer(): Promise<LocalServer> {
   const databaseUrl = await prepareDatabase();
   const logger = createLogger('warn', pretty({ ignore: 'pid,hostname', sync: true }));
 
-  // Seeded through a server on another port, so that /health answers only once the demo data is complete.
-  const seedingServer = await startLocalServer({ databaseUrl, overrides: { logger } });
-  await seedDemoData(seedingServer).finally(() => seedingServer.close());
-
   const host = process.env.HOST || ALL_INTERFACES;
   const port = process.env.PORT || DEFAULT_PORT;
   const publicUrl = `http://${host === ALL_INTERFACES ? findLanAddress() : host}:${port}`;
@@ -50,6 +46,7 @@ export async function startDevServer(): Promise<LocalServer> {
     overrides: { logger },
     registerPlugins: allowPreviewOrigin,
     printsLinks: true,
+    seedData: seedDemoData,
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'
       ? new StartupError(`Port ${port} is in use. Set PORT to a free one.`)

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import getPort from 'get-port';
 import { buildServer, type ServerOptions } from '../../apps/server/src/app';
 import {
@@ -11,12 +12,20 @@ import { parseSettings, type Environment } from '../../apps/server/src/settings'
 import { startWorkers } from '../../apps/server/src/workers';
 import { startAccountStandIns, type AccountStandIns } from '../accounts/stand-ins';
 
+/** Runs the OCR process from its TypeScript source, so that no build is needed. */
+const SOURCE_OCR_WORKER = {
+  path: path.join(__dirname, '../../apps/server/src/ocr-worker.ts'),
+  nodeArguments: ['--require', require.resolve('tsx/cjs')],
+};
+
 export interface LocalServerOptions extends ServerOptions {
   /** A migrated database. */
   databaseUrl: string;
   environment?: Environment;
   overrides?: ContextOverrides;
   printsLinks?: boolean;
+  /** Runs before the server listens, so that /health answers only once the data is complete. */
+  seedData?: (server: LocalServer) => Promise<void>;
 }
 
 export interface LocalServer {
@@ -41,10 +50,9 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     PORT: port,
     DATABASE_URL: options.databaseUrl,
   });
-  const context = await createContext(settings, options.overrides);
+  const context = await createContext(settings, { ocrWorkerScript: SOURCE_OCR_WORKER, ...options.overrides });
   const workers = await startWorkers(context);
   const app = await buildServer(context, options);
-  await app.listen({ host: settings.HOST, port: settings.PORT });
 
   async function closeServer(): Promise<void> {
     await Promise.all([app.close(), workers.stop()]);
@@ -52,5 +60,8 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     await standIns.close();
   }
 
-  return { url, app, context, standIns, close: closeServer };
+  const server = { url, app, context, standIns, close: closeServer };
+  await options.seedData?.(server);
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+  return server;
 }

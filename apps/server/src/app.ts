@@ -10,12 +10,16 @@ import {
 } from 'fastify-type-provider-zod';
 import { registerAccessControl } from './accounts/access-control';
 import { registerAccountFeatures } from './account-features';
+import { registerAnalysisRoutes } from './analysis/routes';
 import { registerAssociationRoutes } from './app-links/association-routes';
+import { registerMenuPageRoute } from './app-links/menu-page-route';
 import type { ServerContext } from './context';
 import type { AppInstance } from './http/app-instance';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerInputGuard } from './http/input-guard';
 import { RequestLogController } from './http/request-log';
+import { registerMenuRoutes } from './menus/routes';
+import { registerOcrRoutes } from './ocr/routes';
 import { registerRequestMetrics } from './operation/metrics';
 import { registerOperationRoutes } from './operation/routes';
 import { registerOwnerFeatures } from './owner-features';
@@ -59,6 +63,10 @@ export async function buildServer(context: ServerContext, options: ServerOptions
     await registerAccessControl(api, context);
     registerOperationRoutes(api, context);
     registerAssociationRoutes(api, context);
+    registerMenuPageRoute(api, context);
+    registerMenuRoutes(api, context);
+    registerAnalysisRoutes(api, context);
+    await api.register(registerOcrRoutes, { context });
     await registerAccountFeatures(api, context);
     await registerOwnerFeatures(api, context);
   });

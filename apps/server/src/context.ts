@@ -1,9 +1,11 @@
+import { loadModels, type Models } from '@menu/models';
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
 import { createAccountDependencies, type AccountDependencies } from './accounts/dependencies';
 import { systemClock, type Clock } from './clock';
 import { createDatabase, type Database } from './database/database';
 import { createLogger } from './logger';
+import { BUNDLED_OCR_WORKER, type OcrWorkerScript } from './ocr/ocr-pool';
 import { createMetricsRegistry } from './operation/metrics';
 import type { Settings } from './settings';
 
@@ -13,6 +15,8 @@ export interface CoreDependencies {
   logger: Logger;
   database: Database;
   metrics: Registry;
+  models: Models;
+  ocrWorkerScript: OcrWorkerScript;
 }
 
 export type ServerContext = CoreDependencies & AccountDependencies;
@@ -31,6 +35,8 @@ export async function createContext(
     clock: overrides.clock ?? systemClock,
     database,
     metrics: createMetricsRegistry(database),
+    models: overrides.models ?? (await loadModels()),
+    ocrWorkerScript: BUNDLED_OCR_WORKER,
   };
   return { ...core, ...(await createAccountDependencies(core)), ...overrides };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { AccountErrorCode } from './accounts/error-codes';
+import type { OcrErrorCode } from './ocr/ocr-api';
 import type { RestaurantErrorCode } from './restaurants/error-codes';
 
 /** The codes that this version of the server sends. A code never changes its meaning. */
@@ -14,6 +15,7 @@ export type ErrorCode =
   | 'menu_not_found'
   | 'language_not_detected'
   | AccountErrorCode
+  | OcrErrorCode
   | RestaurantErrorCode;
 
 export const errorResponseSchema = z.object({

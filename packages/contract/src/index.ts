@@ -6,5 +6,6 @@ export * from './menus/menu-api';
 export * from './menus/menu-code';
 export * from './menus/menu-limits';
 export * from './menus/translate-dish';
+export * from './ocr/ocr-api';
 export * from './profile';
 export * from './restaurants';

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@menu/contract';
 
-interface ApiErrorOptions {
+interface ApiErrorOptions extends ErrorOptions {
   details?: unknown;
   retryAfterSeconds?: number;
 }
@@ -13,6 +13,6 @@ export class ApiError extends Error {
     message: string,
     readonly options: ApiErrorOptions = {},
   ) {
-    super(message);
+    super(message, options);
   }
 }

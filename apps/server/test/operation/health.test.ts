@@ -1,12 +1,8 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { sendRequest } from '../../../../dev/server/send-request';
-import { startTestServer } from '../../../../dev/server/test-server';
+import { registerSuiteServer } from '../suite-server';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = registerSuiteServer();
 
 test.each(['/health', '/health/live'])('%s answers 200 without a token', async (path) => {
   expect(await sendRequest(server, 'GET', path)).toMatchObject({ status: 200, body: { status: 'ok' } });
