@@ -24,6 +24,7 @@ export * from './languages';
 export { LEXICON_VERSION } from './lexicon-version';
 export { foldPhrase, removeAccents } from './lexicon/fold-text';
 export { getFoodName } from './lexicon/food-names';
+export { matchTerms, type Term } from './lexicon/match-terms';
 export { findFoodIds, type FoodSuggestion, searchFoods } from './lexicon/search-foods';
 export * from './restrictions';
 export { capitaliseText } from './translation/capitalise-text';

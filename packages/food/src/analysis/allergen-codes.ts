@@ -20,9 +20,13 @@ function findCodeFoodId(code: string, { allergenNumbers }: Grammar): string | un
   return allergenNumbers && getOwnValue(allergenNumbers, code);
 }
 
+export function isSingleLetter({ start, end }: Term, text: string): boolean {
+  return end - start === 1 && /[a-zａ-ｚ]/i.test(text.charAt(start));
+}
+
 function isCodeTerm(term: Term | undefined, text: string): boolean {
-  if (term?.type === 'number') return true;
-  return term !== undefined && term.end - term.start === 1 && /[a-zａ-ｚ]/i.test(text.charAt(term.start));
+  if (!term || term.type === 'separator') return false;
+  return term.type === 'number' || isSingleLetter(term, text);
 }
 
 function isCodeSeparator(term: Term | undefined): boolean {

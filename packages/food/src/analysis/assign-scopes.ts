@@ -74,6 +74,12 @@ export function isQualified(terms: readonly Term[], index: number): boolean {
   return sentenceIndices.some((next) => QUALIFYING_MARKERS.includes(terms[next]?.marker));
 }
 
+/** In text without spaces an unknown run can span several words, and a negation reaches only one. */
+function isNegatable(term: Term | undefined, markerTerm: Term | undefined): boolean {
+  if (term?.type !== 'unknown') return term?.type === 'known';
+  return term.start !== markerTerm?.end && term.end !== markerTerm?.start;
+}
+
 /** The adjacent term is negated, as are those that "or" joins to it. Those that "and" joins are ambiguous. */
 function assignNegation(scopes: Scope[], terms: readonly Term[], index: number, direction: Direction): void {
   const skipArticles = (start: number): number => {
@@ -86,7 +92,7 @@ function assignNegation(scopes: Scope[], terms: readonly Term[], index: number, 
   if (direction === -1 && isComposite && !isAllergenName(terms[objectIndex])) return;
 
   let scope: Scope = isQualified(terms, index) ? 'may_contain' : 'negated';
-  while (terms[objectIndex]?.type === 'known') {
+  while (isNegatable(terms[objectIndex], terms[index])) {
     scopes[objectIndex] = scope;
     const conjunction = terms[objectIndex + direction]?.marker;
     if (conjunction !== 'and' && conjunction !== 'or') return;
@@ -115,7 +121,10 @@ export function assignScopes(terms: readonly Term[]): Scope[] {
       case 'contains_suffix': {
         // The verb also closes "kann Spuren von Ei enthalten", whose scope is already assigned.
         const indices = listAllergenIndices(terms, index, direction);
-        return assignScope(indices.filter((next) => scopes[next] === 'named'), 'declared');
+        return assignScope(
+          indices.filter((next) => scopes[next] === 'named'),
+          'declared',
+        );
       }
       case 'may_contain':
       case 'may_contain_suffix':

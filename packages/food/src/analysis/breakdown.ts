@@ -1,8 +1,8 @@
 import { getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
-import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
+import { getFoodEntry, getIdentityIds, isKindOf } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import { memoise } from '../memoise';
-import { listDescendantPhrases, listNamedIds, type Phrase } from './parse-phrases';
+import type { Phrase } from './parse-phrases';
 
 /** A summary lists the main ingredients; only a full list includes these. */
 const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar'];
@@ -17,45 +17,52 @@ export function isFullList(foodIds: readonly string[]): boolean {
   return foodIds.some(isMinorIngredient);
 }
 
-function listFoodIds(phrase: Phrase): string[] {
-  return listNamedIds(phrase).filter((foodId) => !isMenuWord(foodId));
+/** Appends the foods of each phrase and of its descendants, one list per phrase. */
+function collectFoodLists(phrases: readonly Phrase[], foodLists: string[][]): string[][] {
+  for (const { foodIds, children } of phrases) {
+    if (foodIds.length > 0) foodLists.push(foodIds);
+    collectFoodLists(children, foodLists);
+  }
+  return foodLists;
 }
 
+/** A simple derivative counts as its raw material: "whey powder" has milk as its source. */
 export function isSourceOf(sourceId: string, productId: string): boolean {
-  return hasCommonId(getIdentityIds(sourceId), getFoodEntry(productId).sources ?? []);
+  const { sources } = getFoodEntry(productId);
+  if (!sources) return false;
+  const materialIds = getComposition(sourceId).isComposite
+    ? getIdentityIds(sourceId)
+    : getCertainIds(sourceId);
+  return hasCommonId(materialIds, sources);
 }
 
-/** Whether `ingredientIds` has each allergen that the food must have, or a substitute for it. */
-export function coversRequiredAllergens(foodId: string, ingredientIds: readonly string[]): boolean {
-  return getCertainAllergens(foodId).every((allergen) => {
-    const acceptedIds = [allergen, ...(getFoodEntry(allergen).substitutes ?? [])];
-    return ingredientIds.some((ingredientId) => hasCommonId(getCertainIds(ingredientId), acceptedIds));
-  });
+/** The allergens that the food must have and that no ingredient supplies. */
+export function listMissingAllergens(foodId: string, ingredientIds: readonly string[]): string[] {
+  return getCertainAllergens(foodId).filter(
+    (allergen) => !ingredientIds.some((id) => getCertainIds(id).includes(allergen)),
+  );
+}
+
+export function hasSubstitute(allergen: string, ingredientIds: readonly string[]): boolean {
+  return ingredientIds.some((id) => hasCommonId(getCertainIds(id), getFoodEntry(allergen).substitutes ?? []));
 }
 
 /** The foods in the phrase's brackets when those read as a full ingredient list, otherwise undefined. */
 export function findBreakdownIds(phrase: Phrase): string[] | undefined {
-  if (phrase.children.length === 0) return undefined;
-  const foodLists = listDescendantPhrases(phrase)
-    .map(listFoodIds)
-    .filter((foodIds) => foodIds.length > 0);
+  const foodLists = collectFoodLists(phrase.children, []);
   if (foodLists.length < MIN_BREAKDOWN_LENGTH) return undefined;
-  const foodIds = foodLists.flat();
+  const foodIds = ([] as string[]).concat(...foodLists);
   return isFullList(foodIds) ? foodIds : undefined;
 }
 
 /** Whether the brackets state the kind or the source of a general word: "nuts (almonds)", "oil (rapeseed)". */
 export function findBracketRelation(foodId: string, phrase: Phrase): 'kind' | 'source' | undefined {
-  if (phrase.children.length === 0) return undefined;
   const children = phrase.hasColon ? phrase.children.slice(0, 1) : phrase.children;
-  const foodLists = children.map(listFoodIds).filter((foodIds) => foodIds.length > 0);
+  const foodLists = children.map(({ foodIds }) => foodIds).filter((foodIds) => foodIds.length > 0);
   if (foodLists.length === 0) return undefined;
 
-  const isMadeFromSource = (childId: string): boolean =>
-    isSourceOf(childId, foodId) ||
-    (!getComposition(childId).isComposite && getCertainIds(childId).some((id) => isSourceOf(id, foodId)));
   const isStatedByAll = (isMatch: (childId: string) => boolean): boolean =>
     foodLists.every((childIds) => childIds.some((childId) => childId !== foodId && isMatch(childId)));
-  if (isStatedByAll(isMadeFromSource)) return 'source';
+  if (isStatedByAll((childId) => isSourceOf(childId, foodId))) return 'source';
   return isStatedByAll((childId) => isKindOf(childId, foodId)) ? 'kind' : undefined;
 }

@@ -1,12 +1,12 @@
 import type { TextSpan } from '../facts/dish-facts';
 import { isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
-import { getGrammar } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
 import { type ComponentReference, findComponentReferences, listUsedComponents } from './components';
 import type { Component, DishInput } from './dish-input';
-import { applyBreakdown, findMentions, type Mentions } from './find-mentions';
+import { findMentions, type Mention, type Mentions } from './find-mentions';
 import type { Phrase } from './parse-phrases';
+import { applyBreakdown } from './resolve-composition';
 
 /** One field of a dish, or one ingredient of a component that the dish uses. */
 export interface ParsedText extends Mentions {
@@ -43,18 +43,17 @@ function coversPhrase({ start, end }: ComponentReference, phrase: Phrase | undef
 }
 
 function applyComponent(
-  mentions: Mentions,
+  { text, foods, unknowns }: ParsedText,
   reference: ComponentReference,
   ingredientIds: readonly string[],
+  language: LanguageCode,
 ): void {
-  const isCovered = (mention: { start: number; end: number; phrase: Phrase | undefined }): boolean =>
-    mention.start >= reference.start &&
-    mention.end <= reference.end &&
-    coversPhrase(reference, mention.phrase);
-  for (const mention of mentions.unknowns.filter(isCovered)) mention.isExplained = true;
-  for (const mention of mentions.foods.filter(isCovered)) {
-    if (mention.kind === 'named')
-      mention.composition = applyBreakdown(mention.foodId, ingredientIds) ?? mention.composition;
+  const isCovered = ({ start, end, phrase }: Mention): boolean =>
+    start >= reference.start && end <= reference.end && coversPhrase(reference, phrase);
+  for (const mention of unknowns.filter(isCovered)) mention.isExplained = true;
+  for (const mention of foods.filter((candidate) => candidate.kind === 'named' && isCovered(candidate))) {
+    const food = { foodId: mention.foodId, quote: text.slice(mention.start, mention.end), language };
+    mention.composition = applyBreakdown(food, ingredientIds) ?? mention.composition;
   }
 }
 
@@ -66,7 +65,7 @@ function parseText(
   context: DishContext,
 ): ParsedText {
   const terms = matchTerms(text, context.language);
-  const { foods, unknowns } = findMentions(text, terms, getGrammar(context.language));
+  const { foods, unknowns } = findMentions(text, terms, context.language);
   const { field, index } = location;
   const parsedText = { text, field, index, componentSpan: location.componentSpan, foods, unknowns };
   context.parsedTexts.push(parsedText);
@@ -83,7 +82,7 @@ function parseText(
       ingredientIds = listNamedFoodIds(parsedIngredients);
       context.ingredientIdsByComponent.set(component, ingredientIds);
     }
-    if (ingredientIds.length > 0) applyComponent(parsedText, reference, ingredientIds);
+    if (ingredientIds.length > 0) applyComponent(parsedText, reference, ingredientIds, context.language);
   }
   return parsedText;
 }

@@ -1,4 +1,5 @@
 import type { MarkerId } from '../data/data-schemas';
+import { isMenuWord } from '../graph/food-graph';
 import type { Term } from '../lexicon/match-terms';
 import { assignScopes, type Scope } from './assign-scopes';
 
@@ -12,10 +13,14 @@ export interface ScopedTerm {
 /** A noun phrase: the terms between two separators or connectives. */
 export interface Phrase {
   terms: ScopedTerm[];
+  /** The foods that `terms` name as present, without menu words. */
+  foodIds: string[];
   /** The phrases in the brackets that follow this one, or after its colon. */
   children: Phrase[];
   /** The children follow a colon, so the end of their list is not marked. */
   hasColon: boolean;
+  /** The phrase is in brackets directly before a colon: "substitute (Acme): rice". */
+  isLabelNote: boolean;
   /** The connective that introduces this phrase or the list that it belongs to. */
   connective: MarkerId | undefined;
 }
@@ -30,6 +35,9 @@ interface PhraseList {
 /** Deeper brackets are read as separators. */
 const MAX_NESTING_DEPTH = 12;
 
+/** A longer run of words is divided, which bounds the work per phrase. */
+const MAX_PHRASE_TERM_COUNT = 24;
+
 // prettier-ignore
 const PHRASE_INTERNAL_MARKERS = new Set<MarkerId | undefined>([
   undefined, 'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix',
@@ -41,7 +49,14 @@ function createPhraseList(phrases: Phrase[], isColonList: boolean): PhraseList {
 
 function getOpenPhrase(list: PhraseList): Phrase {
   if (!list.openPhrase) {
-    list.openPhrase = { terms: [], children: [], hasColon: false, connective: list.connective };
+    list.openPhrase = {
+      terms: [],
+      foodIds: [],
+      children: [],
+      hasColon: false,
+      isLabelNote: false,
+      connective: list.connective,
+    };
     list.phrases.push(list.openPhrase);
   }
   return list.openPhrase;
@@ -56,7 +71,12 @@ function appendTerm(list: PhraseList, scopedTerm: ScopedTerm): void {
   }
   // A word after a closed bracket starts a new phrase, so the bracket cannot become its breakdown.
   if (list.openPhrase?.children.length) list.openPhrase = undefined;
-  getOpenPhrase(list).terms.push(scopedTerm);
+  if (list.openPhrase?.terms.length === MAX_PHRASE_TERM_COUNT) list.openPhrase = undefined;
+  const phrase = getOpenPhrase(list);
+  phrase.terms.push(scopedTerm);
+  for (const { foodId } of foods) {
+    if (scopedTerm.scope === 'named' && !isMenuWord(foodId)) phrase.foodIds.push(foodId);
+  }
 }
 
 /** Builds the tree of phrases. Unbalanced brackets lose no term. */
@@ -73,6 +93,8 @@ export function parsePhrases(terms: readonly Term[]): Phrase[] {
     }
     const parentPhrase = getOpenPhrase(list);
     parentPhrase.hasColon ||= isColonList;
+    if (isColonList && parentPhrase.children.length === 1)
+      parentPhrase.children.forEach((child) => (child.isLabelNote = true));
     enclosingLists.push(list);
     list = createPhraseList(parentPhrase.children, isColonList);
   };
@@ -112,17 +134,4 @@ export function parsePhrases(terms: readonly Term[]): Phrase[] {
     }
   });
   return rootList.phrases;
-}
-
-/** The ids of the foods and menu words that the phrase itself names as present. */
-export function listNamedIds(phrase: Phrase): string[] {
-  const foodIds: string[] = [];
-  for (const { term, scope } of phrase.terms) {
-    if (scope === 'named') for (const { foodId } of term.foods) foodIds.push(foodId);
-  }
-  return foodIds;
-}
-
-export function listDescendantPhrases(phrase: Phrase): Phrase[] {
-  return phrase.children.flatMap((child) => [child, ...listDescendantPhrases(child)]);
 }

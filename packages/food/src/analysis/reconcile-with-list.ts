@@ -1,8 +1,8 @@
 import { type Composition, omitEmptyFields } from '../graph/composition';
-import { isKindOf, isMenuWord } from '../graph/food-graph';
+import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import { removeDuplicates } from '../graph/id-lists';
 import { createLazyGetter } from '../memoise';
-import { isAllergenCode } from '../restrictions';
+import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
 import { isFullList } from './breakdown';
 import type { FoodMention } from './find-mentions';
 import { listNamedFoodIds, type ParsedText } from './parse-dish-texts';
@@ -14,6 +14,9 @@ export interface IngredientList {
 }
 
 const MIN_RECIPE_LENGTH = 3;
+
+/** A list of this many different foods, with minor ones among them, is taken to omit nothing. */
+const MIN_EXHAUSTIVE_LENGTH = 10;
 
 export function summariseIngredientList(ingredientTexts: readonly ParsedText[]): IngredientList {
   const getCertainIds = createLazyGetter(() => {
@@ -46,8 +49,18 @@ export function reconcileWithList({ foodId, composition }: FoodMention, list: In
   const describesWholeDish = isMenuWord(foodId) || isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink');
   if (!describesWholeDish || list.foodIds.length < MIN_RECIPE_LENGTH) return composition;
   if (!always.filter(isAllergenCode).every((id) => list.getCertainIds().has(id))) return composition;
-  if (isFullList(list.foodIds)) return omitEmptyFields({ is, always });
-  return omitEmptyFields({ is, always, often, claimedFree, unspecified: composition.unspecified });
+  if (!isFullList(list.foodIds)) {
+    return omitEmptyFields({ is, always, often, claimedFree, unspecified: composition.unspecified });
+  }
+  const mayOmitIngredients = list.foodIds.length < MIN_EXHAUSTIVE_LENGTH && isSpecificDish(foodId);
+  const unverified = mayOmitIngredients ? often?.filter((id) => TRACKED_FOOD_IDS.includes(id)) : undefined;
+  return omitEmptyFields({ is, always, unverified });
+}
+
+/** "Pad thai" implies one recipe; "soup", a direct child of `dish`, implies none. */
+function isSpecificDish(foodId: string): boolean {
+  const { is = [], unverified = [] } = getFoodEntry(foodId);
+  return !isMenuWord(foodId) && !(is.includes('dish') && unverified.includes('all'));
 }
 
 /** A heading suggests its own food. What that often contains matters only where no list says better. */

@@ -8,7 +8,7 @@ import {
   listOftenConstituentIds,
   omitEmptyFields,
 } from '../graph/composition';
-import { getFoodEntry, getIdentityIds } from '../graph/food-graph';
+import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
 import { memoise } from '../memoise';
 import { TRACKED_FOOD_IDS } from '../restrictions';
@@ -28,6 +28,12 @@ export const getIdentityComposition = memoise((foodId: string): Composition => (
 export const getCertainComposition = memoise((foodId: string): Composition => {
   const { is, always } = getComposition(foodId);
   return omitEmptyFields({ is, always });
+});
+
+/** Everything certain in the food, as merely possible. */
+export const getPossibleComposition = memoise((foodId: string): Composition => {
+  const { is = [], always = [], often = [] } = getComposition(foodId);
+  return omitEmptyFields({ often: [...is.filter((id) => !isMenuWord(id)), ...always, ...often] });
 });
 
 /** A named source replaces a product's raw material ("rice flour"), but not a whole recipe ("chickpea pasta"). */

@@ -1,7 +1,13 @@
 import type { Grammar } from '../data/data-schemas';
-import { isMenuWord } from '../graph/food-graph';
+import { getFoodEntry, isMenuWord } from '../graph/food-graph';
 import { isSourceOf } from './breakdown';
 import type { ScopedTerm } from './parse-phrases';
+
+/** A word such as "juice" or "protein", which implies no food of its own. */
+function isBareProductWord(foodId: string): boolean {
+  const { sources, is, always } = getFoodEntry(foodId);
+  return sources !== undefined && !is && !always;
+}
 
 /** `neighbours` is ordered outwards from the product word. Only the nearest food can be its source. */
 function isNearestFoodSource(
@@ -14,7 +20,8 @@ function isNearestFoodSource(
     if (term.type === 'unknown' || scope === 'negated' || term.marker === 'flavoured') return false;
     if (term.marker === 'of' || term.marker === 'of_suffix') canModify = true;
     const foods = term.foods.filter(({ foodId }) => !isMenuWord(foodId));
-    if (foods.length > 0) {
+    // In "carrot juice concentrate" both product words have the same source.
+    if (foods.some(({ foodId }) => !isBareProductWord(foodId))) {
       return foods.some(
         ({ foodId, isModifier }) => (canModify || isModifier) && isSourceOf(foodId, productId),
       );

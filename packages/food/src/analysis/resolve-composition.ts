@@ -1,0 +1,76 @@
+import { type Composition, getCertainAllergens, getComposition } from '../graph/composition';
+import { getFoodEntry } from '../graph/food-graph';
+import { subtractIds } from '../graph/id-lists';
+import type { LanguageCode } from '../languages';
+import { getGrammar } from '../lexicon/load-dictionary';
+import { matchSubterms } from '../lexicon/match-terms';
+import { findBracketRelation, findBreakdownIds, hasSubstitute, listMissingAllergens } from './breakdown';
+import type { Phrase } from './parse-phrases';
+import {
+  applyClaim,
+  type Claim,
+  getCertainComposition,
+  getIdentityComposition,
+  getSourcedComposition,
+} from './refine-composition';
+import { hasSourceModifier } from './source-modifier';
+
+/** A food as one text spells it. */
+export interface FoodOccurrence {
+  foodId: string;
+  quote: string;
+  language: LanguageCode;
+}
+
+/** The allergens that the name itself spells out, such as eggs in "egg pasta". Nothing can cancel these. */
+function listSpelledAllergens({ quote, language }: FoodOccurrence): string[] {
+  return matchSubterms(quote, language)
+    .flatMap(({ foods }) => foods)
+    .filter(({ foodId }) => !getComposition(foodId).isComposite)
+    .flatMap(({ foodId }) => getCertainAllergens(foodId));
+}
+
+/**
+ * The composition of a food whose ingredients are listed; undefined when the list lacks something that the food
+ * must have. A breakdown replaces the recipe of a composite food. A simple food keeps what it is made from.
+ */
+export function applyBreakdown(
+  food: FoodOccurrence,
+  ingredientIds: readonly string[],
+): Composition | undefined {
+  const isReplaced = (allergen: string): boolean =>
+    hasSubstitute(allergen, ingredientIds) && !listSpelledAllergens(food).includes(allergen);
+  if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
+  const { isComposite } = getComposition(food.foodId);
+  return isComposite ? getIdentityComposition(food.foodId) : getCertainComposition(food.foodId);
+}
+
+function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: number): Composition {
+  const { foodId, language } = food;
+  if (getFoodEntry(foodId).sources && hasSourceModifier(foodId, phrase.terms, index, getGrammar(language))) {
+    return getSourcedComposition(foodId);
+  }
+  if (phrase.children.length === 0) return getComposition(foodId);
+
+  const bracketRelation = findBracketRelation(foodId, phrase);
+  if (bracketRelation === 'source') return getSourcedComposition(foodId);
+  if (bracketRelation === 'kind') return getCertainComposition(foodId);
+  const breakdownIds = findBreakdownIds(phrase);
+  return (breakdownIds && applyBreakdown(food, breakdownIds)) ?? getComposition(foodId);
+}
+
+/** The composition of the food at `phrase.terms[index]`, refined by its modifiers, brackets and claims. */
+export function resolveComposition(
+  food: FoodOccurrence,
+  phrase: Phrase,
+  index: number,
+  claim: Claim | undefined,
+): Composition {
+  const composition = applyPhraseStructure(food, phrase, index);
+  if (!claim) return composition;
+  const protectedIds = claim.isImitation || !composition.isComposite ? [] : listSpelledAllergens(food);
+  return applyClaim(food.foodId, composition, {
+    ...claim,
+    freeFromIds: subtractIds(claim.freeFromIds, protectedIds),
+  });
+}
