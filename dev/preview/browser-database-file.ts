@@ -1,24 +1,26 @@
-import initialiseSqlite from '@sqlite.org/sqlite-wasm';
-import sqliteWasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { Asset } from 'expo-asset';
+import initialiseSqlite from 'sql.js';
+import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { DatabaseFile } from '../../apps/mobile/src/storage/sql-connection';
 import { createWasmSqlConnection } from '../app/wasm-sql-connection';
 
-/** The package's types omit the Emscripten options that its loader accepts. */
-type SqliteLoader = (options: { locateFile: () => string }) => ReturnType<typeof initialiseSqlite>;
+const STORAGE_KEY = 'database';
 
-const loadSqlite: SqliteLoader = initialiseSqlite;
-
-function listDatabaseKeys(): string[] {
-  return Object.keys(localStorage).filter((key) => key.startsWith('kvvfs-local-'));
+function readBytes(): Uint8Array {
+  return Uint8Array.from(localStorage.getItem(STORAGE_KEY) ?? '', (character) => character.charCodeAt(0));
 }
 
-/** SQLite on localStorage, unencrypted. */
+function writeBytes(bytes: Uint8Array): void {
+  localStorage.setItem(STORAGE_KEY, Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+}
+
+/** An in-memory database that is copied, unencrypted, to localStorage after each write. */
 export const browserDatabaseFile: DatabaseFile = {
-  isCreated: () => listDatabaseKeys().length > 0,
-  deleteFile: () => listDatabaseKeys().forEach((key) => localStorage.removeItem(key)),
+  isCreated: () => localStorage.getItem(STORAGE_KEY) !== null,
+  deleteFile: () => localStorage.removeItem(STORAGE_KEY),
   async openConnection() {
-    const sqlite = await loadSqlite({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
-    return createWasmSqlConnection(new sqlite.oo1.JsStorageDb('local'));
+    const sqlite = await initialiseSqlite({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
+    const database = new sqlite.Database(readBytes());
+    return createWasmSqlConnection(database, () => writeBytes(database.export()));
   },
 };

@@ -20,7 +20,7 @@ export class FakeDatabaseFile implements DatabaseFile {
 
   async openConnection(encryptionKeyHex: string) {
     if (!this.isCreated()) {
-      this.database = new globalThis.nodeRuntime.sqlite.oo1.DB(':memory:');
+      this.database = new globalThis.nodeRuntime.sqlite.Database();
       this.encryptionKeyHex = encryptionKeyHex;
     }
     if (encryptionKeyHex !== this.encryptionKeyHex) throw new Error('SQLITE_NOTADB: file is not a database');
