@@ -9,12 +9,14 @@ const CHROMIUM_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
-/** Launches the system's Chromium with a camera that shows the Y4M file at `videoPath`. */
-export function launchChromium(videoPath: string): Promise<Browser> {
+/** Launches the system's Chromium. With `videoPath`, it has a camera that shows that Y4M file. */
+export function launchChromium(videoPath?: string): Promise<Browser> {
   const executablePath = process.env.CHROMIUM_PATH ?? CHROMIUM_PATHS.find(existsSync);
   if (!executablePath) throw new Error('Chromium was not found: install it, or set CHROMIUM_PATH.');
   return chromium.launch({
     executablePath,
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
+    args: videoPath
+      ? ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`]
+      : [],
   });
 }

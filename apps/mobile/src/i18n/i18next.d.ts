@@ -4,6 +4,7 @@ import type common from './locales/en/common.json';
 import type home from './locales/en/home.json';
 import type loyalty from './locales/en/loyalty.json';
 import type menu from './locales/en/menu.json';
+import type names from './locales/en/names.json';
 import type owner from './locales/en/owner.json';
 import type paper from './locales/en/paper.json';
 import type profile from './locales/en/profile.json';
@@ -18,6 +19,7 @@ declare module 'i18next' {
       home: typeof home;
       loyalty: typeof loyalty;
       menu: typeof menu;
+      names: typeof names;
       owner: typeof owner;
       paper: typeof paper;
       profile: typeof profile;

@@ -6,7 +6,7 @@ import type { Option } from '../ui';
 
 /** Returns a function that names a language in the display language. An unsupported tag is returned as is. */
 export function useLanguageName(): (languageTag: string) => string {
-  const { t } = useTranslation();
+  const { t } = useTranslation('names');
   return useCallback(
     (languageTag) => {
       const language = resolveLanguage(languageTag);

@@ -33,12 +33,17 @@ export function createFormatters(locale: string): Formatters {
   };
 }
 
+const formattersByLocale = new Map<string, Formatters>();
+
 /** Formats in the display language, with the device's region when the device lists that language. */
 export function useFormatters(): Formatters {
   const language = useLanguage();
   const { localization } = useServices();
   return useMemo(() => {
-    const deviceTag = localization.listLanguageTags().find((tag) => resolveLanguage(tag) === language);
-    return createFormatters(deviceTag ?? language);
+    const locale =
+      localization.listLanguageTags().find((tag) => resolveLanguage(tag) === language) ?? language;
+    const formatters = formattersByLocale.get(locale) ?? createFormatters(locale);
+    formattersByLocale.set(locale, formatters);
+    return formatters;
   }, [language, localization]);
 }

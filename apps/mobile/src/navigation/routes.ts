@@ -14,7 +14,7 @@ type DinerRoutes = {
   /** `menuId` is a restaurant's menu code, or the id of a paper menu. */
   Menu: { menuId: string };
   DishDetail: { menuId: string; dishId: string };
-  StaffQuestion: { menuId: string; dishId: string; itemKey: string };
+  StaffQuestion: { menuId: string; dishId: string; questionId: string };
   WaiterCard: { language?: string } | undefined;
   EmergencyCard: { language?: string } | undefined;
   Profile: undefined;

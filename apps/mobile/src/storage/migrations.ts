@@ -17,11 +17,12 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE staff_answers (
       menu_id TEXT NOT NULL,
       dish_id TEXT NOT NULL,
+      question_id TEXT NOT NULL,
       item_key TEXT NOT NULL,
       menu_version INTEGER NOT NULL,
       answer TEXT NOT NULL,
       answered_at INTEGER NOT NULL,
-      PRIMARY KEY (menu_id, dish_id, item_key)
+      PRIMARY KEY (menu_id, dish_id, question_id)
     )`,
   ],
 ];

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { BORDER_RADIUS, createStyles, SPACING, useTheme, type Tone } from './theme';
@@ -57,6 +57,11 @@ export function Chip({ label, onPress, role = 'button', isChecked, icon }: ChipP
   );
 }
 
+/** The chips wrap, so long translations stay whole. */
+export function ChipGroup(props: ViewProps): ReactElement {
+  return <View {...props} style={useStyles().group} />;
+}
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -70,16 +75,15 @@ interface RadioChipsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One choice among a few. The chips wrap, so long translations stay whole. */
+/** One choice among a few. */
 export function RadioChips<Value extends string | number>({
   label,
   options,
   value,
   onChange,
 }: RadioChipsProps<Value>): ReactElement {
-  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <ChipGroup role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -89,7 +93,7 @@ export function RadioChips<Value extends string | number>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
 

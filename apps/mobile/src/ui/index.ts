@@ -1,7 +1,7 @@
 export { AllergenIcon, getAllergenIconPath } from './allergen-icon';
 export { Banner, ErrorBanner, type Action } from './banner';
 export { Button, IconButton } from './button';
-export { Badge, Chip, RadioChips, type Option } from './chip';
+export { Badge, Chip, ChipGroup, RadioChips, type Option } from './chip';
 export { DirectionContext, LanguageView, useDirection } from './direction';
 export { FormField } from './form-field';
 export { Icon, type IconComponent } from './icon';

@@ -53,6 +53,7 @@ export function DotLeader(): ReactElement {
 
 interface SectionProps {
   title: string;
+  titleVariant?: 'heading' | 'title';
   /** A control beside the title. */
   action?: ReactNode;
   /** The space between children. List rows need none. */
@@ -60,12 +61,18 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-export function Section({ title, action, gap, children }: SectionProps): ReactElement {
+export function Section({
+  title,
+  titleVariant = 'heading',
+  action,
+  gap,
+  children,
+}: SectionProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.section}>
       <Row gap="md">
-        <Text role="heading" variant="heading" color="primary">
+        <Text role="heading" variant={titleVariant} color="primary">
           {title}
         </Text>
         <View style={styles.sectionDivider} />

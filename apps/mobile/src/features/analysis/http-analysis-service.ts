@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { ApiClient, JsonRequest } from '../../api/api-client';
 import type { AnalysisService } from './analysis-service';
 
-const MAX_CONCURRENT_REQUESTS = 3;
+export const MAX_CONCURRENT_REQUESTS = 3;
 const ANALYSIS_TIMEOUT_MS = 15_000;
 
 export function createHttpAnalysisService(apiClient: ApiClient): AnalysisService {

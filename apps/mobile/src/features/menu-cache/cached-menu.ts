@@ -1,4 +1,5 @@
 import { menuDishSchema, menuResponseSchema } from '@menu/contract';
+import { paperSourceSchema } from '@menu/paper-menu';
 import { z } from 'zod';
 
 const PAPER_MENU_ID_PREFIX = 'paper:';
@@ -24,8 +25,10 @@ export const cachedMenuSchema = menuContentSchema.extend({
   id: z.string(),
   /** Covers the menu version, the analyser version and the language. */
   etag: z.string().optional(),
-  /** The text from which a paper menu was parsed. */
-  sourceText: z.string().optional(),
+  /** The server has reported that the menu no longer exists. */
+  isWithdrawn: z.boolean().optional(),
+  /** The lines from which a paper menu was parsed. */
+  paperSource: paperSourceSchema.optional(),
 });
 
 export type CachedDish = z.infer<typeof cachedDishSchema>;
@@ -49,6 +52,7 @@ export function getSourceLanguage(menu: CachedMenu): string {
 
 /** A negative age means that the clock was changed, so the true age is unknown. */
 export function isMenuStale(menu: CachedMenu, currentTime: number): boolean {
+  if (menu.isWithdrawn) return true;
   const cacheAgeMs = currentTime - menu.confirmedAt;
   return !isPaperMenuId(menu.id) && (cacheAgeMs > MAX_CACHE_AGE_MS || cacheAgeMs < -CLOCK_TOLERANCE_MS);
 }

@@ -5,6 +5,7 @@ import type { CachedMenu } from './cached-menu';
 import { selectMenu, selectMenuSummaries, type MenuSummary } from './menu-table';
 
 export const RECENT_MENUS_QUERY_KEY = ['recent-menus'];
+export const RECENT_MENUS_PAGE_SIZE = 4;
 
 export function createMenuQueryOptions(
   connection: SqlConnection,
@@ -22,11 +23,12 @@ export function useCachedMenuQuery(menuId: string): UseQueryResult<CachedMenu | 
   return useQuery(createMenuQueryOptions(useStorage().connection, menuId));
 }
 
-export function useRecentMenusQuery(limit: number): UseQueryResult<MenuSummary[]> {
+/** Reads one row more than `visibleCount`, which tells the caller that further rows exist. */
+export function useRecentMenusQuery(visibleCount: number): UseQueryResult<MenuSummary[]> {
   const { connection } = useStorage();
   return useQuery({
-    queryKey: [...RECENT_MENUS_QUERY_KEY, limit],
-    queryFn: () => selectMenuSummaries(connection, limit),
+    queryKey: [...RECENT_MENUS_QUERY_KEY, visibleCount],
+    queryFn: () => selectMenuSummaries(connection, visibleCount + 1),
     staleTime: Infinity,
     placeholderData: keepPreviousData,
   });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AllergenIcon, Banner, Button, Column, Divider, Row, Screen, Text } from '../../ui';
 import { OnboardingSignInButton } from '../accounts/entry-points';
-import { StatusBadge } from '../menu/status-badge';
+import { StatusBadge } from '../rating/status-badge';
 import { OwnerEntryRow } from '../owner/entry-points';
 import { DisplayLanguageRow } from '../settings/display-language-row';
 import { useCompleteOnboarding } from './use-complete-onboarding';

@@ -8,6 +8,8 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_CODES).optional(),
   /** Lists exclusions, so that a person who arrives by sync is included by default. */
   excludedPeople: z.object({ personIds: z.array(z.string()), changedAt: z.number() }).optional(),
+  /** The language last chosen for the cards that staff read. */
+  staffLanguage: z.object({ language: z.string(), changedAt: z.number() }).optional(),
   /** ISO 3166-1 alpha-2. */
   emergencyCountry: z.string().optional(),
   /** The layout direction for which the app last restarted. */

@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import List from 'lucide-react-native/icons/list';
@@ -7,19 +8,18 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type IconComponent, type Tone } from '../../ui';
+import type { DishStatus } from './rate-dish';
 
-/** `listed` is green for an empty profile, and `unavailable` is pending while offline. */
-export const STATUS_APPEARANCES = {
+export const STATUS_APPEARANCES: Record<DishStatus, { tone: Tone; icon: IconComponent }> = {
   green: { tone: 'green', icon: CircleCheck },
   listed: { tone: 'green', icon: List },
   yellow: { tone: 'yellow', icon: TriangleAlert },
+  unknown: { tone: 'yellow', icon: CircleQuestionMark },
   failed: { tone: 'yellow', icon: TriangleAlert },
   red: { tone: 'red', icon: OctagonX },
   pending: { tone: 'neutral', icon: Hourglass },
   unavailable: { tone: 'neutral', icon: CloudOff },
-} as const satisfies Record<string, { tone: Tone; icon: IconComponent }>;
-
-export type DishStatus = keyof typeof STATUS_APPEARANCES;
+};
 
 export function StatusBadge({ status }: { status: DishStatus }): ReactElement {
   const { t } = useTranslation('menu');

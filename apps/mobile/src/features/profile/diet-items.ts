@@ -1,0 +1,63 @@
+import { getItemKey, type Person } from '@menu/contract';
+import {
+  findFoodIds,
+  getFoodName,
+  isAllergenCode,
+  SEVERITIES,
+  type DietCode,
+  type DietItem,
+  type Severity,
+} from '@menu/food';
+
+/** The id of an item that has not been saved. */
+const UNASSIGNED_ID = '';
+const LIST_SEPARATOR_PATTERN = /[,;\n、，；،]/;
+
+// `label` is English for a known food, because an app that lacks the id searches menus for the label.
+export function createFoodItem(foodId: string): DietItem {
+  const item = { id: UNASSIGNED_ID, label: getFoodName(foodId, 'en') ?? foodId, severity: 'allergy' };
+  return isAllergenCode(foodId)
+    ? { ...item, kind: 'allergen', allergenCode: foodId }
+    : { ...item, kind: 'food', foodId };
+}
+
+export function createDietItem(dietCode: DietCode): DietItem {
+  return { id: UNASSIGNED_ID, kind: 'diet', dietCode, label: dietCode, severity: 'intolerance' };
+}
+
+/** Each phrase of `text` becomes the foods that it names, or a custom item if the lexicon lacks it. */
+export function parseTypedItems(text: string, language: string): DietItem[] {
+  const labels = text
+    .split(LIST_SEPARATOR_PATTERN)
+    .map((phrase) => phrase.trim())
+    .filter(Boolean);
+  return labels.flatMap((label) => {
+    const foodIds = findFoodIds(label, language);
+    return foodIds.length > 0
+      ? foodIds.map(createFoodItem)
+      : [{ id: UNASSIGNED_ID, kind: 'custom', label, severity: 'allergy' }];
+  });
+}
+
+export function findItem(items: readonly DietItem[], item: DietItem): DietItem | undefined {
+  return items.find((candidate) => getItemKey(candidate) === getItemKey(item));
+}
+
+/** An item that is already present keeps its severity. */
+export function addItems(items: readonly DietItem[], newItems: readonly DietItem[]): DietItem[] {
+  return newItems.reduce((result, item) => (findItem(result, item) ? result : [...result, item]), [...items]);
+}
+
+export function toggleItem(items: readonly DietItem[], item: DietItem): DietItem[] {
+  const existingItem = findItem(items, item);
+  return existingItem ? items.filter((candidate) => candidate !== existingItem) : [...items, item];
+}
+
+export function assignItemIds(items: readonly DietItem[], createUuid: () => string): Person['items'] {
+  return items.map((item) => ({ ...item, id: item.id === UNASSIGNED_ID ? createUuid() : item.id }));
+}
+
+/** An unknown severity counts as an allergy, as it does in verdicts. */
+export function getSeverity(item: DietItem): Severity {
+  return SEVERITIES.find((severity) => severity === item.severity) ?? 'allergy';
+}
