@@ -2,4 +2,6 @@ export { assembleMenu, type PaperDish, type PaperMenu, UNREADABLE_TEXT } from '.
 export { buildMenuDishes } from './build-menu-dishes';
 export { classifyLines } from './classify-lines';
 export * from './paper-line';
-export { splitText } from './split-text';
+export { addServerEvidence, needsPredictions } from './predictions';
+export { isTextTooLong, splitText } from './split-text';
+export { suggestLanguage } from './suggest-language';

@@ -22,3 +22,6 @@ export interface SourceLine {
   isLarge?: boolean;
   isUnreadable?: boolean;
 }
+
+/** What a saved paper menu keeps in order to be corrected, and rated again by a newer lexicon. */
+export const paperSourceSchema = z.object({ lines: z.array(paperLineSchema), lexiconVersion: z.string() });

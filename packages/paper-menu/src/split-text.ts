@@ -1,4 +1,4 @@
-import type { SourceLine } from './paper-line';
+import { PAPER_MENU_LIMITS, type SourceLine } from './paper-line';
 
 /** Splits pasted text into its non-blank lines. */
 export function splitText(text: string): SourceLine[] {
@@ -14,4 +14,8 @@ export function splitText(text: string): SourceLine[] {
     ...line,
     isIndented: indentation > (lines[index - 1]?.indentation ?? Infinity),
   }));
+}
+
+export function isTextTooLong(text: string): boolean {
+  return text.length > PAPER_MENU_LIMITS.textLength || splitText(text).length > PAPER_MENU_LIMITS.lineCount;
 }

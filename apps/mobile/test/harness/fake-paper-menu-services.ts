@@ -1,3 +1,7 @@
 export function createFakePaperMenuServices() {
-  return {};
+  return {
+    requestCameraPermission: jest.fn(async () => true),
+    takePhoto: jest.fn(async () => []),
+    choosePhotos: jest.fn(async () => []),
+  };
 }
