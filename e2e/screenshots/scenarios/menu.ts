@@ -4,6 +4,9 @@ import type { ScenarioContext, ScenarioPage } from '../scenario';
 async function openDish(app: ScenarioPage, searchQuery: string, statusLabel: string): Promise<void> {
   await app.restartApp('/m/SOLE');
   await app.fillField(app.i18n.t('search', { ns: 'menu' }), searchQuery);
+  await app.page
+    .getByRole('button', { name: app.i18n.t('sections', { ns: 'menu' }), exact: true })
+    .waitFor({ state: 'hidden' });
   await app.pressRow(`, ${statusLabel},`);
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from './text';
 import { createStyles, SPACING, useTheme } from './theme';
@@ -35,7 +35,7 @@ export function DotLeader(): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.dotLeader}>
-      <Svg width="100%" height={2}>
+      <Svg width="100%" height={2} style={StyleSheet.absoluteFill}>
         <Line
           x1={1}
           x2="100%"

@@ -1,14 +1,16 @@
 import { ANALYSIS_LIMITS } from '@menu/contract';
-import { ALLERGEN_CODES, parseDishFacts, resolveLanguage } from '@menu/food';
+import {
+  ALLERGEN_CODES,
+  parseDishFacts,
+  resolveLanguage,
+  type DishFacts,
+  type LanguageCode,
+} from '@menu/food';
+import { addServerEvidence } from '@menu/paper-menu';
 import pLimit from 'p-limit';
 import { ApiError, hasHttpStatus } from '../../api/api-error';
-import {
-  getSourceLanguage,
-  isPaperMenuId,
-  type CachedDish,
-  type CachedMenu,
-} from '../menu-cache/cached-menu';
-import { hasUsableFacts } from '../rating/dish-data';
+import { isPaperMenuId, type CachedDish, type CachedMenu } from '../menu-cache/cached-menu';
+import { getMenuFacts, hasUsableFacts, hasWordsToClassify } from '../rating/dish-data';
 import type { AnalysisService } from './analysis-service';
 import { MAX_CONCURRENT_REQUESTS } from './http-analysis-service';
 
@@ -45,41 +47,58 @@ function createDetectionTask({ dishes }: CachedMenu): CompletionTask {
   };
 }
 
-function listDishTasks(menu: CachedMenu): CompletionTask[] {
-  const from = resolveLanguage(getSourceLanguage(menu));
-  const to = resolveLanguage(menu.translationLanguage ?? '');
+function createAnalysisTask(
+  { id, section, name, description, ingredients }: CachedDish,
+  language: LanguageCode,
+  getChanges: (serverFacts: DishFacts) => Partial<CachedDish> = () => ({}),
+): CompletionTask {
+  const request = { dish: { section, name, description, ingredients }, language, items: ALL_ALLERGEN_ITEMS };
+  return async (analysis, signal) => {
+    const textFacts = parseDishFacts((await analysis.analyseDish(request, signal)).facts);
+    if (!textFacts) throw new ApiError('malformed_response', 'The response has no usable facts');
+    return createDishTransform(id, { textFacts, ...getChanges(textFacts) });
+  };
+}
 
-  const analysisTasks = menu.dishes
-    .filter((dish) => !hasUsableFacts(dish))
-    .map(({ id, section, name, description, ingredients }): CompletionTask => async (analysis, signal) => {
-      const dish = { section, name, description, ingredients };
-      const { facts } = await analysis.analyseDish(
-        { dish, language: from ?? 'en', items: ALL_ALLERGEN_ITEMS },
-        signal,
-      );
-      if (!parseDishFacts(facts))
-        throw new ApiError('malformed_response', 'The response has no usable facts');
-      return createDishTransform(id, { textFacts: facts });
-    });
-  if (!from || !to || from === to) return analysisTasks;
+function createTranslationTask(
+  { id, section, name, description, ingredients }: CachedDish,
+  from: LanguageCode,
+  to: LanguageCode,
+): CompletionTask {
+  return async (analysis, signal) => {
+    const { translation } = await analysis.translate(
+      { section, name, description, ingredients, from, to },
+      signal,
+    );
+    if (!translation) throw new ApiError('malformed_response', 'The response has no usable translation');
+    return createDishTransform(id, { translation });
+  };
+}
 
-  const translationTasks = menu.dishes
-    .filter((dish) => !dish.translation)
-    .map(({ id, section, name, description, ingredients }): CompletionTask => async (analysis, signal) => {
-      const { translation } = await analysis.translate(
-        { section, name, description, ingredients, from, to },
-        signal,
-      );
-      if (!translation) throw new ApiError('malformed_response', 'The response has no usable translation');
-      return createDishTransform(id, { translation });
-    });
-  return [...analysisTasks, ...translationTasks];
+/** A paper menu is analysed on the device, which lacks only the server's classifier for unknown words. */
+function listPredictionTasks({ dishes }: CachedMenu, language: LanguageCode): CompletionTask[] {
+  return dishes.flatMap((dish) => {
+    const localFacts = getMenuFacts(dish);
+    if (!localFacts || dish.textFacts || !hasWordsToClassify(dish, language)) return [];
+    return createAnalysisTask(dish, language, (serverFacts) => ({
+      facts: addServerEvidence(localFacts, serverFacts),
+    }));
+  });
 }
 
 /** The requests for what `menu` lacks. Detection comes alone, because the other requests need its result. */
 export function listCompletionTasks(menu: CachedMenu): CompletionTask[] {
-  if (isPaperMenuId(menu.id) || menu.dishes.length === 0) return [];
-  return menu.sourceLanguage ? listDishTasks(menu) : [createDetectionTask(menu)];
+  if (!menu.sourceLanguage) return menu.dishes.length > 0 ? [createDetectionTask(menu)] : [];
+  const from = resolveLanguage(menu.sourceLanguage);
+  const to = resolveLanguage(menu.translationLanguage ?? '');
+  if (isPaperMenuId(menu.id)) return from ? listPredictionTasks(menu, from) : [];
+
+  const analysisTasks = menu.dishes
+    .filter((dish) => !hasUsableFacts(dish))
+    .map((dish) => createAnalysisTask(dish, from ?? 'en'));
+  if (!from || !to || from === to) return analysisTasks;
+  const untranslatedDishes = menu.dishes.filter((dish) => !dish.translation);
+  return [...analysisTasks, ...untranslatedDishes.map((dish) => createTranslationTask(dish, from, to))];
 }
 
 interface CompletionOptions {

@@ -13,9 +13,9 @@ import {
 const UNASSIGNED_ID = '';
 const LIST_SEPARATOR_PATTERN = /[,;\n、，；،]/;
 
-// `label` is English for a known food, because an app that lacks the id searches menus for the label.
+// `label` is English, because an app version that lacks the id searches menus for the label.
 export function createFoodItem(foodId: string): DietItem {
-  const item = { id: UNASSIGNED_ID, label: getFoodName(foodId, 'en') ?? foodId, severity: 'allergy' };
+  const item = { id: UNASSIGNED_ID, label: foodId.replaceAll('_', ' '), severity: 'allergy' };
   return isAllergenCode(foodId)
     ? { ...item, kind: 'allergen', allergenCode: foodId }
     : { ...item, kind: 'food', foodId };

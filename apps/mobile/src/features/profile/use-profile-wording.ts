@@ -1,5 +1,5 @@
 import type { Person } from '@menu/contract';
-import { capitaliseText, getFoodName, isDietCode, type DietItem } from '@menu/food';
+import { capitaliseText, getFoodName, isAllergenCode, isDietCode, type DietItem } from '@menu/food';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language-provider';
@@ -20,7 +20,8 @@ export function useProfileWording(): ProfileWording {
   return useMemo(() => {
     function getName(item: DietItem, dietKey: 'diets' | 'excludedByDiet'): string {
       if (item.dietCode && isDietCode(item.dietCode)) return t(`${dietKey}.${item.dietCode}`);
-      const foodName = getFoodName(item.allergenCode ?? item.foodId ?? '', language);
+      if (item.allergenCode && isAllergenCode(item.allergenCode)) return t(`allergens.${item.allergenCode}`);
+      const foodName = item.foodId && getFoodName(item.foodId, language);
       return foodName ? capitaliseText(foodName, language) : item.label;
     }
 

@@ -1,4 +1,5 @@
-import { analyseDish, foldPhrase, parseDishFacts, removeAccents, type DishFacts } from '@menu/food';
+import { analyseDish, foldPhrase, parseDishFacts, removeAccents } from '@menu/food';
+import { needsPredictions } from '@menu/paper-menu';
 import type { CachedDish } from '../menu-cache/cached-menu';
 
 /** Caches a value for as long as the dish object lives. A changed dish is a new object. */
@@ -19,15 +20,24 @@ export function hasUsableFacts(dish: CachedDish): boolean {
   return (getMenuFacts(dish) ?? getTextFacts(dish)) !== undefined;
 }
 
-const getLocalFactsByLanguage = memoiseByDish(() => new Map<string, DishFacts>());
+function memoiseByDishAndLanguage<Language extends string, Value>(
+  computeValue: (dish: CachedDish, language: Language) => Value,
+): (dish: CachedDish, language: Language) => Value {
+  const getValuesByLanguage = memoiseByDish(() => new Map<Language, Value>());
+  return (dish, language) => {
+    const valuesByLanguage = getValuesByLanguage(dish);
+    const value = valuesByLanguage.get(language) ?? computeValue(dish, language);
+    valuesByLanguage.set(language, value);
+    return value;
+  };
+}
 
 /** Analyses the dish with the bundled lexicon. */
-export function getLocalFacts(dish: CachedDish, language: string): DishFacts {
-  const factsByLanguage = getLocalFactsByLanguage(dish);
-  const facts = factsByLanguage.get(language) ?? analyseDish(dish, [language]);
-  factsByLanguage.set(language, facts);
-  return facts;
-}
+export const getLocalFacts = memoiseByDishAndLanguage((dish, language: string) =>
+  analyseDish(dish, [language]),
+);
+
+export const hasWordsToClassify = memoiseByDishAndLanguage(needsPredictions);
 
 /** Every original and translated text of the dish. */
 export const listDishTexts = memoiseByDish(({ section, name, description, ingredients, translation }) => {

@@ -38,9 +38,12 @@ export function useReasonWording(dish: CachedDish, context: RatingContext | unde
   }
 
   function describeReason(reason: DishReason): string {
-    const item = joinNames(listReasonItems(reason, items).map(getExcludedFoodName));
+    const reasonItems = listReasonItems(reason, items);
+    const item = joinNames(reasonItems.map(getExcludedFoodName));
     const words = translateQuote(reason);
-    const isQuoteRedundant = reason.code === 'named' && item.toLowerCase() === words.toLowerCase();
+    const isQuoteRedundant =
+      reason.code === 'named' &&
+      reasonItems.some(({ allergenCode, foodId }) => (allergenCode ?? foodId) === reason.foodId);
     return t(`reasons.${isQuoteRedundant ? 'literal_match' : reason.code}`, { item, words });
   }
 
