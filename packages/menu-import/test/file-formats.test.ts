@@ -37,6 +37,7 @@ describe('gives the same dishes as the clean file', () => {
       'title rows and empty rows',
       () => formatRows([['Allergens'], ['Spring, 2027'], [''], headers, ['', ''], ...dishRows], ';'),
     ],
+    ['a total row', () => `${CLEAN_CSV}Total,,,,21.75,,`],
     ['a repeated header', () => formatRows(CLEAN_ROWS.toSpliced(2, 0, headers), ',')],
     ['merged section cells', () => formatRows(CLEAN_ROWS.with(2, CLEAN_ROWS[2].with(0, '')), ',')],
     [

@@ -1,3 +1,3 @@
 export function createFakeOwnerServices() {
-  return {};
+  return { pickDocument: jest.fn().mockResolvedValue(undefined) };
 }

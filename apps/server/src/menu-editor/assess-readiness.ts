@@ -29,7 +29,6 @@ export async function assessReadiness(menu: DraftMenu, languages: string[]): Pro
   return {
     dishCount: menu.dishes.length,
     greenEligibleCount: reviews.filter(({ isGreenEligible }) => isGreenEligible).length,
-    confirmedCount: menu.dishes.filter(({ isConfirmed }) => isConfirmed).length,
     fixes: fixes.filter(({ dishIds }) => dishIds.length > 0).slice(0, MAX_FIX_COUNT),
   };
 }

@@ -1,11 +1,12 @@
 import { IMPORT_LIMITS } from '@menu/contract';
 import { getFoodName } from '@menu/food';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createOwnerClient, listPublishedStatuses, useTestServer } from './owner-requests';
+import { registerSuiteServer } from '../suite-server';
+import { createOwnerClient, listPublishedStatuses } from './owner-requests';
 
 const CSV = 'Name,Ingredients,Allergens,May contain\nBoiled egg,"egg, salt",7,sesame\n<b>Special,,,';
 
-const server = useTestServer();
+const server = registerSuiteServer();
 let owner;
 
 beforeEach(async () => {

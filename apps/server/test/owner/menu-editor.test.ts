@@ -1,7 +1,8 @@
 import { createDraftDish } from '@menu/contract';
 import { computeVerdict } from '@menu/food';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createOwnerClient, listPublishedStatuses, useTestServer } from './owner-requests';
+import { registerSuiteServer } from '../suite-server';
+import { createOwnerClient, listPublishedStatuses } from './owner-requests';
 
 const CHICKEN = createDraftDish({
   id: 'chicken',
@@ -10,7 +11,7 @@ const CHICKEN = createDraftDish({
   price: 12,
 });
 
-const server = useTestServer();
+const server = registerSuiteServer();
 let owner;
 
 beforeEach(async () => {

@@ -1,9 +1,7 @@
 import { createDraftDish } from '@menu/contract';
 import { computeVerdict, createAllergyItem } from '@menu/food';
-import { afterAll, beforeAll } from 'vitest';
 import { createTestAccount } from '../../../../dev/accounts/create-test-account';
 import { sendRequest } from '../../../../dev/server/send-request';
-import { startTestServer, type TestServer } from '../../../../dev/server/test-server';
 
 export const RESTAURANT_SETTINGS = {
   name: 'The Anchor',
@@ -13,13 +11,6 @@ export const RESTAURANT_SETTINGS = {
   rewardText: 'A free coffee',
 };
 export const INVITATION_FORM = { displayName: 'Sam', password: 'table-nine-by-window' };
-
-export function useTestServer(options?) {
-  const server = {} as TestServer;
-  beforeAll(async () => void Object.assign(server, await startTestServer(options)));
-  afterAll(() => server.close());
-  return server;
-}
 
 export async function takeLinkPath(server, email) {
   const { link } = await server.standIns.mailCatcher.takeMail(email);

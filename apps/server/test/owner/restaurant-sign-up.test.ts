@@ -4,9 +4,10 @@ import { parseMenuUrl } from '@menu/contract';
 import { describe, expect, it } from 'vitest';
 import { createTestAccount } from '../../../../dev/accounts/create-test-account';
 import { sendRequest } from '../../../../dev/server/send-request';
-import { createOwnerClient, RESTAURANT_SETTINGS, takeLinkPath, useTestServer } from './owner-requests';
+import { registerSuiteServer } from '../suite-server';
+import { createOwnerClient, RESTAURANT_SETTINGS, takeLinkPath } from './owner-requests';
 
-const server = useTestServer();
+const server = registerSuiteServer();
 
 const postRestaurant = (target, { token }, fields = {}) =>
   sendRequest(target, 'POST', '/restaurants', { token, body: { ...RESTAURANT_SETTINGS, ...fields } });
@@ -56,7 +57,7 @@ describe('sign-up', () => {
 });
 
 describe('closed sign-up', () => {
-  const closedServer = useTestServer({ environment: { RESTAURANT_SIGN_UP: 'closed' } });
+  const closedServer = registerSuiteServer({ environment: { RESTAURANT_SIGN_UP: 'closed' } });
 
   it('refuses a new restaurant', async () => {
     const account = await createTestAccount(closedServer, { isEmailConfirmed: true });

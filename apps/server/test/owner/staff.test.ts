@@ -3,9 +3,10 @@ import { afterEach, describe, expect, it } from 'vitest';
 import { createTestAccount } from '../../../../dev/accounts/create-test-account';
 import { DEMO_PASSWORD } from '../../../../dev/demo/seed-demo-accounts';
 import { sendRequest } from '../../../../dev/server/send-request';
-import { createOwnerClient, INVITATION_FORM, useTestServer } from './owner-requests';
+import { registerSuiteServer } from '../suite-server';
+import { createOwnerClient, INVITATION_FORM } from './owner-requests';
 
-const server = useTestServer();
+const server = registerSuiteServer();
 afterEach(() => server.clock.resetTime());
 
 const submitInvitation = (linkPath, fields = {}) =>

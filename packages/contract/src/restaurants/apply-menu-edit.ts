@@ -4,6 +4,7 @@ import { getRecipeKey } from './declaration';
 import {
   createDraftDish,
   findComponent,
+  findCorrection,
   listDishTexts,
   type DraftDish,
   type DraftMenu,
@@ -135,9 +136,7 @@ function setKitchenRisk(menu: DraftMenu, edit: MenuEditOf<'set_kitchen_risk'>): 
 
 function setCorrection(menu: DraftMenu, edit: MenuEditOf<'set_correction'>): DraftMenu {
   const { language, sourceText, baseText, text } = edit;
-  const current = menu.corrections.find(
-    (correction) => correction.language === language && correction.sourceText === sourceText,
-  );
+  const current = findCorrection(menu.corrections, language, sourceText);
   if (current && current.text !== baseText && current.text !== text) {
     throw new EditConflictError(`the correction for language ${language} changed concurrently`);
   }

@@ -18,7 +18,6 @@ export const menuFixSchema = z.object({
 export const menuReadinessSchema = z.object({
   dishCount: z.int(),
   greenEligibleCount: z.int(),
-  confirmedCount: z.int(),
   /** The most useful first. */
   fixes: z.array(menuFixSchema),
 });

@@ -106,3 +106,13 @@ export function findComponent(components: MenuComponent[], name: string): MenuCo
   const nameKey = getNameKey(name);
   return components.find((component) => getNameKey(component.name) === nameKey);
 }
+
+export function findCorrection(
+  corrections: TranslationCorrection[],
+  language: string,
+  sourceText: string,
+): TranslationCorrection | undefined {
+  return corrections.find(
+    (correction) => correction.language === language && correction.sourceText === sourceText,
+  );
+}

@@ -1,4 +1,4 @@
-import { ALLERGEN_CODES } from '@menu/food';
+import { ALLERGEN_CODES, isAllergenCode } from '@menu/food';
 import { z } from 'zod';
 import { DRAFT_LIMITS, draftDishSchema } from './draft-menu';
 
@@ -97,3 +97,8 @@ export type ImportPreviewRequest = z.infer<typeof importPreviewRequestSchema>;
 export type ParsedMenu = z.infer<typeof parsedMenuSchema>;
 export type ImportSummary = z.infer<typeof importSummarySchema>;
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+/** Several columns can share these roles: dropping one would drop allergen information. */
+export function isRepeatableRole(role: ColumnRole): boolean {
+  return ['ingredients', 'contains', 'may_contain'].includes(role) || isAllergenCode(role);
+}

@@ -57,8 +57,6 @@ export const staffListSchema = z.object({
   invitations: z.array(staffInvitationSchema),
 });
 
-export const PRINT_DOCUMENT_KINDS = ['table-cards', 'allergen-matrix'] as const;
-
 export const printDocumentSchema = z.object({ html: z.string() });
 
 export type RestaurantSettings = z.infer<typeof restaurantSettingsSchema>;
@@ -66,4 +64,4 @@ export type OwnedRestaurant = z.infer<typeof ownedRestaurantSchema>;
 export type RestaurantSignUpStatus = z.infer<typeof restaurantSignUpStatusSchema>;
 export type StaffInvitationRequest = z.infer<typeof staffInvitationRequestSchema>;
 export type StaffList = z.infer<typeof staffListSchema>;
-export type PrintDocumentKind = (typeof PRINT_DOCUMENT_KINDS)[number];
+export type PrintDocumentKind = 'table-cards' | 'allergen-matrix';

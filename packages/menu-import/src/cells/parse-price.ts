@@ -91,6 +91,7 @@ function getFractionDigitCount(currency: string): number | undefined {
 }
 
 function parseAmount(amount: string): number | undefined {
+  if (/^\d\.\d+E[+-]\d+$/.test(amount)) return Number(amount);
   const groups = amount === '' ? undefined : AMOUNT_PATTERN.exec(amount)?.groups;
   if (!groups) return undefined;
   const { whole = '', fraction = '0', groupSeparator, decimalSeparator } = groups;

@@ -1,5 +1,4 @@
-import type { ColumnRole } from '@menu/contract';
-import { isAllergenCode } from '@menu/food';
+import { isRepeatableRole, type ColumnRole } from '@menu/contract';
 import type { AllergenNameResolver } from '../cells/allergen-names';
 import { isPriceLike } from '../cells/parse-price';
 import { isBlank } from '../files/sheet';
@@ -12,11 +11,6 @@ interface RoleCandidate {
 
 const IGNORED: RoleCandidate = { role: 'ignore', rank: 0 };
 const BOOLEAN_FLAG_PATTERN = /^(y|n|yes|no|true|false)$/i;
-
-/** Several columns can share these roles: dropping one would drop allergen information. */
-export function isRepeatableRole(role: ColumnRole): boolean {
-  return ['ingredients', 'contains', 'may_contain'].includes(role) || isAllergenCode(role);
-}
 
 export function listColumnValues(rows: string[][], columnIndex: number): string[] {
   return rows.map((row) => row[columnIndex]?.trim() ?? '').filter((cell) => !isBlank(cell));
@@ -39,7 +33,9 @@ export function assignRolesByHeader(
   const firstFilledIndex = roles.findIndex(
     (_, columnIndex) => listColumnValues(rows, columnIndex).length > 0,
   );
-  if (!roles.includes('name') && roles[firstFilledIndex] === 'ignore') roles[firstFilledIndex] = 'name';
+  const isTextColumn = !listColumnValues(rows, firstFilledIndex).every(isPriceLike);
+  if (!roles.includes('name') && roles[firstFilledIndex] === 'ignore' && isTextColumn)
+    roles[firstFilledIndex] = 'name';
   return roles;
 }
 

@@ -1,7 +1,12 @@
 import { getNameKey } from '@menu/contract';
 import { countBy } from 'es-toolkit';
+import { createLabelSet, normaliseLabel } from '../cells/normalise-label';
 import { countFilledCells } from '../files/sheet';
 import type { TableRow } from './table-row';
+
+const TOTAL_LABELS = createLabelSet(
+  'total; totals; grand total; sum; totale; totaal; summe; gesamt; suma; итого; 合計; 合计',
+);
 
 /** A dish row, with the section and name that it can inherit from the rows above it. */
 export interface DishRow {
@@ -16,7 +21,14 @@ export function createDishRow(row: TableRow): DishRow {
 
 /** Resolves the layouts in which a row depends on others: heading rows, merged cells and variants. */
 export function resolveRowContext(rows: TableRow[]): DishRow[] {
-  return resolveVariants(resolveSections(rows));
+  const bodyRows = rows.filter((row, index) => index < rows.length - 1 || !isFooter(row));
+  return resolveVariants(resolveSections(bodyRows));
+}
+
+/** A sum of the prices, or a line of punctuation. */
+function isFooter({ cells }: TableRow): boolean {
+  const label = cells.map(normaliseLabel).find((cell) => cell !== '');
+  return label === undefined || TOTAL_LABELS.has(label);
 }
 
 function hasOnly(row: TableRow, role: 'name' | 'section'): boolean {

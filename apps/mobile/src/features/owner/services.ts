@@ -1,2 +1,11 @@
+export interface PickedDocument {
+  name: string;
+  sizeBytes: number;
+  readBase64(): Promise<string>;
+}
+
 /** The device capabilities that only this feature uses. */
-export type OwnerServices = Record<never, never>;
+export interface OwnerServices {
+  /** Opens the system's document picker. Resolves to undefined when the user cancels. */
+  pickDocument(): Promise<PickedDocument | undefined>;
+}

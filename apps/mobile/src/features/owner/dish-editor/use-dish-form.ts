@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  createDraftDish,
+  listConflictingFields,
+  type ConflictingDishField,
+  type DeclaredAllergens,
+  type DraftDish,
+} from '@menu/contract';
+import { listUsedComponents } from '@menu/food';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useServices } from '../../../services/services-context';
+import { useDraft } from '../draft/draft-provider';
+import { useMenuEdit } from '../draft/use-menu-edit';
+import {
+  convertDishToValues,
+  convertValuesToDish,
+  createDishFormSchema,
+  getTextKey,
+  type DishFormValues,
+} from './dish-form-values';
+
+const MARK_DIRTY = { shouldDirty: true };
+
+export interface DishConflict {
+  fields: ConflictingDishField[];
+  current: DraftDish;
+  keepEditedValues(): void;
+  acceptCurrentValues(): void;
+}
+
+interface DishFormState {
+  control: Control<DishFormValues>;
+  /** The dish as typed so far. */
+  dish: DraftDish;
+  isNew: boolean;
+  isDirty: boolean;
+  conflict: DishConflict | undefined;
+  mutation: ReturnType<typeof useMenuEdit>;
+  setSection(section: string): void;
+  setDeclaration(declaration: DeclaredAllergens): void;
+  setIsConfirmed(isConfirmed: boolean): void;
+  saveDish(): Promise<void>;
+  deleteDish(): void;
+}
+
+export function useDishForm(dishId: string | undefined, section = ''): DishFormState {
+  const { createUuid } = useServices();
+  const { menu, restaurant } = useDraft();
+  const mutation = useMenuEdit();
+  const current = menu.dishes.find(({ id }) => id === dishId);
+  // The version that the form was filled from. The server merges the differences from it.
+  const [base, setBase] = useState(current ?? null);
+  const [defaultValues] = useState(() =>
+    convertDishToValues(current ?? createDraftDish({ id: createUuid(), section }), menu.components),
+  );
+  const form = useForm({ defaultValues, resolver: zodResolver(createDishFormSchema(restaurant.currency)) });
+  const dish = convertValuesToDish(form.watch(), menu.components, restaurant.currency);
+
+  function findConflict(): DishConflict | undefined {
+    if (!base || !current) return undefined;
+    const fields = listConflictingFields({ base, edited: dish, current });
+    if (fields.length === 0) return undefined;
+    const keepEditedValues = (): void => {
+      setBase({ ...base, ...Object.fromEntries(fields.map((field) => [field, current[field]])) });
+      mutation.reset();
+    };
+    const acceptCurrentValues = (): void => {
+      for (const field of fields) form.setValue(field, String(current[field] ?? ''), MARK_DIRTY);
+      keepEditedValues();
+    };
+    return { fields, current, keepEditedValues, acceptCurrentValues };
+  }
+
+  return {
+    control: form.control,
+    dish,
+    isNew: base === null,
+    isDirty: form.formState.isDirty,
+    conflict: findConflict(),
+    mutation,
+    setSection: (name) => form.setValue('section', name, MARK_DIRTY),
+    setDeclaration({ contains, mayContain }) {
+      form.setValue('contains', contains, MARK_DIRTY);
+      form.setValue('mayContain', mayContain, MARK_DIRTY);
+    },
+    setIsConfirmed: (isConfirmed) =>
+      form.setValue('confirmedTextKey', isConfirmed ? getTextKey(dish, menu.components) : null, MARK_DIRTY),
+    saveDish: form.handleSubmit(() =>
+      mutation.mutate({
+        type: 'save_dish',
+        base,
+        dish,
+        components: listUsedComponents(dish, menu.components),
+      }),
+    ),
+    deleteDish: () => mutation.mutate({ type: 'delete_dishes', bases: current ? [current] : [] }),
+  };
+}
