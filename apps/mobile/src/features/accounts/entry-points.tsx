@@ -15,6 +15,7 @@ import { SignInScreen } from './sign-in-screen';
 import { SignUpScreen } from './sign-up-screen';
 import type { SignInParams } from './use-start-session';
 
+export { ProfileSyncNotice } from '../profile-sync/profile-sync-notice';
 export { AccountSection } from './account-section';
 export { AccountsProvider } from './accounts-provider';
 export { OnboardingSignInButton } from './onboarding-sign-in-button';
