@@ -1,5 +1,5 @@
 export { analyseDish } from './analysis/analyse-dish';
-export type { WordPrediction, WordPredictor } from './analysis/collect-evidence';
+export type { WordPrediction, WordPredictor } from './analysis/predicted-evidence';
 export { listUsedComponents } from './analysis/components';
 export type { AllergenDeclaration, Component, DishInput, DishText, KitchenRisk } from './analysis/dish-input';
 export { buildStaffQuestion, type StaffQuestion } from './card/build-staff-question';

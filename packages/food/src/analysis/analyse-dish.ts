@@ -5,8 +5,9 @@ import { resolveLanguage } from '../languages';
 import { LEXICON_VERSION } from '../lexicon-version';
 import { LOAN_LANGUAGE } from '../lexicon/load-dictionary';
 import { ALLERGEN_CODES, type AllergenCode } from '../restrictions';
-import { collectEvidence, type TextEvidence, type WordPredictor } from './collect-evidence';
+import { collectEvidence, type TextEvidence } from './collect-evidence';
 import type { DishInput } from './dish-input';
+import type { WordPredictor } from './predicted-evidence';
 
 function createKitchenEvidence(kind: EvidenceKind, allergenCodes: readonly AllergenCode[] = []): Evidence[] {
   return allergenCodes.map((foodId) => {

@@ -1,24 +1,17 @@
 import type { Evidence, EvidenceKind } from '../facts/dish-facts';
-import { type Composition, expandIdentities, isFried, omitEmptyFields } from '../graph/composition';
+import { type Composition, isFried } from '../graph/composition';
 import { isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { DishInput } from './dish-input';
-import type { FoodMention, UnknownMention } from './find-mentions';
+import type { FoodMention, Mention, UnknownMention } from './find-mentions';
 import { parseDishTexts, type ParsedText } from './parse-dish-texts';
+import { createPredictedComposition, findEnclosingWord, type WordPredictor } from './predicted-evidence';
 import {
   type IngredientList,
   reconcileHeading,
   reconcileWithList,
   summariseIngredientList,
 } from './reconcile-with-list';
-
-export interface WordPrediction {
-  certainIds: readonly string[];
-  possibleIds: readonly string[];
-}
-
-/** Predicts the allergens of a word that the lexicon does not know. */
-export type WordPredictor = (word: string, language: LanguageCode) => WordPrediction | undefined;
 
 export interface TextEvidence {
   evidence: Evidence[];
@@ -27,20 +20,12 @@ export interface TextEvidence {
   mayBeFried: boolean;
 }
 
-function createEvidence(
-  kind: EvidenceKind,
-  { start, end }: FoodMention | UnknownMention,
-  source: ParsedText,
-): Evidence {
+function createEvidence(kind: EvidenceKind, { start, end }: Mention, source: ParsedText): Evidence {
   const span = source.componentSpan ?? { field: source.field, index: source.index, start, end };
   return { kind, quote: source.text.slice(start, end), span };
 }
 
-function addPhrase(
-  evidence: Evidence,
-  { phrase }: FoodMention | UnknownMention,
-  { text }: ParsedText,
-): Evidence {
+function addPhrase(evidence: Evidence, { phrase }: Mention, { text }: ParsedText): Evidence {
   const words = phrase?.terms.filter(({ term }) => term.type !== 'number') ?? [];
   const phraseText = text.slice(words[0]?.term.start ?? 0, words[words.length - 1]?.term.end ?? 0);
   if (phraseText !== '' && phraseText !== evidence.quote) evidence.phrase = phraseText;
@@ -81,38 +66,19 @@ function blocksGreen({ isExplained, isIngredient }: UnknownMention, { field }: P
   return !isExplained && (isIngredient || field === 'ingredients');
 }
 
-/** Latin letters and katakana. */
-const ALPHABETIC_PATTERN = /[A-Za-z\u00c0-\u024f\u30a1-\u30fa\u30fc]/;
-
-/** A misspelled compound splits into known and unknown parts, and the predictor needs the whole word. */
-function findEnclosingWord(text: string, mention: UnknownMention): { start: number; end: number } {
-  const isJoined = (offset: number): boolean =>
-    ALPHABETIC_PATTERN.test(text.charAt(offset - 1)) && ALPHABETIC_PATTERN.test(text.charAt(offset));
-  let { start, end } = mention;
-  while (isJoined(start)) start--;
-  while (isJoined(end)) end++;
-  return { start, end };
-}
-
 function createPredictedEvidence(
   mention: UnknownMention,
   source: ParsedText,
-  predictAllergens: (word: string) => WordPrediction | undefined,
+  language: LanguageCode,
+  predictor: WordPredictor,
 ): Evidence | undefined {
   const evidence = createEvidence(
     'predicted',
     { ...mention, ...findEnclosingWord(source.text, mention) },
     source,
   );
-  const prediction = predictAllergens(evidence.quote ?? '');
-  if (!prediction) return undefined;
-  const { certainIds, possibleIds } = prediction;
-  const composition = {
-    is: expandIdentities(certainIds),
-    often: expandIdentities(possibleIds),
-    unspecified: [...certainIds, ...possibleIds],
-  };
-  return { ...evidence, ...omitEmptyFields(composition) };
+  const prediction = predictor(evidence.quote ?? '', language);
+  return prediction && { ...evidence, ...createPredictedComposition(prediction) };
 }
 
 /** Collects the evidence in the dish's own text, read in one language. */
@@ -128,12 +94,17 @@ export function collectEvidence(
   const evidence: (Evidence | undefined)[] = [];
   for (const source of parsedTexts) {
     for (const mention of source.foods) evidence.push(createFoodEvidence(mention, source, list));
+    for (const mention of source.ellipses) {
+      if (source.field === 'ingredients' || (source.field === 'name' && mention.isFollowedByWith)) {
+        evidence.push(createEvidence('unrecognised_text', mention, source));
+      }
+    }
     for (const mention of source.unknowns) {
       if (blocksGreen(mention, source)) {
         evidence.push(addPhrase(createEvidence('unrecognised_text', mention, source), mention, source));
       }
       if (predictor && source.field !== 'section' && !mention.isExplained) {
-        evidence.push(createPredictedEvidence(mention, source, (word) => predictor(word, language)));
+        evidence.push(createPredictedEvidence(mention, source, language, predictor));
       }
     }
   }

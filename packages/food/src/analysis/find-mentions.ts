@@ -7,7 +7,7 @@ import type { Term } from '../lexicon/match-terms';
 import { findCodeLists, isSingleLetter } from './allergen-codes';
 import { isQualified, type Scope } from './assign-scopes';
 import { findBreakdownIds } from './breakdown';
-import { parsePhrases, type Phrase } from './parse-phrases';
+import { parsePhrases, type Phrase, type ScopedTerm } from './parse-phrases';
 import { type Claim, getPossibleComposition } from './refine-composition';
 import { resolveComposition } from './resolve-composition';
 
@@ -31,8 +31,14 @@ export interface UnknownMention extends Mention {
   isIngredient: boolean;
 }
 
+/** A phrase of menu words whose food is left out: "Swiss" for a cheese, "arrosto" for roast meat. */
+export interface EllipsisMention extends Mention {
+  isFollowedByWith: boolean;
+}
+
 export interface Mentions {
   foods: FoodMention[];
+  ellipses: EllipsisMention[];
   unknowns: UnknownMention[];
 }
 
@@ -140,6 +146,33 @@ function collectPhraseMentions(phrases: readonly Phrase[], isNested: boolean, co
   });
 }
 
+function isFoodModifier({ term, scope }: ScopedTerm): boolean {
+  return (
+    scope === 'named' &&
+    term.foods.some(({ foodId }) => {
+      const { wordClass, freeFrom } = getFoodEntry(foodId);
+      return (wordClass === 'adjective' || wordClass === 'part') && !freeFrom && !term.marker;
+    })
+  );
+}
+
+/** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
+function collectEllipsisMentions(phrases: readonly Phrase[], { ellipses }: TextContext): void {
+  phrases.forEach((phrase, index) => {
+    if (phrase.sentenceIndex > 0 || hasFood(phrase) || phrase.children.some(hasFood)) return;
+    if (!phrase.terms.some(isFoodModifier) || phrase.terms.some(({ term }) => term.type === 'unknown'))
+      return;
+    const start = phrase.terms[0]?.term.start ?? 0;
+    const end = phrase.terms[phrase.terms.length - 1]?.term.end ?? 0;
+    ellipses.push({
+      start,
+      end,
+      phrase,
+      isFollowedByWith: !phrase.connective && phrases[index + 1]?.connective === 'with',
+    });
+  });
+}
+
 function collectCodeMentions({ text, terms, language, foods, unknowns }: TextContext): void {
   for (const { start, end, foodIds, isCertain, hasUnknownCode } of findCodeLists(
     text,
@@ -157,8 +190,10 @@ function collectCodeMentions({ text, terms, language, foods, unknowns }: TextCon
 
 /** Finds what one text says: its foods, each refined by its own phrase, and its unknown words. */
 export function findMentions(text: string, terms: readonly Term[], language: LanguageCode): Mentions {
-  const context: TextContext = { text, terms, language, foods: [], unknowns: [] };
-  collectPhraseMentions(parsePhrases(terms), false, context);
+  const context: TextContext = { text, terms, language, foods: [], unknowns: [], ellipses: [] };
+  const phrases = parsePhrases(terms);
+  collectPhraseMentions(phrases, false, context);
+  collectEllipsisMentions(phrases, context);
   collectCodeMentions(context);
   return context;
 }

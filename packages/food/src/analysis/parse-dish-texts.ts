@@ -43,13 +43,15 @@ function coversPhrase({ start, end }: ComponentReference, phrase: Phrase | undef
 }
 
 function applyComponent(
-  { text, foods, unknowns }: ParsedText,
+  parsedText: ParsedText,
   reference: ComponentReference,
   ingredientIds: readonly string[],
   language: LanguageCode,
 ): void {
   const isCovered = ({ start, end, phrase }: Mention): boolean =>
     start >= reference.start && end <= reference.end && coversPhrase(reference, phrase);
+  const { text, foods, unknowns, ellipses } = parsedText;
+  parsedText.ellipses = ellipses.filter((mention) => !isCovered(mention));
   for (const mention of unknowns.filter(isCovered)) mention.isExplained = true;
   for (const mention of foods.filter((candidate) => candidate.kind === 'named' && isCovered(candidate))) {
     const food = { foodId: mention.foodId, quote: text.slice(mention.start, mention.end), language };
@@ -65,9 +67,9 @@ function parseText(
   context: DishContext,
 ): ParsedText {
   const terms = matchTerms(text, context.language);
-  const { foods, unknowns } = findMentions(text, terms, context.language);
+  const { foods, unknowns, ellipses } = findMentions(text, terms, context.language);
   const { field, index } = location;
-  const parsedText = { text, field, index, componentSpan: location.componentSpan, foods, unknowns };
+  const parsedText = { text, field, index, componentSpan: location.componentSpan, foods, unknowns, ellipses };
   context.parsedTexts.push(parsedText);
 
   for (const reference of findComponentReferences(text, terms, components)) {

@@ -23,9 +23,11 @@ export interface Phrase {
   isLabelNote: boolean;
   /** The connective that introduces this phrase or the list that it belongs to. */
   connective: MarkerId | undefined;
+  sentenceIndex: number;
 }
 
 interface PhraseList {
+  sentenceIndex: number;
   phrases: Phrase[];
   openPhrase: Phrase | undefined;
   connective: MarkerId | undefined;
@@ -44,7 +46,7 @@ const PHRASE_INTERNAL_MARKERS = new Set<MarkerId | undefined>([
 ]);
 
 function createPhraseList(phrases: Phrase[], isColonList: boolean): PhraseList {
-  return { phrases, openPhrase: undefined, connective: undefined, isColonList };
+  return { phrases, sentenceIndex: 0, openPhrase: undefined, connective: undefined, isColonList };
 }
 
 function getOpenPhrase(list: PhraseList): Phrase {
@@ -56,6 +58,7 @@ function getOpenPhrase(list: PhraseList): Phrase {
       hasColon: false,
       isLabelNote: false,
       connective: list.connective,
+      sentenceIndex: list.sentenceIndex,
     };
     list.phrases.push(list.openPhrase);
   }
@@ -124,6 +127,7 @@ export function parsePhrases(terms: readonly Term[]): Phrase[] {
       case 'sentence_end':
         if (list.isColonList) closeList();
         list.connective = undefined;
+        list.sentenceIndex++;
         list.openPhrase = undefined;
         return;
       case 'separator':

@@ -8,6 +8,7 @@ export interface FoodSense {
   isPlural?: boolean;
   /** The form modifies another noun: a relational adjective or a derived form. */
   isModifier?: boolean;
+  isSynonym?: boolean;
 }
 
 /** What a word or phrase means. A stop word has neither foods nor a marker. */

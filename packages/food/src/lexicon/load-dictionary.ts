@@ -42,7 +42,7 @@ export const getDictionary = memoise((language: LanguageCode): Dictionary => {
   }
   for (const [foodId, entry] of nameEntries) {
     if (!entry.isOutputOnly) addDerivedForms(dictionary, foodId, entry);
-    const sense = { foodId };
+    const sense = { foodId, isSynonym: true };
     entry.synonyms?.forEach((synonym) => dictionary.addFood(synonym, sense));
   }
   for (const [marker, names] of Object.entries(dictionary.grammar.markers)) {

@@ -1,11 +1,11 @@
 import type { MarkerId } from '../data/data-schemas';
 import type { LanguageCode } from '../languages';
 import type { Dictionary, FoodSense, Meaning } from './dictionary';
-import { type Lemma, mergeMeanings } from './lemmatise-word';
+import { mergeMeanings } from './lemmatise-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
 import { selectLoanMeaning } from './look-up-word';
 import { splitWord } from './resolve-word';
-import { type Segment, segmentText } from './segment-text';
+import { type PhraseStep, type Segment, segmentText } from './segment-text';
 import type { PunctuationType } from './tokenise-text';
 
 /** A word, phrase or punctuation mark of a text. A `known` term without foods or a marker is a stop word. */
@@ -30,27 +30,32 @@ function findLongestPhrase(
   segments: readonly Segment[],
   startIndex: number,
   dictionary: Dictionary,
-  lemmaField: 'lemmas' | 'loanLemmas',
+  stepField: 'nativeSteps' | 'loanSteps',
 ): PhraseMatch | undefined {
-  let longestMatch: PhraseMatch | undefined;
-  let phrases = segments[startIndex]?.part[lemmaField] ?? [];
-  for (let index = startIndex + 1; phrases.length > 0; index++) {
-    const nextLemmas = segments[index]?.part[lemmaField] ?? [];
-    const longerPhrases: Lemma[] = [];
-    for (const phrase of phrases) {
-      if (!dictionary.phrasePrefixes.has(phrase.key)) continue;
-      for (const lemma of nextLemmas) {
-        const key = `${phrase.key} ${lemma.key}`;
-        const isKnown = dictionary.meanings.has(key) || dictionary.phrasePrefixes.has(key);
-        if (isKnown) longerPhrases.push({ key, rule: phrase.rule ?? lemma.rule });
-      }
+  const firstSteps = segments[startIndex]?.part[stepField] ?? [];
+  const prefixes = firstSteps.filter(({ key }) => dictionary.phrasePrefixes.has(key));
+  let longestPhrases: PhraseStep[] = [];
+  for (let prefix = prefixes.shift(); prefix; prefix = prefixes.shift()) {
+    for (const step of segments[startIndex + prefix.segmentCount]?.part[stepField] ?? []) {
+      const key = `${prefix.key} ${step.key}`;
+      const phrase = {
+        key,
+        rule: prefix.rule ?? step.rule,
+        segmentCount: prefix.segmentCount + step.segmentCount,
+      };
+      if (dictionary.phrasePrefixes.has(key)) prefixes.push(phrase);
+      if (!dictionary.meanings.has(key)) continue;
+      const longestCount = longestPhrases[0]?.segmentCount ?? 0;
+      if (phrase.segmentCount > longestCount) longestPhrases = [];
+      if (phrase.segmentCount >= longestCount) longestPhrases.push(phrase);
     }
-    phrases = longerPhrases;
-    if (phrases.length === 0) break;
-    const meaning = lemmaField === 'lemmas' ? mergeMeanings(phrases, dictionary) : selectLoanMeaning(phrases);
-    if (meaning) longestMatch = { segmentCount: index - startIndex + 1, meaning };
   }
-  return longestMatch;
+  if (!longestPhrases[0]) return undefined;
+  const meaning =
+    stepField === 'nativeSteps'
+      ? mergeMeanings(longestPhrases, dictionary)
+      : selectLoanMeaning(longestPhrases);
+  return meaning && { segmentCount: longestPhrases[0].segmentCount, meaning };
 }
 
 /** The longest phrase of two or more segments. A loan phrase wins only when it is longer than a native one. */
@@ -60,10 +65,10 @@ function findPhrase(
   dictionary: Dictionary,
 ): PhraseMatch | undefined {
   if (!segments[index]?.part.canStartPhrase) return undefined;
-  const nativeMatch = findLongestPhrase(segments, index, dictionary, 'lemmas');
+  const nativeMatch = findLongestPhrase(segments, index, dictionary, 'nativeSteps');
   const loanDictionary = getDictionary(LOAN_LANGUAGE);
   if (dictionary === loanDictionary) return nativeMatch;
-  const loanMatch = findLongestPhrase(segments, index, loanDictionary, 'loanLemmas');
+  const loanMatch = findLongestPhrase(segments, index, loanDictionary, 'loanSteps');
   return loanMatch && loanMatch.segmentCount > (nativeMatch?.segmentCount ?? 0) ? loanMatch : nativeMatch;
 }
 
@@ -151,7 +156,7 @@ export function matchSubterms(termText: string, language: LanguageCode): Term[] 
       type: 'word',
       start: part.start,
       end: part.end,
-      part: { ...part, canStartPhrase: false },
+      part: { ...part, nativeSteps: [], loanSteps: [], canStartPhrase: false },
     }),
   );
 }

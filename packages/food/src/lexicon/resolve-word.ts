@@ -2,7 +2,7 @@ import type { MarkerId } from '../data/data-schemas';
 import type { Dictionary } from './dictionary';
 import { filterCoincidences } from './filter-coincidences';
 import { listLemmaCandidates } from './lemmatise-word';
-import { lookUpWord } from './look-up-word';
+import { lookUpWord, type WordLookup } from './look-up-word';
 import { getScriptLimits } from './script-limits';
 import { createUnknownPart, splitCompound, type WordPart } from './split-compound';
 
@@ -74,19 +74,15 @@ export function splitWord(word: string, dictionary: Dictionary, maxPartLength?: 
 }
 
 /** Divides a folded word into the parts that the dictionary knows, and the rest. */
-export function resolveWord(word: string, dictionary: Dictionary): WordPart[] {
+export function resolveWord(word: string, wholeWord: WordLookup, dictionary: Dictionary): WordPart[] {
   if (word.length > MAX_WORD_LENGTH) return [createUnknownPart(0, word.length)];
 
-  const wholePart: WordPart = { ...lookUpWord(word, dictionary), start: 0, end: word.length };
+  const wholePart: WordPart = { ...wholeWord, start: 0, end: word.length };
   const prefixedParts = splitPrefix(word, wholePart, dictionary);
   if (prefixedParts) return prefixedParts;
   if (wholePart.meaning) return [wholePart];
 
   const suffixedParts = splitMarkerEnding(word, dictionary);
   if (suffixedParts) return suffixedParts;
-  if (!canBeCompound(word, dictionary)) return [wholePart];
-
-  const parts = splitWord(word, dictionary);
-  const occursInPhrase = wholePart.lemmas.length > 0 || wholePart.loanLemmas.length > 0;
-  return occursInPhrase && !isUnderstood(parts) ? [wholePart] : parts;
+  return canBeCompound(word, dictionary) ? splitWord(word, dictionary) : [wholePart];
 }

@@ -1,12 +1,21 @@
 import { memoise } from '../memoise';
 import type { Dictionary } from './dictionary';
+import type { Lemma } from './lemmatise-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
+import { lookUpWord } from './look-up-word';
 import { resolveWord } from './resolve-word';
 import { getScriptLimits } from './script-limits';
-import type { WordPart } from './split-compound';
+import { createUnknownPart, type WordPart } from './split-compound';
 import { type Token, tokeniseText } from './tokenise-text';
 
-interface SegmentPart extends WordPart {
+/** A dictionary word that a phrase can continue with, and the number of segments that it covers. */
+export interface PhraseStep extends Lemma {
+  segmentCount: number;
+}
+
+interface SegmentPart extends Pick<WordPart, 'end' | 'meaning' | 'isUncertain'> {
+  nativeSteps: readonly PhraseStep[];
+  loanSteps: readonly PhraseStep[];
   canStartPhrase: boolean;
 }
 
@@ -20,38 +29,44 @@ export interface Segment {
 
 const MAX_CACHED_WORD_COUNT = 10_000;
 
+function createSteps(lemmas: readonly Lemma[], segmentCount: number): PhraseStep[] {
+  return lemmas.map(({ key, rule }) => ({ key, rule, segmentCount }));
+}
+
+function createSegmentPart(
+  { end, meaning, isUncertain }: WordPart,
+  nativeSteps: readonly PhraseStep[],
+  loanSteps: readonly PhraseStep[],
+  dictionary: Dictionary,
+): SegmentPart {
+  const canStartPhrase =
+    nativeSteps.some(({ key }) => dictionary.phrasePrefixes.has(key)) ||
+    loanSteps.some(({ key }) => getDictionary(LOAN_LANGUAGE).phrasePrefixes.has(key));
+  return { end, meaning, isUncertain, nativeSteps, loanSteps, canStartPhrase };
+}
+
 const getWordResolver = memoise((dictionary: Dictionary) =>
   memoise((tokenText: string): SegmentPart[] => {
-    const loanPrefixes = getDictionary(LOAN_LANGUAGE).phrasePrefixes;
-    return resolveWord(dictionary.createTokenKey(tokenText), dictionary).map((part) => ({
-      start: part.start,
-      end: part.end,
-      meaning: part.meaning,
-      lemmas: part.lemmas,
-      loanLemmas: part.loanLemmas,
-      isUncertain: part.isUncertain,
-      canStartPhrase:
-        part.lemmas.some(({ key }) => dictionary.phrasePrefixes.has(key)) ||
-        part.loanLemmas.some(({ key }) => loanPrefixes.has(key)),
-    }));
+    const word = dictionary.createTokenKey(tokenText);
+    const wholeWord = lookUpWord(word, dictionary);
+    return resolveWord(word, wholeWord, dictionary).map((part, index, parts) => {
+      const nativeSteps = createSteps(part.lemmas, 1);
+      const loanSteps = createSteps(part.loanLemmas, 1);
+      // A word that splits into parts can still be one word of a phrase.
+      if (index === 0 && parts.length > 1) {
+        nativeSteps.push(...createSteps(wholeWord.lemmas, parts.length));
+        loanSteps.push(...createSteps(wholeWord.loanLemmas, parts.length));
+      }
+      return createSegmentPart(part, nativeSteps, loanSteps, dictionary);
+    });
   }, MAX_CACHED_WORD_COUNT),
 );
 
 /** Numbers and punctuation match literally inside phrases such as "4 formaggi" and "St. Jacques". */
 const getLiteralResolver = memoise((dictionary: Dictionary) =>
   memoise((tokenText: string): SegmentPart => {
-    const key = tokenText.toLowerCase();
-    const lemmas = [{ key }];
-    const canStartPhrase = dictionary.phrasePrefixes.has(key);
-    return {
-      start: 0,
-      end: key.length,
-      meaning: undefined,
-      lemmas,
-      loanLemmas: lemmas,
-      isUncertain: undefined,
-      canStartPhrase,
-    };
+    const steps = createSteps([{ key: tokenText.toLowerCase() }], 1);
+    return createSegmentPart(createUnknownPart(0, tokenText.length), steps, steps, dictionary);
   }, MAX_CACHED_WORD_COUNT),
 );
 

@@ -39,7 +39,9 @@ function groupWords(words: readonly Word[], grammar: Grammar): NounPhrase[] {
       continue;
     }
     if (group && previousNoun && isApposition(previousNoun, word, grammar)) {
-      group.nouns.push(word);
+      // In "queso payoyo" both words have one id, and the second names the variety.
+      const isVariety = word.isVariety || (word.foodId === previousNoun.foodId && /^[a-z]/i.test(word.text));
+      group.nouns.push({ ...word, isVariety });
       group.adjectives.push(...pendingAdjectives);
     } else {
       groups.push(createNounPhrase([word], pendingAdjectives));

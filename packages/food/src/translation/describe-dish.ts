@@ -2,7 +2,7 @@ import { getCoreEntries, getFoodEntry, getIdentityIds, isMenuWord } from '../gra
 import { createNounPhrase } from './build-noun-phrase';
 import { joinFragments } from './fill-template';
 import { generateClauses } from './generate-clauses';
-import type { GenerationContext } from './generate-noun-phrase';
+import type { GenerationContext } from './generation-context';
 import type { Complement, Conjunct, NounPhrase, Word } from './syntax-tree';
 
 const MAX_INGREDIENT_COUNT = 4;

@@ -1,6 +1,7 @@
 import type { MarkerId } from '../data/data-schemas';
-import { applyContractions, fillTemplate, type Fragment, parseTemplate } from './fill-template';
-import { findTemplate, generateList, type GenerationContext } from './generate-noun-phrase';
+import { applyContractions, fillTemplate, type Fragment } from './fill-template';
+import { generateList } from './generate-noun-phrase';
+import { findTemplate, type GenerationContext } from './generation-context';
 import type { Clause, Complement, Word } from './syntax-tree';
 
 /** A noun-modifying marker that has no noun to modify is generated as a plain preposition. */
@@ -29,7 +30,7 @@ function generateComplements(complements: readonly Complement[], context: Genera
   let head: Fragment[] = [];
   for (const { connective, conjuncts } of complements) {
     const templateKeys = connective ? (TEMPLATE_KEYS[connective] ?? [connective]) : [];
-    const template = parseTemplate(findTemplate(templateKeys, conjuncts, context));
+    const template = findTemplate(templateKeys, conjuncts, context);
     head = fillTemplate(template, { head, object: generateList(conjuncts, template.cases.object, context) });
   }
   return applyContractions(head, context.grammar);

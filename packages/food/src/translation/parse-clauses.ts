@@ -1,10 +1,13 @@
 import type { Grammar } from '../data/data-schemas';
 import type { LanguageCode } from '../languages';
-import { foldText } from '../lexicon/fold-text';
-import { findNameEntry } from '../lexicon/food-names';
 import { getGrammar } from '../lexicon/load-dictionary';
+import {
+  attachModifier,
+  isPlainIngredient,
+  mergeLeadingModifiers,
+  raiseAdjectives,
+} from './attach-modifiers';
 import { buildNounPhrase, createModifier, createNounPhrase, isPart } from './build-noun-phrase';
-import { inflectAdjective } from './inflect-name';
 import { isComma, isContentWord, reorderSuffixMarkers } from './reorder-suffix-markers';
 import type { Clause, Complement, Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
 
@@ -71,7 +74,9 @@ class ClauseParser {
         nounPhrase: this.parseNounPhrase(isDishName && conjuncts.length === 0, 0),
       });
     }
-    return conjuncts;
+    return isDishName && this.grammar.modifierPosition === 'before' && conjuncts.length === 2
+      ? mergeLeadingModifiers(conjuncts)
+      : conjuncts;
   }
 
   private parseRun(): NounPhrase {
@@ -102,7 +107,7 @@ class ClauseParser {
         const modifier = createModifier(marker, this.parseNounPhrase(false, depth + 1));
         if (isDishName && (marker === 'flavoured' || !isPart(nounPhrase.nouns[0])))
           this.extendModifierList(modifier);
-        this.raiseAdjectives(nounPhrase, modifier);
+        raiseAdjectives(nounPhrase, modifier, this.language);
         nounPhrase = attachModifier(nounPhrase, modifier);
       } else {
         break;
@@ -121,8 +126,14 @@ class ClauseParser {
       conjunction = this.peekConjunction()
     ) {
       this.index++;
-      conjuncts.push({ conjunction, nounPhrase: this.parseRun() });
-      if (this.peekWord()?.marker === 'of' || conjuncts.length > MAX_RUN_LENGTH) break;
+      const nounPhrase = this.parseRun();
+      conjuncts.push({ conjunction, nounPhrase });
+      if (
+        !isPlainIngredient(nounPhrase) ||
+        this.peekWord()?.marker === 'of' ||
+        conjuncts.length > MAX_RUN_LENGTH
+      )
+        break;
       if (conjunction !== 'comma') {
         modifier.conjuncts.push(...conjuncts);
         return;
@@ -130,44 +141,6 @@ class ClauseParser {
     }
     this.index = listStart;
   }
-
-  private agreesWith(adjective: Word, noun: Word | undefined): boolean {
-    const adjectiveEntry = adjective.foodId && findNameEntry(adjective.foodId, this.language);
-    const nounEntry = noun?.foodId && findNameEntry(noun.foodId, this.language);
-    if (!adjectiveEntry || !nounEntry) return false;
-    const features = { gender: nounEntry.gender, isPlural: nounEntry.isPlural ?? noun.isPlural ?? false };
-    return foldText(inflectAdjective(adjectiveEntry, features, this.grammar)) === foldText(adjective.text);
-  }
-
-  /** In "quesos de oveja curados" the adjective follows the modifier but agrees with the head. */
-  private raiseAdjectives(head: NounPhrase, { conjuncts }: NounModifier): void {
-    const lastPhrase = conjuncts[conjuncts.length - 1]?.nounPhrase;
-    if (!lastPhrase?.nouns.length || this.grammar.adjectivePosition !== 'after') return;
-    const belongsToHead = (adjective: Word): boolean =>
-      this.agreesWith(adjective, head.nouns[0]) &&
-      (adjective.text.includes(' ') || !this.agreesWith(adjective, lastPhrase.nouns[0]));
-    head.adjectives.push(...lastPhrase.adjectives.filter(belongsToHead));
-    lastPhrase.adjectives = lastPhrase.adjectives.filter((adjective) => !belongsToHead(adjective));
-  }
-}
-
-/** Where either side has no noun ("鮭の塩焼き", "alla romana"), its adjectives join the other side. */
-function attachModifier(head: NounPhrase, modifier: NounModifier): NounPhrase {
-  const [onlyConjunct, ...otherConjuncts] = modifier.conjuncts;
-  const modifierPhrase = otherConjuncts.length === 0 ? onlyConjunct?.nounPhrase : undefined;
-  if (
-    !modifierPhrase ||
-    (head.nouns.length > 0 && modifierPhrase.nouns.length > 0) ||
-    (head.quantity && modifierPhrase.quantity)
-  ) {
-    return { ...head, modifiers: [...head.modifiers, modifier] };
-  }
-  return {
-    quantity: head.quantity ?? modifierPhrase.quantity,
-    nouns: [...head.nouns, ...modifierPhrase.nouns],
-    adjectives: [...head.adjectives, ...modifierPhrase.adjectives],
-    modifiers: [...head.modifiers, ...modifierPhrase.modifiers],
-  };
 }
 
 export function parseClauses(words: readonly Word[], language: LanguageCode): Clause[] {

@@ -13,6 +13,8 @@ export interface Word {
   isPlural?: boolean;
   /** A noun in a form that modifies another noun. */
   isModifier?: boolean;
+  /** The name of a variety ("cabrales"), which the name of its kind ("blue cheese") would lose. */
+  isVariety?: boolean;
 }
 
 export interface NounPhrase {

@@ -1,8 +1,9 @@
-import { getFoodEntry } from '../graph/food-graph';
+import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
+import { hasCommonId } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
 import { findNameEntry } from '../lexicon/food-names';
-import { getGrammar } from '../lexicon/load-dictionary';
+import { getDictionary, getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
 import { matchSubterms, matchTerms, type Term } from '../lexicon/match-terms';
 import { getScriptLimits } from '../lexicon/script-limits';
 import type { Word } from './syntax-tree';
@@ -33,10 +34,26 @@ function selectSense(term: Term, neighbour: Term | undefined): FoodSense | undef
   return term.foods.find((sense) => getRole(sense) === preferredRole) ?? term.foods[0];
 }
 
-function determinePlural({ foodId, isPlural }: FoodSense, language: LanguageCode): boolean | undefined {
+function determinePlural(
+  { foodId, isPlural, isSynonym }: FoodSense,
+  language: LanguageCode,
+): boolean | undefined {
   if (isPlural) return true;
+  if (isSynonym) return undefined;
   const hasSingularForm = findNameEntry(foodId, language)?.plural !== undefined;
   return getGrammar(language).marksPlural && hasSingularForm ? false : undefined;
+}
+
+/** The foods whose varieties keep their names in every language. */
+const VARIETY_KIND_IDS = ['cheese', 'pasta', 'wine', 'spirits', 'liqueur'];
+
+/** A synonym that the loan language also has as a mere synonym is a proper name, not a common noun. */
+function isVarietyName(text: string, { foodId, isSynonym }: FoodSense): boolean {
+  const isVarietyKind = (id: string): boolean => hasCommonId(getIdentityIds(id), VARIETY_KIND_IDS);
+  if (!isSynonym || !isVarietyKind(foodId) || text.includes(' ')) return false;
+  const loanDictionary = getDictionary(LOAN_LANGUAGE);
+  const loanSense = loanDictionary.meanings.get(loanDictionary.createKey(text))?.foods[0];
+  return loanSense?.isSynonym === true && isVarietyKind(loanSense.foodId);
 }
 
 function tagTerm(term: Term, neighbour: Term | undefined, text: string, language: LanguageCode): Word {
@@ -49,7 +66,15 @@ function tagTerm(term: Term, neighbour: Term | undefined, text: string, language
   if (marker && !(sense && marker.startsWith('suggestion'))) return { ...word, role: 'marker', marker };
   if (!sense) return { ...word, role: 'unknown' };
   const { foodId, isModifier } = sense;
-  return { ...word, role: getRole(sense), foodId, isModifier, isPlural: determinePlural(sense, language) };
+  const isVariety = isVarietyName(word.text, sense);
+  return {
+    ...word,
+    role: getRole(sense),
+    foodId,
+    isModifier,
+    isVariety,
+    isPlural: determinePlural(sense, language),
+  };
 }
 
 function isTranslatable(term: Term, language: LanguageCode): boolean {
@@ -57,7 +82,7 @@ function isTranslatable(term: Term, language: LanguageCode): boolean {
 }
 
 /** A descriptive dish name ("zuppa di cozze") translates better by its parts than it reads untranslated. */
-function splitDishName(term: Term, text: string, { from, to }: LanguagePair): Term[] {
+function splitName(term: Term, text: string, { from, to }: LanguagePair): Term[] {
   const subterms = matchSubterms(text.slice(term.start, term.end), from);
   const isDescriptive =
     subterms.some(hasNounSense) && subterms.every((subterm) => isTranslatable(subterm, to));
@@ -67,6 +92,19 @@ function splitDishName(term: Term, text: string, { from, to }: LanguagePair): Te
     start: term.start + subterm.start,
     end: term.start + subterm.end,
   }));
+}
+
+/** A synonym that adds a word to its food's name ("black olives") would lose that word if translated whole. */
+function splitSynonym(term: Term, text: string, languages: LanguagePair): Term[] {
+  const [sense] = term.foods;
+  if (!sense?.isSynonym || getRole(sense) !== 'noun') return [term];
+  const subterms = splitName(term, text, languages);
+  const hasSameFood = subterms.some(({ foods }) => foods[0]?.foodId === sense.foodId);
+  const addsOnlyMenuWords = subterms.every(
+    ({ foods: [first] }) => !first || first.foodId === sense.foodId || isMenuWord(first.foodId),
+  );
+  const hasMenuWord = subterms.some(({ foods: [first] }) => first && first.foodId !== sense.foodId);
+  return hasSameFood && addsOnlyMenuWords && hasMenuWord ? subterms : [term];
 }
 
 /** A compound with an unknown part stays whole, because a partial translation would be a guess. */
@@ -90,11 +128,12 @@ function mergeUnknownCompounds(words: readonly Word[], text: string): Word[] {
 export function tagWords(text: string, languages: LanguagePair): TaggedText {
   const unnamedDishes: Word[] = [];
   const terms = matchTerms(text, languages.from).flatMap((term) => {
-    if (term.foods.length === 0 || isTranslatable(term, languages.to)) return [term];
+    if (term.foods.length === 0) return [term];
+    if (isTranslatable(term, languages.to)) return splitSynonym(term, text, languages);
     const dish = tagTerm(term, undefined, text, languages.from);
     unnamedDishes.push(dish);
     const hasEnglishName = languages.to === 'en' && dish.foodId && getFoodEntry(dish.foodId).englishName;
-    return hasEnglishName ? [term] : splitDishName(term, text, languages);
+    return hasEnglishName ? [term] : splitName(term, text, languages);
   });
   const { adjectivePosition } = getGrammar(languages.from);
   const words = terms.map((term, index) => {

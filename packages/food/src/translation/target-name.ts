@@ -16,10 +16,18 @@ export function getUntranslatedName({ foodId, text }: Word, { from, to }: Langua
 export function getTargetName(word: Word, languages: LanguagePair): NameEntry {
   if (!word.foodId) return { name: word.text, isInvariant: true };
   const entry = findNameEntry(word.foodId, languages.to);
+  if (entry && word.isVariety && getGrammar(languages.to).script === 'Latin') {
+    return {
+      name: word.text,
+      modifier: `${word.text}${getGrammar(languages.to).joinsCompounds ? '-' : ''}`,
+      gender: entry.gender,
+      isInvariant: true,
+    };
+  }
   if (entry) return entry;
 
   const englishName = languages.to === 'en' ? getFoodEntry(word.foodId).englishName : undefined;
   const name = englishName ?? getUntranslatedName(word, languages);
-  const isPrepositional = englishName === undefined || /^(?:in|with|on|à|a la) /.test(englishName);
+  const isPrepositional = englishName === undefined || /(?:^| )(?:in|with|on|à|a la) /.test(englishName);
   return { name, isInvariant: true, position: isPrepositional ? 'after' : undefined };
 }

@@ -9,7 +9,7 @@ import { capitaliseText } from './capitalise-text';
 import { describeDish } from './describe-dish';
 import { type Fragment, joinFragments } from './fill-template';
 import { generateClauses } from './generate-clauses';
-import type { GenerationContext } from './generate-noun-phrase';
+import type { GenerationContext } from './generation-context';
 import { parseClauses } from './parse-clauses';
 import type { Word } from './syntax-tree';
 import { type LanguagePair, tagWords } from './tag-words';
