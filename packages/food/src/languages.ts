@@ -32,6 +32,7 @@ export function isLanguageCode(value: string): value is LanguageCode {
 
 /** Maps a BCP 47 tag such as `pt-BR` or `zh-TW` to a supported language, or to undefined. */
 export function resolveLanguage(languageTag: string): LanguageCode | undefined {
+  if (isLanguageCode(languageTag)) return languageTag;
   const [primarySubtag = '', secondSubtag = ''] = languageTag.toLowerCase().split(/[-_]/);
   if (primarySubtag === 'zh' && TRADITIONAL_CHINESE_SUBTAGS.includes(secondSubtag)) return 'zh-Hant';
   return isLanguageCode(primarySubtag) ? primarySubtag : LANGUAGE_ALIASES.get(primarySubtag);

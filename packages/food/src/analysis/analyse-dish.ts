@@ -27,8 +27,8 @@ function listKitchenEvidence({ declaration, kitchenRisks = [] }: DishInput, mayB
 
 /** The union of the readings, so that the worst one decides every verdict. */
 function mergeReadings(readings: readonly TextEvidence[]): Evidence[] {
+  if (readings.length === 1 && readings[0]) return readings[0].evidence;
   const evidence = readings.flatMap((reading) => reading.evidence);
-  if (readings.length === 1) return evidence;
   return [...new Map(evidence.map((item) => [JSON.stringify(item), item])).values()];
 }
 
@@ -56,7 +56,7 @@ export function analyseDish(
 
   const evidence = mergeReadings(readings);
   const mayBeFried = readings.some((reading) => reading.mayBeFried);
-  evidence.push(...listKitchenEvidence(dish, mayBeFried));
+  if (dish.declaration || dish.kitchenRisks) evidence.push(...listKitchenEvidence(dish, mayBeFried));
   if (languages.includes(undefined)) evidence.unshift({ kind: 'unsupported_language' });
 
   return {

@@ -102,53 +102,55 @@ function assignNegation(scopes: Scope[], terms: readonly Term[], index: number, 
   }
 }
 
-/** Assigns each term the scope of the marker that reaches it. A later marker overrides an earlier one. */
-export function assignScopes(terms: readonly Term[]): Scope[] {
-  const scopes = new Array<Scope>(terms.length).fill('named');
-  const assignScope = (indices: readonly number[], scope: Scope): void => {
-    for (const index of indices) scopes[index] = scope;
-  };
-
-  terms.forEach(({ marker }, index) => {
-    if (!marker) return;
-    const direction = marker.endsWith('_suffix') ? -1 : 1;
-    switch (marker) {
-      case 'without':
-      case 'without_suffix':
-        return assignNegation(scopes, terms, index, direction);
-      case 'contains':
-        return assignScope(listAllergenIndices(terms, index, direction), 'declared');
-      case 'contains_suffix': {
-        // The verb also closes "kann Spuren von Ei enthalten", whose scope is already assigned.
-        const indices = listAllergenIndices(terms, index, direction);
-        return assignScope(
-          indices.filter((next) => scopes[next] === 'named'),
-          'declared',
-        );
-      }
-      case 'may_contain':
-      case 'may_contain_suffix':
-        return assignScope(listAllergenIndices(terms, index, direction), 'may_contain');
-      case 'suggestion':
-        return assignScope(listClauseIndices(terms, index, direction), 'serving_suggestion');
-      case 'suggestion_suffix': {
-        const clauseIndices = listClauseIndices(terms, index, direction);
-        const isInPhrase = (next: number): boolean => terms[next]?.type === 'known' && !terms[next].marker;
-        return assignScope(takeWhile(clauseIndices, isInPhrase), 'serving_suggestion');
-      }
-      case 'suitable_for':
-      case 'suitable_for_suffix': {
-        // "Suitable for dipping bread" names a food; only a sentence about an allergy does not.
-        const clauseIndices = listClauseIndices(terms, index, direction);
-        if (!clauseIndices.some((next) => isAllergyWord(terms[next]))) return;
-        const scope = isQualified(terms, index) ? 'may_contain' : 'negated';
-        return assignScope(listAllergenIndices(terms, index, direction), scope);
-      }
-    }
-  });
-  return scopes;
-}
-
 function isAllergyWord(term: Term | undefined): boolean {
   return term?.foods.some(({ foodId }) => foodId === 'allergy' || foodId === 'intolerance') ?? false;
+}
+
+function assignScope(scopes: Scope[], indices: readonly number[], scope: Scope): void {
+  for (const index of indices) scopes[index] = scope;
+}
+
+function assignMarkerScope(scopes: Scope[], terms: readonly Term[], index: number, marker: MarkerId): void {
+  const direction = marker.endsWith('_suffix') ? -1 : 1;
+  switch (marker) {
+    case 'without':
+    case 'without_suffix':
+      return assignNegation(scopes, terms, index, direction);
+    case 'contains':
+      return assignScope(scopes, listAllergenIndices(terms, index, direction), 'declared');
+    case 'contains_suffix': {
+      // The verb also closes "kann Spuren von Ei enthalten", whose scope is already assigned.
+      const indices = listAllergenIndices(terms, index, direction).filter((next) => scopes[next] === 'named');
+      return assignScope(scopes, indices, 'declared');
+    }
+    case 'may_contain':
+    case 'may_contain_suffix':
+      return assignScope(scopes, listAllergenIndices(terms, index, direction), 'may_contain');
+    case 'suggestion':
+      return assignScope(scopes, listClauseIndices(terms, index, direction), 'serving_suggestion');
+    case 'suggestion_suffix': {
+      const clauseIndices = listClauseIndices(terms, index, direction);
+      const indices = takeWhile(
+        clauseIndices,
+        (next) => terms[next]?.type === 'known' && !terms[next].marker,
+      );
+      return assignScope(scopes, indices, 'serving_suggestion');
+    }
+    case 'suitable_for':
+    case 'suitable_for_suffix': {
+      // "Suitable for dipping bread" names a food; only a sentence about an allergy does not.
+      if (!listClauseIndices(terms, index, direction).some((next) => isAllergyWord(terms[next]))) return;
+      const scope = isQualified(terms, index) ? 'may_contain' : 'negated';
+      return assignScope(scopes, listAllergenIndices(terms, index, direction), scope);
+    }
+  }
+}
+
+/** Assigns each term the scope of the marker that reaches it. A later marker overrides an earlier one. */
+export function assignScopes(terms: readonly Term[]): Scope[] {
+  const scopes = terms.map((): Scope => 'named');
+  terms.forEach(({ marker }, index) => {
+    if (marker) assignMarkerScope(scopes, terms, index, marker);
+  });
+  return scopes;
 }

@@ -1,17 +1,11 @@
 import type { Evidence, EvidenceKind } from '../facts/dish-facts';
-import { type Composition, isFried } from '../graph/composition';
-import { isMenuWord } from '../graph/food-graph';
+import { type Composition, createComposition, isFried } from '../graph/composition';
 import type { LanguageCode } from '../languages';
 import type { DishInput } from './dish-input';
 import type { FoodMention, Mention, UnknownMention } from './find-mentions';
-import { parseDishTexts, type ParsedText } from './parse-dish-texts';
+import { listNamedFoods, parseDishTexts, type ParsedText } from './parse-dish-texts';
 import { createPredictedComposition, findEnclosingWord, type WordPredictor } from './predicted-evidence';
-import {
-  type IngredientList,
-  reconcileHeading,
-  reconcileWithList,
-  summariseIngredientList,
-} from './reconcile-with-list';
+import { reconcileHeading, reconcileWithList } from './reconcile-with-list';
 
 export interface TextEvidence {
   evidence: Evidence[];
@@ -20,45 +14,67 @@ export interface TextEvidence {
   mayBeFried: boolean;
 }
 
-function createEvidence(kind: EvidenceKind, { start, end }: Mention, source: ParsedText): Evidence {
-  const span = source.componentSpan ?? { field: source.field, index: source.index, start, end };
-  return { kind, quote: source.text.slice(start, end), span };
+const UNKNOWN_COMPOSITION = createComposition({});
+
+function findLongerPhrase({ start, end, phrase }: Mention, text: string): string | undefined {
+  if (!phrase || phrase.terms.length === 1) return undefined;
+  const words = phrase.terms.filter(({ term }) => term.type !== 'number');
+  const phraseText = text.slice(words[0]?.term.start, words[words.length - 1]?.term.end);
+  return phraseText.length > end - start ? phraseText : undefined;
 }
 
-function addPhrase(evidence: Evidence, { phrase }: Mention, { text }: ParsedText): Evidence {
-  const words = phrase?.terms.filter(({ term }) => term.type !== 'number') ?? [];
-  const phraseText = text.slice(words[0]?.term.start ?? 0, words[words.length - 1]?.term.end ?? 0);
-  if (phraseText !== '' && phraseText !== evidence.quote) evidence.phrase = phraseText;
-  return evidence;
+/** Every field is set, so that all evidence has one object shape. JSON omits the undefined ones. */
+function createEvidence(
+  kind: EvidenceKind,
+  mention: Mention,
+  source: ParsedText,
+  composition: Composition,
+  foodId?: string,
+): Evidence {
+  const { start, end } = mention;
+  const hasUnknownContents = composition.isComposite || kind === 'unrecognised_text';
+  return {
+    kind,
+    foodId,
+    quote: source.text.slice(start, end),
+    phrase: hasUnknownContents ? findLongerPhrase(mention, source.text) : undefined,
+    span: source.componentSpan ?? { field: source.field, index: source.index, start, end },
+    is: composition.is,
+    always: composition.always,
+    often: composition.often,
+    claimedFree: composition.claimedFree,
+    unverified: composition.unverified,
+    unspecified: composition.unspecified,
+    isComposite: composition.isComposite,
+  };
 }
 
 /** Most menu words ("fresh", "slice") imply no food. */
-function isInformative(foodId: string, { always, often, claimedFree, unverified }: Composition): boolean {
-  return !isMenuWord(foodId) || (always ?? often ?? claimedFree ?? unverified) !== undefined;
+function isInformative(
+  mention: FoodMention,
+  { always, often, claimedFree, unverified }: Composition,
+): boolean {
+  return !mention.isMenuWord || (always ?? often ?? claimedFree ?? unverified) !== undefined;
 }
 
-function createFoodEvidence(
-  mention: FoodMention,
+function appendFoodEvidence(
+  evidence: Evidence[],
   source: ParsedText,
-  list: IngredientList,
-): Evidence | undefined {
-  let kind: EvidenceKind = mention.kind;
-  let { composition } = mention;
-  if (!isInformative(mention.foodId, composition)) return undefined;
-  if (kind === 'named' && source.field === 'section') {
-    kind = 'in_heading';
-    composition = reconcileHeading(mention, list);
-  } else if (kind === 'named' && source.field !== 'ingredients') {
-    composition = reconcileWithList(mention, list);
+  listedFoods: readonly FoodMention[],
+): void {
+  for (const mention of source.foods) {
+    let kind: EvidenceKind = mention.kind;
+    let { composition } = mention;
+    if (!isInformative(mention, composition)) continue;
+    if (kind === 'named' && source.field === 'section') {
+      kind = 'in_heading';
+      composition = reconcileHeading(mention, listedFoods);
+    } else if (kind === 'named' && source.field !== 'ingredients') {
+      composition = reconcileWithList(mention, listedFoods);
+    }
+    if (isInformative(mention, composition))
+      evidence.push(createEvidence(kind, mention, source, composition, mention.foodId));
   }
-  if (!isInformative(mention.foodId, composition)) return undefined;
-
-  const evidence = Object.assign(
-    createEvidence(kind, mention, source),
-    { foodId: mention.foodId },
-    composition,
-  );
-  return composition.isComposite ? addPhrase(evidence, mention, source) : evidence;
 }
 
 /** Names and descriptions are full of invented words, so there an unknown word counts only as an ingredient. */
@@ -66,55 +82,31 @@ function blocksGreen({ isExplained, isIngredient }: UnknownMention, { field }: P
   return !isExplained && (isIngredient || field === 'ingredients');
 }
 
-function createPredictedEvidence(
-  mention: UnknownMention,
+function appendUnrecognisedEvidence(evidence: Evidence[], source: ParsedText): void {
+  for (const mention of source.ellipses) {
+    if (source.field === 'ingredients' || (source.field === 'name' && mention.isFollowedByWith)) {
+      evidence.push(createEvidence('unrecognised_text', mention, source, UNKNOWN_COMPOSITION));
+    }
+  }
+  for (const mention of source.unknowns) {
+    if (blocksGreen(mention, source))
+      evidence.push(createEvidence('unrecognised_text', mention, source, UNKNOWN_COMPOSITION));
+  }
+}
+
+function appendPredictedEvidence(
+  evidence: Evidence[],
   source: ParsedText,
   language: LanguageCode,
   predictor: WordPredictor,
-): Evidence | undefined {
-  const evidence = createEvidence(
-    'predicted',
-    { ...mention, ...findEnclosingWord(source.text, mention) },
-    source,
-  );
-  const prediction = predictor(evidence.quote ?? '', language);
-  return prediction && { ...evidence, ...createPredictedComposition(prediction) };
-}
-
-/** Collects the evidence in the dish's own text, read in one language. */
-export function collectEvidence(
-  dish: DishInput,
-  language: LanguageCode,
-  predictor?: WordPredictor,
-): TextEvidence {
-  const parsedTexts = parseDishTexts(dish, language);
-  const ingredientTexts = parsedTexts.filter(({ field }) => field === 'ingredients');
-  const list = summariseIngredientList(ingredientTexts);
-
-  const evidence: (Evidence | undefined)[] = [];
-  for (const source of parsedTexts) {
-    for (const mention of source.foods) evidence.push(createFoodEvidence(mention, source, list));
-    for (const mention of source.ellipses) {
-      if (source.field === 'ingredients' || (source.field === 'name' && mention.isFollowedByWith)) {
-        evidence.push(createEvidence('unrecognised_text', mention, source));
-      }
-    }
-    for (const mention of source.unknowns) {
-      if (blocksGreen(mention, source)) {
-        evidence.push(addPhrase(createEvidence('unrecognised_text', mention, source), mention, source));
-      }
-      if (predictor && source.field !== 'section' && !mention.isExplained) {
-        evidence.push(createPredictedEvidence(mention, source, language, predictor));
-      }
-    }
+): void {
+  for (const mention of source.unknowns) {
+    if (mention.isExplained) continue;
+    const word = { ...mention, ...findEnclosingWord(source.text, mention) };
+    const prediction = predictor(source.text.slice(word.start, word.end), language);
+    if (prediction)
+      evidence.push(createEvidence('predicted', word, source, createPredictedComposition(prediction)));
   }
-
-  const hasSharedFryer = dish.kitchenRisks?.some(({ kind }) => kind === 'shared_fryer') ?? false;
-  return {
-    evidence: evidence.filter((item) => item !== undefined),
-    hasIngredients: ingredientTexts.some(listsIngredient),
-    mayBeFried: hasSharedFryer && parsedTexts.some(suggestsFrying),
-  };
 }
 
 function suggestsFrying({ field, foods, unknowns }: ParsedText): boolean {
@@ -125,6 +117,32 @@ function suggestsFrying({ field, foods, unknowns }: ParsedText): boolean {
 /** Blank entries, claims and "may contain" notes are not ingredients, nor is a component that only the name uses. */
 function listsIngredient({ componentSpan, foods, unknowns }: ParsedText): boolean {
   if (componentSpan && componentSpan.field !== 'ingredients') return false;
-  const hasFood = foods.some(({ kind, foodId }) => kind === 'named' && !isMenuWord(foodId));
+  const hasFood = foods.some(({ kind, isMenuWord }) => kind === 'named' && !isMenuWord);
   return hasFood || unknowns.some(({ isExplained }) => !isExplained);
+}
+
+/** Collects the evidence in the dish's own text, read in one language. */
+export function collectEvidence(
+  dish: DishInput,
+  language: LanguageCode,
+  predictor?: WordPredictor,
+): TextEvidence {
+  const parsedTexts = parseDishTexts(dish, language);
+  const ingredientTexts = parsedTexts.filter(({ field }) => field === 'ingredients');
+  const listedFoods = listNamedFoods(ingredientTexts);
+
+  const evidence: Evidence[] = [];
+  for (const source of parsedTexts) {
+    appendFoodEvidence(evidence, source, listedFoods);
+    appendUnrecognisedEvidence(evidence, source);
+    if (predictor && source.field !== 'section')
+      appendPredictedEvidence(evidence, source, language, predictor);
+  }
+
+  const hasSharedFryer = dish.kitchenRisks?.some(({ kind }) => kind === 'shared_fryer') ?? false;
+  return {
+    evidence,
+    hasIngredients: ingredientTexts.some(listsIngredient),
+    mayBeFried: hasSharedFryer && parsedTexts.some(suggestsFrying),
+  };
 }

@@ -1,9 +1,10 @@
 import type { MarkerId } from '../data/data-schemas';
-import { type Composition, getComposition } from '../graph/composition';
-import { getFoodEntry } from '../graph/food-graph';
+import { type Composition, createComposition, getComposition } from '../graph/composition';
+import { getFoodEntry, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
-import type { Term } from '../lexicon/match-terms';
+import { matchTerms, type Term } from '../lexicon/match-terms';
+import { memoise } from '../memoise';
 import { findCodeLists, isSingleLetter } from './allergen-codes';
 import { isQualified, type Scope } from './assign-scopes';
 import { findBreakdownIds } from './breakdown';
@@ -21,6 +22,7 @@ export interface Mention {
 export interface FoodMention extends Mention {
   kind: Exclude<Scope, 'negated'> | 'predicted';
   foodId: string;
+  isMenuWord: boolean;
   composition: Composition;
 }
 
@@ -37,16 +39,23 @@ export interface EllipsisMention extends Mention {
 }
 
 export interface Mentions {
+  foods: readonly Readonly<FoodMention>[];
+  ellipses: readonly Readonly<EllipsisMention>[];
+  unknowns: readonly Readonly<UnknownMention>[];
+}
+
+interface TextContext {
   foods: FoodMention[];
   ellipses: EllipsisMention[];
   unknowns: UnknownMention[];
-}
-
-interface TextContext extends Mentions {
   text: string;
   terms: readonly Term[];
   language: LanguageCode;
 }
+
+/** Short texts ("salt", "olive oil", a section) recur in dish after dish. */
+const MAX_CACHED_TEXT_LENGTH = 24;
+const MAX_CACHED_TEXT_COUNT = 2500;
 
 // prettier-ignore
 const INGREDIENT_CONNECTIVES = new Set<MarkerId | undefined>([
@@ -77,41 +86,34 @@ function findClaim(phrase: Phrase, terms: readonly Term[]): Claim | undefined {
   return claim;
 }
 
+function createFoodMention(
+  { start, end }: Pick<Term, 'start' | 'end'>,
+  phrase: Phrase | undefined,
+  kind: FoodMention['kind'],
+  foodId: string,
+  composition: Composition,
+): FoodMention {
+  return { start, end, phrase, kind, foodId, isMenuWord: isMenuWord(foodId), composition };
+}
+
 function collectFoodMentions(phrase: Phrase, { text, terms, language, foods }: TextContext): void {
   const claim = phrase.terms.length > 1 || phrase.children.length > 0 ? findClaim(phrase, terms) : undefined;
   phrase.terms.forEach(({ term, scope, termIndex }, index) => {
     if (scope === 'negated') return;
-    const { start, end } = term;
     for (const { foodId } of term.possibleFoods) {
-      foods.push({
-        start,
-        end,
-        phrase,
-        kind: 'predicted',
-        foodId,
-        composition: getPossibleComposition(foodId),
-      });
+      foods.push(createFoodMention(term, phrase, 'predicted', foodId, getPossibleComposition(foodId)));
     }
     for (const { foodId } of term.foods) {
-      const composition = resolveComposition(
-        { foodId, quote: text.slice(start, end), language },
-        phrase,
-        index,
-        claim,
+      const food = { foodId, quote: text.slice(term.start, term.end), language };
+      foods.push(
+        createFoodMention(term, phrase, scope, foodId, resolveComposition(food, phrase, index, claim)),
       );
-      foods.push({ start, end, phrase, kind: scope, foodId, composition });
 
       // "Not gluten-free" and "gluten-free on request" both suggest that the dish as served has gluten.
       const { freeFrom } = getFoodEntry(foodId);
       if (freeFrom && isQualified(terms, termIndex)) {
-        foods.push({
-          start,
-          end,
-          phrase,
-          kind: 'may_contain',
-          foodId,
-          composition: { often: freeFrom, unspecified: freeFrom },
-        });
+        const composition = createComposition({ often: freeFrom, unspecified: freeFrom });
+        foods.push(createFoodMention(term, phrase, 'may_contain', foodId, composition));
       }
     }
   });
@@ -181,19 +183,29 @@ function collectCodeMentions({ text, terms, language, foods, unknowns }: TextCon
   )) {
     const kind = isCertain ? 'declared' : 'may_contain';
     for (const foodId of foodIds) {
-      foods.push({ start, end, phrase: undefined, kind, foodId, composition: getComposition(foodId) });
+      foods.push(createFoodMention({ start, end }, undefined, kind, foodId, getComposition(foodId)));
     }
     if (hasUnknownCode)
       unknowns.push({ start, end, phrase: undefined, isExplained: false, isIngredient: true });
   }
 }
 
-/** Finds what one text says: its foods, each refined by its own phrase, and its unknown words. */
-export function findMentions(text: string, terms: readonly Term[], language: LanguageCode): Mentions {
+function computeMentions(text: string, language: LanguageCode): Mentions {
+  const terms = matchTerms(text, language);
   const context: TextContext = { text, terms, language, foods: [], unknowns: [], ellipses: [] };
   const phrases = parsePhrases(terms);
   collectPhraseMentions(phrases, false, context);
   collectEllipsisMentions(phrases, context);
   collectCodeMentions(context);
   return context;
+}
+
+const getCachedMentionFinder = memoise((language: LanguageCode) =>
+  memoise((text: string) => computeMentions(text, language), MAX_CACHED_TEXT_COUNT),
+);
+
+/** Finds what one text says: its foods, each refined by its own phrase, and its unknown words. */
+export function findMentions(text: string, language: LanguageCode): Mentions {
+  if (text.length > MAX_CACHED_TEXT_LENGTH) return computeMentions(text, language);
+  return getCachedMentionFinder(language)(text);
 }

@@ -4,7 +4,7 @@ import type { LanguageCode } from '../languages';
 import { matchTerms } from '../lexicon/match-terms';
 import { type ComponentReference, findComponentReferences, listUsedComponents } from './components';
 import type { Component, DishInput } from './dish-input';
-import { findMentions, type Mention, type Mentions } from './find-mentions';
+import { findMentions, type FoodMention, type Mention, type Mentions } from './find-mentions';
 import type { Phrase } from './parse-phrases';
 import { applyBreakdown } from './resolve-composition';
 
@@ -26,12 +26,13 @@ interface DishContext {
   ingredientIdsByComponent: Map<Component, string[]>;
 }
 
-export function listNamedFoodIds(parsedTexts: readonly ParsedText[]): string[] {
-  const foodIds: string[] = [];
+export function listNamedFoods(parsedTexts: readonly ParsedText[]): FoodMention[] {
+  const namedFoods: FoodMention[] = [];
   for (const { foods } of parsedTexts) {
-    for (const { kind, foodId } of foods) if (kind === 'named' && !isMenuWord(foodId)) foodIds.push(foodId);
+    for (const mention of foods)
+      if (mention.kind === 'named' && !mention.isMenuWord) namedFoods.push(mention);
   }
-  return foodIds;
+  return namedFoods;
 }
 
 /** A component named "sauce" does not explain "mango sauce". */
@@ -48,43 +49,48 @@ function applyComponent(
   ingredientIds: readonly string[],
   language: LanguageCode,
 ): void {
+  const { text, foods, unknowns, ellipses } = parsedText;
   const isCovered = ({ start, end, phrase }: Mention): boolean =>
     start >= reference.start && end <= reference.end && coversPhrase(reference, phrase);
-  const { text, foods, unknowns, ellipses } = parsedText;
   parsedText.ellipses = ellipses.filter((mention) => !isCovered(mention));
-  for (const mention of unknowns.filter(isCovered)) mention.isExplained = true;
-  for (const mention of foods.filter((candidate) => candidate.kind === 'named' && isCovered(candidate))) {
+  parsedText.unknowns = unknowns.filter((mention) => !isCovered(mention));
+  parsedText.foods = foods.map((mention) => {
+    if (mention.kind !== 'named' || !isCovered(mention)) return mention;
     const food = { foodId: mention.foodId, quote: text.slice(mention.start, mention.end), language };
-    mention.composition = applyBreakdown(food, ingredientIds) ?? mention.composition;
-  }
+    return { ...mention, composition: applyBreakdown(food, ingredientIds) ?? mention.composition };
+  });
 }
 
 /** `components` excludes those being parsed, so a component that lists itself stays unexplained. */
 function parseText(
   text: string,
-  location: TextLocation,
+  { field, index, componentSpan }: TextLocation,
   components: readonly Component[],
   context: DishContext,
 ): ParsedText {
-  const terms = matchTerms(text, context.language);
-  const { foods, unknowns, ellipses } = findMentions(text, terms, context.language);
-  const { field, index } = location;
-  const parsedText = { text, field, index, componentSpan: location.componentSpan, foods, unknowns, ellipses };
+  const { language, ingredientIdsByComponent } = context;
+  const { foods, unknowns, ellipses } = findMentions(text, language);
+  const parsedText = { text, field, index, componentSpan, foods, unknowns, ellipses };
   context.parsedTexts.push(parsedText);
+  if (components.length === 0) return parsedText;
 
-  for (const reference of findComponentReferences(text, terms, components)) {
+  for (const reference of findComponentReferences(text, matchTerms(text, language), components)) {
     const { component, start, end } = reference;
-    let ingredientIds = context.ingredientIdsByComponent.get(component);
+    let ingredientIds = ingredientIdsByComponent.get(component);
     if (!ingredientIds) {
-      const componentSpan = location.componentSpan ?? { field, index, start, end };
+      const location = {
+        field: 'ingredients',
+        index,
+        componentSpan: componentSpan ?? { field, index, start, end },
+      } as const;
       const otherComponents = components.filter((candidate) => candidate !== component);
       const parsedIngredients = component.ingredients.map((ingredient) =>
-        parseText(ingredient, { field: 'ingredients', index, componentSpan }, otherComponents, context),
+        parseText(ingredient, location, otherComponents, context),
       );
-      ingredientIds = listNamedFoodIds(parsedIngredients);
-      context.ingredientIdsByComponent.set(component, ingredientIds);
+      ingredientIds = listNamedFoods(parsedIngredients).map(({ foodId }) => foodId);
+      ingredientIdsByComponent.set(component, ingredientIds);
     }
-    if (ingredientIds.length > 0) applyComponent(parsedText, reference, ingredientIds, context.language);
+    if (ingredientIds.length > 0) applyComponent(parsedText, reference, ingredientIds, language);
   }
   return parsedText;
 }

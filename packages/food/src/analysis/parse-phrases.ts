@@ -27,11 +27,13 @@ export interface Phrase {
 }
 
 interface PhraseList {
-  sentenceIndex: number;
   phrases: Phrase[];
   openPhrase: Phrase | undefined;
   connective: MarkerId | undefined;
+  sentenceIndex: number;
   isColonList: boolean;
+  depth: number;
+  enclosingList: PhraseList | undefined;
 }
 
 /** Deeper brackets are read as separators. */
@@ -45,8 +47,17 @@ const PHRASE_INTERNAL_MARKERS = new Set<MarkerId | undefined>([
   undefined, 'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix',
 ]);
 
-function createPhraseList(phrases: Phrase[], isColonList: boolean): PhraseList {
-  return { phrases, sentenceIndex: 0, openPhrase: undefined, connective: undefined, isColonList };
+function createPhraseList(phrases: Phrase[], isColonList: boolean, enclosingList?: PhraseList): PhraseList {
+  const depth = enclosingList ? enclosingList.depth + 1 : 0;
+  return {
+    phrases,
+    openPhrase: undefined,
+    connective: undefined,
+    sentenceIndex: 0,
+    isColonList,
+    depth,
+    enclosingList,
+  };
 }
 
 function getOpenPhrase(list: PhraseList): Phrase {
@@ -82,60 +93,71 @@ function appendTerm(list: PhraseList, scopedTerm: ScopedTerm): void {
   }
 }
 
+function openChildList(list: PhraseList, isColonList: boolean): PhraseList {
+  if (list.depth === MAX_NESTING_DEPTH) {
+    list.openPhrase = undefined;
+    return list;
+  }
+  const parentPhrase = getOpenPhrase(list);
+  const onlyChild = parentPhrase.children.length === 1 ? parentPhrase.children[0] : undefined;
+  if (isColonList && onlyChild) onlyChild.isLabelNote = true;
+  parentPhrase.hasColon ||= isColonList;
+  return createPhraseList(parentPhrase.children, isColonList, list);
+}
+
+function closeList(list: PhraseList): PhraseList {
+  return list.enclosingList ?? list;
+}
+
+function closeColonList(list: PhraseList): PhraseList {
+  return list.isColonList ? closeList(list) : list;
+}
+
+/** In "a: b, c: d" the phrase "c" becomes a sibling of "a". */
+function openColonList(list: PhraseList): PhraseList {
+  if (!list.isColonList) return openChildList(list, true);
+  const enclosingList = closeList(list);
+  enclosingList.openPhrase = list.openPhrase && list.phrases.pop();
+  if (enclosingList.openPhrase) enclosingList.phrases.push(enclosingList.openPhrase);
+  return openChildList(enclosingList, true);
+}
+
+function startSentence(list: PhraseList): PhraseList {
+  list.openPhrase = undefined;
+  list.connective = undefined;
+  list.sentenceIndex++;
+  return list;
+}
+
+/** Returns the list that the next term belongs to. */
+function readTerm(list: PhraseList, scopedTerm: ScopedTerm): PhraseList {
+  switch (scopedTerm.term.type) {
+    case 'open_bracket':
+      return openChildList(list, false);
+    case 'close_bracket':
+      return closeList(closeColonList(list));
+    case 'colon':
+      return openColonList(list);
+    case 'sentence_end':
+      return startSentence(closeColonList(list));
+    case 'separator':
+      list.openPhrase = undefined;
+      return list;
+    case 'symbol':
+      return list;
+    default:
+      appendTerm(list, scopedTerm);
+      return list;
+  }
+}
+
 /** Builds the tree of phrases. Unbalanced brackets lose no term. */
 export function parsePhrases(terms: readonly Term[]): Phrase[] {
   const scopes = assignScopes(terms);
-  const rootList = createPhraseList([], false);
-  const enclosingLists: PhraseList[] = [];
-  let list = rootList;
-
-  const openList = (isColonList: boolean): void => {
-    if (enclosingLists.length >= MAX_NESTING_DEPTH) {
-      list.openPhrase = undefined;
-      return;
-    }
-    const parentPhrase = getOpenPhrase(list);
-    parentPhrase.hasColon ||= isColonList;
-    if (isColonList && parentPhrase.children.length === 1)
-      parentPhrase.children.forEach((child) => (child.isLabelNote = true));
-    enclosingLists.push(list);
-    list = createPhraseList(parentPhrase.children, isColonList);
-  };
-  const closeList = (): void => {
-    list = enclosingLists.pop() ?? rootList;
-  };
-  /** In "a: b, c: d" the phrase "c" starts a sibling of "a". */
-  const moveOpenPhraseOutOfColonList = (): void => {
-    const movedPhrase = list.openPhrase && list.phrases.pop();
-    closeList();
-    list.openPhrase = movedPhrase;
-    if (movedPhrase) list.phrases.push(movedPhrase);
-  };
-
+  const phrases: Phrase[] = [];
+  let list = createPhraseList(phrases, false);
   terms.forEach((term, termIndex) => {
-    switch (term.type) {
-      case 'symbol':
-        return;
-      case 'open_bracket':
-        return openList(false);
-      case 'colon':
-        if (list.isColonList) moveOpenPhraseOutOfColonList();
-        return openList(true);
-      case 'close_bracket':
-        if (list.isColonList) closeList();
-        return closeList();
-      case 'sentence_end':
-        if (list.isColonList) closeList();
-        list.connective = undefined;
-        list.sentenceIndex++;
-        list.openPhrase = undefined;
-        return;
-      case 'separator':
-        list.openPhrase = undefined;
-        return;
-      default:
-        return appendTerm(list, { term, scope: scopes[termIndex] ?? 'named', termIndex });
-    }
+    list = readTerm(list, { term, scope: scopes[termIndex] ?? 'named', termIndex });
   });
-  return rootList.phrases;
+  return phrases;
 }

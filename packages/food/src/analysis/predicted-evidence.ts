@@ -1,4 +1,4 @@
-import { type Composition, expandIdentities, omitEmptyFields } from '../graph/composition';
+import { type Composition, expandIdentities, createComposition } from '../graph/composition';
 import type { LanguageCode } from '../languages';
 
 export interface WordPrediction {
@@ -30,7 +30,7 @@ export function findEnclosingWord(text: string, range: TextRange): TextRange {
 }
 
 export function createPredictedComposition({ certainIds, possibleIds }: WordPrediction): Composition {
-  return omitEmptyFields({
+  return createComposition({
     is: expandIdentities(certainIds),
     often: expandIdentities(possibleIds),
     unspecified: [...certainIds, ...possibleIds],

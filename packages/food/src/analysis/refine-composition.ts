@@ -6,7 +6,7 @@ import {
   getComposition,
   listConstituentIds,
   listOftenConstituentIds,
-  omitEmptyFields,
+  createComposition,
 } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
@@ -27,13 +27,13 @@ export const getIdentityComposition = memoise((foodId: string): Composition => (
 /** The food with only what it contains by definition. */
 export const getCertainComposition = memoise((foodId: string): Composition => {
   const { is, always } = getComposition(foodId);
-  return omitEmptyFields({ is, always });
+  return createComposition({ is, always });
 });
 
 /** Everything certain in the food, as merely possible. */
 export const getPossibleComposition = memoise((foodId: string): Composition => {
   const { is = [], always = [], often = [] } = getComposition(foodId);
-  return omitEmptyFields({ often: [...is.filter((id) => !isMenuWord(id)), ...always, ...often] });
+  return createComposition({ often: [...is.filter((id) => !isMenuWord(id)), ...always, ...often] });
 });
 
 /** A named source replaces a product's raw material ("rice flour"), but not a whole recipe ("chickpea pasta"). */
@@ -50,7 +50,7 @@ function applyClaimToSimpleFood(composition: Composition, { freeFromIds }: Claim
   const removableIds = [...is, ...always].flatMap((id) => getFoodEntry(id).removable ?? []);
   const claimedFree = freeFromIds.filter((id) => removableIds.includes(id));
   if (claimedFree.length === 0) return composition;
-  return omitEmptyFields({
+  return createComposition({
     ...composition,
     is: subtractIds(is, claimedFree),
     always: subtractIds(always, claimedFree),
@@ -76,7 +76,7 @@ export function applyClaim(foodId: string, composition: Composition, claim: Clai
   const isImitated = claim.isImitation && !isAllowed(foodId);
   const allowedAlways = selectAllowed(always, listConstituentIds(foodId));
   const isRecipeReplaced = unspecified.length === 0;
-  return omitEmptyFields({
+  return createComposition({
     is: isImitated ? [] : is,
     always: allowedAlways,
     often: selectAllowed(often, listOftenConstituentIds(foodId)),

@@ -73,10 +73,21 @@ function hasOwnRecipe(foodId: string): boolean {
   return entry.unverified !== undefined && !entry.isSimple;
 }
 
-/** Empty lists are omitted, because every piece of evidence in a menu response repeats these fields. */
-export function omitEmptyFields(composition: Composition): Composition {
-  const fields = Object.entries(composition);
-  return Object.fromEntries(fields.filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value)));
+function omitIfEmpty(foodIds: readonly string[] | undefined): readonly string[] | undefined {
+  return foodIds?.length ? foodIds : undefined;
+}
+
+/** Empty fields become undefined, which JSON omits: every piece of evidence in a menu response repeats them. */
+export function createComposition(fields: Composition): Composition {
+  return {
+    is: omitIfEmpty(fields.is),
+    always: omitIfEmpty(fields.always),
+    often: omitIfEmpty(fields.often),
+    claimedFree: omitIfEmpty(fields.claimedFree),
+    unverified: omitIfEmpty(fields.unverified),
+    unspecified: omitIfEmpty(fields.unspecified),
+    isComposite: fields.isComposite || undefined,
+  };
 }
 
 export const getComposition = memoise((foodId: string): Composition => {
@@ -87,7 +98,7 @@ export const getComposition = memoise((foodId: string): Composition => {
   // Two `often` steps are too unlikely to name, and too likely to clear.
   const openIds = [...unspecified.flatMap(listUnverifiedIds), ...listOftenTargets(oftenConstituentIds)];
   const trackedOpenIds = expandIdentities(openIds).filter((id) => TRACKED_FOOD_IDS.includes(id));
-  return omitEmptyFields({
+  return createComposition({
     is: getIdentityIds(foodId),
     always: subtractIds(certainIds, getIdentityIds(foodId)),
     often,

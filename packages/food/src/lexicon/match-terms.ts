@@ -1,11 +1,10 @@
 import type { MarkerId } from '../data/data-schemas';
 import type { LanguageCode } from '../languages';
-import type { Dictionary, FoodSense, Meaning } from './dictionary';
-import { mergeMeanings } from './lemmatise-word';
-import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
-import { selectLoanMeaning } from './look-up-word';
+import type { Dictionary, FoodSense } from './dictionary';
+import { findPhrase } from './find-phrase';
+import { getDictionary } from './load-dictionary';
 import { splitWord } from './resolve-word';
-import { type PhraseStep, type Segment, segmentText } from './segment-text';
+import { type Segment, segmentText } from './segment-text';
 import type { PunctuationType } from './tokenise-text';
 
 /** A word, phrase or punctuation mark of a text. A `known` term without foods or a marker is a stop word. */
@@ -19,58 +18,7 @@ export interface Term {
   possibleFoods: readonly FoodSense[];
 }
 
-interface PhraseMatch {
-  segmentCount: number;
-  meaning: Meaning;
-}
-
 const NO_FOODS: readonly FoodSense[] = [];
-
-function findLongestPhrase(
-  segments: readonly Segment[],
-  startIndex: number,
-  dictionary: Dictionary,
-  stepField: 'nativeSteps' | 'loanSteps',
-): PhraseMatch | undefined {
-  const firstSteps = segments[startIndex]?.part[stepField] ?? [];
-  const prefixes = firstSteps.filter(({ key }) => dictionary.phrasePrefixes.has(key));
-  let longestPhrases: PhraseStep[] = [];
-  for (let prefix = prefixes.shift(); prefix; prefix = prefixes.shift()) {
-    for (const step of segments[startIndex + prefix.segmentCount]?.part[stepField] ?? []) {
-      const key = `${prefix.key} ${step.key}`;
-      const phrase = {
-        key,
-        rule: prefix.rule ?? step.rule,
-        segmentCount: prefix.segmentCount + step.segmentCount,
-      };
-      if (dictionary.phrasePrefixes.has(key)) prefixes.push(phrase);
-      if (!dictionary.meanings.has(key)) continue;
-      const longestCount = longestPhrases[0]?.segmentCount ?? 0;
-      if (phrase.segmentCount > longestCount) longestPhrases = [];
-      if (phrase.segmentCount >= longestCount) longestPhrases.push(phrase);
-    }
-  }
-  if (!longestPhrases[0]) return undefined;
-  const meaning =
-    stepField === 'nativeSteps'
-      ? mergeMeanings(longestPhrases, dictionary)
-      : selectLoanMeaning(longestPhrases);
-  return meaning && { segmentCount: longestPhrases[0].segmentCount, meaning };
-}
-
-/** The longest phrase of two or more segments. A loan phrase wins only when it is longer than a native one. */
-function findPhrase(
-  segments: readonly Segment[],
-  index: number,
-  dictionary: Dictionary,
-): PhraseMatch | undefined {
-  if (!segments[index]?.part.canStartPhrase) return undefined;
-  const nativeMatch = findLongestPhrase(segments, index, dictionary, 'nativeSteps');
-  const loanDictionary = getDictionary(LOAN_LANGUAGE);
-  if (dictionary === loanDictionary) return nativeMatch;
-  const loanMatch = findLongestPhrase(segments, index, loanDictionary, 'loanSteps');
-  return loanMatch && loanMatch.segmentCount > (nativeMatch?.segmentCount ?? 0) ? loanMatch : nativeMatch;
-}
 
 /** "Hazelnut milk chocolate" matches "hazelnut milk" first, which must not hide "milk chocolate". */
 function listOverlappingFoods(

@@ -1,5 +1,6 @@
 import { memoise } from '../memoise';
 import type { Dictionary } from './dictionary';
+import type { PhraseState } from './find-phrase';
 import type { Lemma } from './lemmatise-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
 import { lookUpWord } from './look-up-word';
@@ -13,10 +14,11 @@ export interface PhraseStep extends Lemma {
   segmentCount: number;
 }
 
-interface SegmentPart extends Pick<WordPart, 'end' | 'meaning' | 'isUncertain'> {
+export interface SegmentPart extends Pick<WordPart, 'end' | 'meaning' | 'isUncertain'> {
   nativeSteps: readonly PhraseStep[];
   loanSteps: readonly PhraseStep[];
   canStartPhrase: boolean;
+  initialState?: PhraseState;
 }
 
 /** A token, or one part of a compound token, with offsets in the original text. */
@@ -42,7 +44,7 @@ function createSegmentPart(
   const canStartPhrase =
     nativeSteps.some(({ key }) => dictionary.phrasePrefixes.has(key)) ||
     loanSteps.some(({ key }) => getDictionary(LOAN_LANGUAGE).phrasePrefixes.has(key));
-  return { end, meaning, isUncertain, nativeSteps, loanSteps, canStartPhrase };
+  return { end, meaning, isUncertain, nativeSteps, loanSteps, canStartPhrase, initialState: undefined };
 }
 
 const getWordResolver = memoise((dictionary: Dictionary) =>
@@ -53,7 +55,7 @@ const getWordResolver = memoise((dictionary: Dictionary) =>
       const nativeSteps = createSteps(part.lemmas, 1);
       const loanSteps = createSteps(part.loanLemmas, 1);
       // A word that splits into parts can still be one word of a phrase.
-      if (index === 0 && parts.length > 1) {
+      if (index === 0 && part.lemmas !== wholeWord.lemmas) {
         nativeSteps.push(...createSteps(wholeWord.lemmas, parts.length));
         loanSteps.push(...createSteps(wholeWord.loanLemmas, parts.length));
       }

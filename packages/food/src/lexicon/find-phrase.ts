@@ -1,0 +1,107 @@
+import type { Dictionary, Meaning } from './dictionary';
+import { mergeMeanings } from './lemmatise-word';
+import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
+import { selectLoanMeaning } from './look-up-word';
+import type { PhraseStep, Segment, SegmentPart } from './segment-text';
+
+export interface PhraseMatch {
+  segmentCount: number;
+  meaning: Meaning;
+}
+
+/**
+ * A state of the phrase automaton: the result of reading one sequence of parts. States are built on first use and
+ * are released with the cached word that starts them.
+ */
+export interface PhraseState {
+  segmentCount: number;
+  /** The keys that the parts so far spell. One that ends in a split word extends past `segmentCount`. */
+  nativePhrases: readonly PhraseStep[];
+  loanPhrases: readonly PhraseStep[];
+  meaning: Meaning | undefined;
+  nextStates: Map<SegmentPart, PhraseState>;
+}
+
+const MAX_TRANSITION_COUNT = 256;
+
+const FAILED_STATE: PhraseState = {
+  segmentCount: 0,
+  nativePhrases: [],
+  loanPhrases: [],
+  meaning: undefined,
+  nextStates: new Map(),
+};
+
+function extendPhrases(
+  phrases: readonly PhraseStep[],
+  segmentCount: number,
+  steps: readonly PhraseStep[],
+  { meanings, phrasePrefixes }: Dictionary,
+): PhraseStep[] {
+  const longerPhrases: PhraseStep[] = [];
+  for (const phrase of phrases) {
+    if (phrase.segmentCount > segmentCount) longerPhrases.push(phrase);
+    if (phrase.segmentCount !== segmentCount || !phrasePrefixes.has(phrase.key)) continue;
+    for (const step of steps) {
+      const key = `${phrase.key} ${step.key}`;
+      if (!meanings.has(key) && !phrasePrefixes.has(key)) continue;
+      longerPhrases.push({
+        key,
+        rule: phrase.rule ?? step.rule,
+        segmentCount: segmentCount + step.segmentCount,
+      });
+    }
+  }
+  return longerPhrases;
+}
+
+function computeNextState(state: PhraseState, part: SegmentPart, dictionary: Dictionary): PhraseState {
+  const nativePhrases = extendPhrases(state.nativePhrases, state.segmentCount, part.nativeSteps, dictionary);
+  const loanPhrases = extendPhrases(
+    state.loanPhrases,
+    state.segmentCount,
+    part.loanSteps,
+    getDictionary(LOAN_LANGUAGE),
+  );
+  if (nativePhrases.length === 0 && loanPhrases.length === 0) return FAILED_STATE;
+
+  const segmentCount = state.segmentCount + 1;
+  const isComplete = (phrase: PhraseStep): boolean => phrase.segmentCount === segmentCount;
+  const meaning =
+    mergeMeanings(nativePhrases.filter(isComplete), dictionary) ??
+    selectLoanMeaning(loanPhrases.filter(isComplete));
+  return { segmentCount, nativePhrases, loanPhrases, meaning, nextStates: new Map() };
+}
+
+function getNextState(state: PhraseState, part: SegmentPart, dictionary: Dictionary): PhraseState {
+  const cachedState = state.nextStates.get(part);
+  if (cachedState) return cachedState;
+  const nextState = computeNextState(state, part, dictionary);
+  if (state.nextStates.size < MAX_TRANSITION_COUNT) state.nextStates.set(part, nextState);
+  return nextState;
+}
+
+/** The longest phrase of two or more segments. Of two equally long, the native phrase precedes the loan phrase. */
+export function findPhrase(
+  segments: readonly Segment[],
+  startIndex: number,
+  dictionary: Dictionary,
+): PhraseMatch | undefined {
+  const firstPart = segments[startIndex]?.part;
+  if (!firstPart?.canStartPhrase || startIndex + 1 === segments.length) return undefined;
+  firstPart.initialState ??= {
+    segmentCount: 1,
+    nativePhrases: firstPart.nativeSteps,
+    loanPhrases: firstPart.loanSteps,
+    meaning: undefined,
+    nextStates: new Map(),
+  };
+
+  let longestMatch: PhraseMatch | undefined;
+  let state = firstPart.initialState;
+  for (let index = startIndex + 1; index < segments.length && state !== FAILED_STATE; index++) {
+    state = getNextState(state, (segments[index] as Segment).part, dictionary);
+    if (state.meaning) longestMatch = { segmentCount: state.segmentCount, meaning: state.meaning };
+  }
+  return longestMatch;
+}
