@@ -21,7 +21,7 @@ const settingsSchema = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   MENU_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(128),
-  OCR_PROCESS_COUNT: z.coerce.number().int().min(1).default(2),
+  OCR_PROCESS_COUNT: z.coerce.number().int().min(1).default(1),
   OCR_QUEUE_LENGTH: z.coerce.number().int().min(1).default(8),
   ...appLinkSettingsShape,
   ...accountSettingsShape,

@@ -1,3 +1,5 @@
+import type { LanguageCode } from '@menu/food';
+import { endsMidPhrase } from './line-features';
 import type { PaperLine } from './paper-line';
 import { parseLine } from './parse-line';
 import type { PricedText } from './parse-price';
@@ -21,7 +23,7 @@ export interface PaperMenu {
 
 type ParsedLine = PricedText & Pick<PaperLine, 'role'>;
 
-function parseLines(lines: readonly PaperLine[], language: string): ParsedLine[] {
+function parseLines(lines: readonly PaperLine[], language: LanguageCode): ParsedLine[] {
   return lines
     .map((line) => {
       const { text, price } = parseLine(line.text, language);
@@ -31,24 +33,22 @@ function parseLines(lines: readonly PaperLine[], language: string): ParsedLine[]
 }
 
 /** A line break inside a word must not split the name of a food. */
-function joinBrokenWord(text: string, nextText: string): string | undefined {
-  const isHyphenated = /\p{L}[-\u00ad]$/u.test(text.slice(-2)) && /^\p{Ll}/u.test(nextText);
-  return isHyphenated ? text.slice(0, -1) + nextText : undefined;
+function joinLines(text: string, nextText: string): string {
+  const isHyphenated = /\p{L}[-\u00ad]$/u.test(text.slice(-2));
+  if (isHyphenated && /^\p{Ll}/u.test(nextText)) return text.slice(0, -1) + nextText;
+  const isUnspaced = isHyphenated || /[\u3000-\u9fff]/.test(text.slice(-1));
+  return (text + (isUnspaced ? '' : ' ') + nextText).trim();
 }
 
-function appendDescription(dish: PaperDish, { text, price }: ParsedLine): void {
+/** The line continues the name if the name is unfinished, and the description otherwise. */
+function appendLine(dish: PaperDish, { text, price }: ParsedLine, language: LanguageCode): void {
   dish.price ??= price?.amount ?? null;
-  const joinedName = dish.description === '' ? joinBrokenWord(dish.name, text) : undefined;
-  if (joinedName !== undefined) {
-    dish.name = joinedName;
-    return;
-  }
-  const separator = /[\u3000-\u9fff]/.test(dish.description.slice(-1)) ? '' : ' ';
-  dish.description = joinBrokenWord(dish.description, text) ?? (dish.description + separator + text).trim();
+  const field = dish.description === '' && endsMidPhrase(dish.name, language) ? 'name' : 'description';
+  dish[field] = joinLines(dish[field], text);
 }
 
 /** Builds dishes from classified lines. Every line's words end up in the title, a section or a dish. */
-export function assembleMenu(paperLines: readonly PaperLine[], language: string): PaperMenu {
+export function assembleMenu(paperLines: readonly PaperLine[], language: LanguageCode): PaperMenu {
   const lines = parseLines(paperLines, language);
   const title =
     lines[0]?.role === 'heading' && lines[1]?.role === 'heading' ? lines.shift()?.text : undefined;
@@ -63,7 +63,7 @@ export function assembleMenu(paperLines: readonly PaperLine[], language: string)
       section = line.text;
       currentDish = undefined;
     } else if (currentDish && (line.role === 'description' || line.text === '')) {
-      appendDescription(currentDish, line);
+      appendLine(currentDish, line, language);
     } else if (line.text !== '') {
       currentDish = { section, name: line.text, description: '', price: line.price?.amount ?? null };
       dishes.push(currentDish);

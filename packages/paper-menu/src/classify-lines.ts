@@ -23,6 +23,9 @@ function continuesText({ line, dishLines, style }: LineContext): boolean {
   if (!previousLine) return false;
   if (!line.hasWords) return !line.isUnreadable;
   if (line.hasPrice && dishLines.some(({ hasPrice }) => hasPrice)) return false;
+  const isInNewDishParagraph =
+    line.startsParagraph && style.hasParagraphPerDish && style.pricePosition !== 'first_line';
+  if (isInNewDishParagraph) return false;
   return startsMidPhrase(line, style) || (previousLine.endsMidPhrase && !line.startsParagraph);
 }
 
@@ -55,6 +58,8 @@ function continuesLayout({ line, dishLines, style }: LineContext): boolean {
     return line.isProse && style.pricePosition === 'first_line' && dishLines.length === 1;
   if (line.isIndented || (style.hasParagraphPerDish && nameLine.startsParagraph)) return true;
   if (style.hasUpperCaseNames && nameLine.isUpperCase && !line.isUpperCase) return true;
+  const resemblesName = line.isShort && !line.isProse;
+  if (style.hasLinePerDish && resemblesName) return false;
   if (style.pricePosition === (isDishPriced ? 'first_line' : 'last_line')) return true;
   return line.isProse && !nameLine.isProse;
 }

@@ -10,6 +10,8 @@ export interface MenuStyle {
   pricePosition: 'first_line' | 'last_line' | 'none';
   /** Whether blank space separates dishes, as opposed to sections. */
   hasParagraphPerDish: boolean;
+  /** Whether nearly every line within a paragraph has a price, so that descriptions are rare. */
+  hasLinePerDish: boolean;
   hasCapitalisedNames: boolean;
   hasUpperCaseNames: boolean;
 }
@@ -47,7 +49,12 @@ export function detectMenuStyle(lines: readonly LineFeatures[]): MenuStyle {
     pricePosition,
     hasParagraphPerDish:
       paragraphCount >= MIN_PARAGRAPH_COUNT && wordedLines.length < MAX_LINES_PER_DISH * paragraphCount,
+    hasLinePerDish:
+      getFraction(
+        wordedLines.filter((line) => !line.startsParagraph),
+        (line) => line.hasPrice,
+      ) > 0.7,
     hasCapitalisedNames: getFraction(wordedLines, (line) => line.startsInLowerCase) < 0.7,
-    hasUpperCaseNames: getFraction(likelyNames, (line) => line.isUpperCase) > 0.5,
+    hasUpperCaseNames: getFraction(likelyNames, (line) => line.isUpperCase) >= 0.5,
   };
 }

@@ -1,5 +1,6 @@
 export interface Price {
-  amount: number;
+  /** Null when the digits were misread. */
+  amount: number | null;
   /** An ISO 4217 code, where the text determines one. */
   currency: string | undefined;
 }
@@ -21,11 +22,14 @@ const CURRENCIES: Record<string, string | Record<string, string>> = {
 
 const SYMBOL = `(?:${Object.keys(CURRENCIES).join('|').replace(/\$/g, '\\$')})`;
 const AMOUNT = '(?:\\d{1,3}(?:[.,\\u00a0\\u202f]\\d{3})+|\\d{1,7})(?:[.,]\\d{1,2})?';
+/** Up to three letters after an amount with cents: an unlisted or misread currency, unless they are a unit. */
+const UNKNOWN_SYMBOL = '(?<=[.,]\\d\\d ?)(?!(?:[cdm]?l|lt|k?g|oz|cm)\\.?$)[a-z\\u00e0-\\u017f]{1,3}';
 /** Groups: a symbol before the amount, the amount, and a symbol or ",-" after it. */
 const TRAILING_PRICE_PATTERN = new RegExp(
-  `(?:(?<![a-z])(${SYMBOL})\\.? ?|(?<![\\da-z]|\\d[.,] ?))(${AMOUNT})(?: ?(${SYMBOL})\\.?|([.,:][-–]))?(?: ?[(（]税[込抜別][)）])?$`,
+  `(?:(?<![a-z])(${SYMBOL})\\.? ?|(?<![\\da-z]|\\d[.,] ?|\\d-))(${AMOUNT})(?: ?(${SYMBOL}|${UNKNOWN_SYMBOL})\\.?|([.,:][-–]))?(?: ?[(（]税[込抜別][)）])?$`,
   'i',
 );
+const MISREAD_PRICE_PATTERN = /[¥€£] ?[^\s\p{Ll}\p{Lo}]{0,8}$/u;
 /** No price is longer, so only this much of a line is matched. */
 const MAX_PRICE_LENGTH = 40;
 const MAX_PRICES_PER_LINE = 4;
@@ -82,5 +86,9 @@ export function extractPrice(line: string, language: string): PricedText {
     if (!next) break;
     result = next;
   }
-  return result;
+  if (result.price || !MISREAD_PRICE_PATTERN.test(line)) return result;
+  return {
+    text: trimLeader(line.replace(MISREAD_PRICE_PATTERN, '')),
+    price: { amount: null, currency: undefined },
+  };
 }

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { OcrLanguage, OcrLine } from '@menu/contract';
+import pLimit, { type LimitFunction } from 'p-limit';
 import workerpool, { type Pool } from 'workerpool';
 import { ApiError } from '../http/api-error';
 import type { Settings } from '../settings';
@@ -21,28 +22,39 @@ export const BUNDLED_OCR_WORKER: OcrWorkerScript = {
   nodeArguments: [],
 };
 
+function createUnavailableError(message: string, cause?: unknown): ApiError {
+  return new ApiError(503, 'ocr_unavailable', message, { retryAfterSeconds: RETRY_AFTER_SECONDS, cause });
+}
+
 /** Reads photos in child processes, which start on demand and are replaced when they crash or time out. */
 export class OcrPool {
-  private readonly pool: Pool;
+  private readonly processes: Pool;
+  private readonly enqueueTask: LimitFunction;
 
-  constructor(settings: Pick<Settings, 'OCR_PROCESS_COUNT' | 'OCR_QUEUE_LENGTH'>, script: OcrWorkerScript) {
-    this.pool = workerpool.pool(script.path, {
+  constructor(
+    private readonly settings: Pick<Settings, 'OCR_PROCESS_COUNT' | 'OCR_QUEUE_LENGTH'>,
+    script: OcrWorkerScript,
+  ) {
+    this.enqueueTask = pLimit(settings.OCR_PROCESS_COUNT);
+    this.processes = workerpool.pool(script.path, {
       workerType: 'process',
       maxWorkers: settings.OCR_PROCESS_COUNT,
-      maxQueueSize: settings.OCR_QUEUE_LENGTH,
       // A process that decodes untrusted images does not inherit the server's secrets.
       forkOpts: { execArgv: script.nodeArguments, serialization: 'advanced', env: {} },
     });
   }
 
-  /** Aborting `signal` removes the photo from the queue, or ends the process that is reading it. */
+  /**
+   * A photo whose `signal` aborts in the queue is skipped. One that is being read is finished, which is
+   * quicker than starting a new process and loading its model.
+   */
   async recognisePhoto(photo: Buffer, language: OcrLanguage, signal: AbortSignal): Promise<OcrLine[]> {
-    const outcome = await this.executeTask(photo, language, signal).catch((cause: unknown) => {
+    if (this.enqueueTask.pendingCount >= this.settings.OCR_QUEUE_LENGTH) {
+      throw createUnavailableError('The OCR queue is full');
+    }
+    const outcome = await this.enqueueTask(() => {
       if (signal.aborted) throw new ApiError(499, 'invalid_request', 'The client closed the request');
-      throw new ApiError(503, 'ocr_unavailable', 'The OCR queue is full or its process failed', {
-        retryAfterSeconds: RETRY_AFTER_SECONDS,
-        cause,
-      });
+      return this.executeTask(photo, language);
     });
     if ('lines' in outcome) return outcome.lines;
     throw new ApiError(
@@ -53,18 +65,19 @@ export class OcrPool {
   }
 
   getTaskCounts(): { active: number; queued: number } {
-    const { activeTasks, pendingTasks } = this.pool.stats();
-    return { active: activeTasks, queued: pendingTasks };
+    return { active: this.enqueueTask.activeCount, queued: this.enqueueTask.pendingCount };
   }
 
   async close(): Promise<void> {
-    await this.pool.terminate(true);
+    this.enqueueTask.clearQueue();
+    await this.processes.terminate(true);
   }
 
-  private async executeTask(photo: Buffer, language: OcrLanguage, signal: AbortSignal): Promise<OcrOutcome> {
-    signal.throwIfAborted();
-    const task = this.pool.exec('processPhoto', [photo, language]).timeout(PHOTO_TIMEOUT_MS);
-    signal.addEventListener('abort', () => task.cancel());
-    return await task;
+  private async executeTask(photo: Buffer, language: OcrLanguage): Promise<OcrOutcome> {
+    try {
+      return await this.processes.exec('processPhoto', [photo, language]).timeout(PHOTO_TIMEOUT_MS);
+    } catch (error) {
+      throw createUnavailableError('The OCR process failed', error);
+    }
   }
 }

@@ -3,15 +3,18 @@ import { sum } from 'simple-statistics';
 import { correctTilt } from './image/correct-tilt';
 import { cropSegment } from './image/crop-segment';
 import { decodePhoto } from './image/decode-photo';
+import type { GreyImage } from './image/grey-image';
 import { normaliseLighting } from './image/normalise-lighting';
 import { getHeight, getWidth } from './layout/box';
 import { buildLines, MIN_READABLE_CONFIDENCE } from './layout/build-lines';
 import { findComponents } from './layout/find-components';
-import { findTextSegments } from './layout/find-text-segments';
+import { findTextSegments, type TextSegment } from './layout/find-text-segments';
 import type { RecognisedSegment } from './layout/order-rows';
 import { PhotoError } from './photo-error';
 import { recogniseText } from './text-recogniser';
 
+const TEXT_HEIGHTS_PIXELS = [36, 24];
+const MIN_FINAL_CONFIDENCE = 75;
 const MIN_READABLE_FRACTION = 0.4;
 const MIN_WORD_ASPECT_RATIO = 1.5;
 
@@ -25,20 +28,32 @@ function isStrayMark(segment: RecognisedSegment): boolean {
   return !isCharacter && getWidth(segment) < MIN_WORD_ASPECT_RATIO * getHeight(segment);
 }
 
+/** Tesseract's result varies with the size of the text, so a doubtful segment is read again at another size. */
+async function recogniseSegment(
+  image: GreyImage,
+  segment: TextSegment,
+  language: OcrLanguage,
+): Promise<RecognisedSegment> {
+  let bestResult = { text: '', confidence: 0 };
+  for (const textHeight of TEXT_HEIGHTS_PIXELS) {
+    const result = await recogniseText(await cropSegment(image, segment, textHeight), language);
+    if (result.confidence > bestResult.confidence) bestResult = result;
+    if (bestResult.confidence >= MIN_FINAL_CONFIDENCE) break;
+  }
+  return { ...segment, ...bestResult };
+}
+
 /**
  * Finds the text first and gives Tesseract one segment at a time. Its own page segmentation omits lines
  * without a trace, whereas here every segment yields either text or an unreadable line.
  */
 export async function recognisePhoto(photo: Uint8Array, language: OcrLanguage): Promise<OcrLine[]> {
   const image = await correctTilt(await normaliseLighting(await decodePhoto(photo)));
-  const segments: RecognisedSegment[] = [];
-  for (const textSegment of findTextSegments(findComponents(image))) {
-    const segment = {
-      ...textSegment,
-      ...(await recogniseText(await cropSegment(image, textSegment), language)),
-    };
-    if (!isStrayMark(segment)) segments.push(segment);
-  }
+  const textSegments = findTextSegments(findComponents(image));
+  const candidates = await Promise.all(
+    textSegments.map((segment) => recogniseSegment(image, segment, language)),
+  );
+  const segments = candidates.filter((segment) => !isStrayMark(segment));
 
   if (segments.length === 0) throw new PhotoError('photo_without_text', 'The photo has no text');
   if (sum(segments.filter(isReadable).map(getWidth)) < MIN_READABLE_FRACTION * sum(segments.map(getWidth))) {

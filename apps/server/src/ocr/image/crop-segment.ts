@@ -2,13 +2,16 @@ import { getHeight, getWidth } from '../layout/box';
 import type { TextSegment } from '../layout/find-text-segments';
 import { createPipeline, WHITE, type GreyImage } from './grey-image';
 
-const TEXT_HEIGHT_PIXELS = 36;
 const BORDER_PIXELS = 12;
 /** In segment heights. Accents and punctuation are too small to belong to a segment, and lie in these margins. */
-const MARGINS = { top: 0.28, bottom: 0.2, side: 0.35 };
+const MARGINS = { top: 0.28, bottom: 0.2, side: 0.45 };
 
-/** Returns a PNG of one segment, level and at the size that Tesseract reads best. */
-export function cropSegment(image: GreyImage, segment: TextSegment): Promise<Buffer> {
+/** Returns a PNG of one segment, level, and with its text `scaledTextHeight` pixels high. */
+export function cropSegment(
+  image: GreyImage,
+  segment: TextSegment,
+  scaledTextHeight: number,
+): Promise<Buffer> {
   const textHeight = getHeight(segment);
   const left = Math.max(0, segment.left - Math.round(MARGINS.side * textHeight));
   const top = segment.top - Math.round(MARGINS.top * textHeight);
@@ -23,7 +26,7 @@ export function cropSegment(image: GreyImage, segment: TextSegment): Promise<Buf
     }
   }
   return createPipeline({ pixels, width, height })
-    .resize({ height: Math.round((height * TEXT_HEIGHT_PIXELS) / textHeight) })
+    .resize({ height: Math.round((height * scaledTextHeight) / textHeight) })
     .extend({
       top: BORDER_PIXELS,
       bottom: BORDER_PIXELS,

@@ -48,11 +48,11 @@ function measureSpacing(upperRow: Row, lowerRow: Row): number {
 
 /** A doubtful price does not make its line unreadable. */
 function isUnreadableRow({ segments }: Row): boolean {
-  return segments.some(
-    (segment, index) =>
-      segment.confidence < MIN_READABLE_CONFIDENCE &&
-      (index === 0 || !isNumeric(segment) || getWidth(segment) > 6 * getHeight(segment)),
-  );
+  return segments.some((segment) => segment.confidence < MIN_READABLE_CONFIDENCE && !isLikelyPrice(segment));
+}
+
+function isLikelyPrice(segment: RecognisedSegment): boolean {
+  return isNumeric(segment) && /\d\d/.test(segment.text);
 }
 
 /** `segments` must not be empty. */

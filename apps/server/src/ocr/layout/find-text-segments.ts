@@ -3,7 +3,9 @@ import { PhotoError } from '../photo-error';
 import { getBoundingBox, getHeight, getVerticalOverlap, getWidth, type Box } from './box';
 
 const MIN_GLYPH_HEIGHT_PIXELS = 8;
-const MAX_GLYPH_COUNT = 12_000;
+/** In text heights. */
+const MAX_DOT_SIZE = 0.4;
+const MAX_COMPONENT_COUNT = 25_000;
 const MAX_SEGMENT_COUNT = 500;
 /** The glyphs at the end of a run that give its height there. */
 const TAIL_GLYPH_COUNT = 10;
@@ -35,10 +37,30 @@ function createRun(glyphs: Box[]): GlyphRun {
 /** Excludes dots, which removes dot leaders, and rules, frames and pictures. */
 function isGlyph(component: Box, textHeight: number): boolean {
   const [width, height] = [getWidth(component), getHeight(component)];
-  const isDot = Math.max(width, height) < 0.4 * textHeight;
+  const isDot = Math.max(width, height) < MAX_DOT_SIZE * textHeight;
   const isRule =
-    (height < 0.4 * textHeight && width > 2 * textHeight) || (height > 2 * textHeight && height > 12 * width);
+    (height < MAX_DOT_SIZE * textHeight && width > 2 * textHeight) ||
+    (height > 2 * textHeight && height > 12 * width);
   return !isDot && !isRule && height < 6 * textHeight;
+}
+
+/** Blur fuses a leader's dots into dashes. Unlike a hyphen or 一, such a dash has other low marks beside it. */
+function isLeaderDash(component: Box, lowComponents: readonly Box[], textHeight: number): boolean {
+  const neighbours = lowComponents.filter(
+    (other) =>
+      other !== component &&
+      other.left < component.right + textHeight &&
+      other.right > component.left - textHeight &&
+      getVerticalOverlap(other, component) >= MIN_VERTICAL_OVERLAP,
+  );
+  return neighbours.length >= 2;
+}
+
+function selectGlyphs(components: readonly Box[], textHeight: number): Box[] {
+  const isLow = (component: Box): boolean => getHeight(component) < MAX_DOT_SIZE * textHeight;
+  const candidates = components.filter((component) => isGlyph(component, textHeight));
+  const lowComponents = components.filter(isLow);
+  return candidates.filter((glyph) => !isLow(glyph) || !isLeaderDash(glyph, lowComponents, textHeight));
 }
 
 function canAppendRun(tail: Box, head: Box, textHeight: number): boolean {
@@ -92,11 +114,11 @@ function assertDensity(count: number, maxCount: number): void {
 
 /** Groups the components of a levelled image into segments of text. */
 export function findTextSegments(components: readonly Box[]): TextSegment[] {
+  assertDensity(components.length, MAX_COMPONENT_COUNT);
   const heights = components.map(getHeight).filter((height) => height >= MIN_GLYPH_HEIGHT_PIXELS);
   if (heights.length === 0) return [];
   const textHeight = quantile(heights, 0.7);
-  const glyphs = components.filter((component) => isGlyph(component, textHeight));
-  assertDensity(glyphs.length, MAX_GLYPH_COUNT);
+  const glyphs = selectGlyphs(components, textHeight);
 
   // The second pass joins the runs that began at separate strokes or accents of one character.
   const runs = joinRuns(
