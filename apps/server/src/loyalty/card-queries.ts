@@ -1,12 +1,14 @@
 import type { StampCard, StampEventPage } from '@menu/contract';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
-import type { QueryExecutor } from '../database/database';
+import type { Database } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { restaurants } from '../restaurants/schema';
 import { stampCards, stampEvents } from './schema';
 
-/** Most recently visited first. */
-export async function listStampCards(database: QueryExecutor, userId: string): Promise<StampCard[]> {
-  const rows = await database
+const MAX_SEQUENCE_NUMBER = 2 ** 31 - 1;
+
+const getCardsQuery = definePreparedQuery((database) =>
+  database
     .select({
       id: stampCards.id,
       restaurantId: stampCards.restaurantId,
@@ -20,27 +22,41 @@ export async function listStampCards(database: QueryExecutor, userId: string): P
     })
     .from(stampCards)
     .innerJoin(restaurants, eq(restaurants.id, stampCards.restaurantId))
-    .where(eq(stampCards.userId, userId))
-    .orderBy(sql`${stampCards.lastVisitAt} DESC NULLS LAST`, stampCards.id);
+    .where(eq(stampCards.userId, sql.placeholder('userId')))
+    .orderBy(sql`${stampCards.lastVisitAt} DESC NULLS LAST`, stampCards.id)
+    .prepare('list_stamp_cards'),
+);
+
+const getEventsQuery = definePreparedQuery((database) => {
+  const { id, cardId, type, delta, createdAt, reversedEventId, sequenceNumber } = stampEvents;
+  return database
+    .select({ id, type, delta, createdAt, reversedEventId, sequenceNumber })
+    .from(stampEvents)
+    .where(and(eq(cardId, sql.placeholder('cardId')), lt(sequenceNumber, sql.placeholder('cursor'))))
+    .orderBy(desc(sequenceNumber))
+    .limit(sql.placeholder('limit'))
+    .prepare('list_card_events');
+});
+
+/** Most recently visited first. */
+export async function listStampCards(database: Database, userId: string): Promise<StampCard[]> {
+  const rows = await getCardsQuery(database).execute({ userId });
   return rows.map((row) => ({ ...row, lastVisitAt: row.lastVisitAt?.toISOString() ?? null }));
 }
 
 /** Newest first. `cursor` is an exclusive upper bound on `sequenceNumber`. */
 export async function listCardEvents(
-  database: QueryExecutor,
+  database: Database,
   cardId: string,
-  { limit, cursor }: { limit: number; cursor?: number },
+  { limit, cursor = MAX_SEQUENCE_NUMBER }: { limit: number; cursor?: number },
 ): Promise<StampEventPage> {
-  const { id, type, delta, createdAt, reversedEventId, sequenceNumber } = stampEvents;
-  const rows = await database
-    .select({ event: { id, type, delta, createdAt, reversedEventId }, sequenceNumber })
-    .from(stampEvents)
-    .where(and(eq(stampEvents.cardId, cardId), cursor === undefined ? undefined : lt(sequenceNumber, cursor)))
-    .orderBy(desc(sequenceNumber))
-    .limit(limit);
+  const rows = await getEventsQuery(database).execute({ cardId, cursor, limit });
   const oldestSequenceNumber = rows.at(-1)?.sequenceNumber ?? 1;
   return {
-    events: rows.map(({ event }) => ({ ...event, createdAt: event.createdAt.toISOString() })),
+    events: rows.map(({ sequenceNumber, createdAt, ...event }) => ({
+      ...event,
+      createdAt: createdAt.toISOString(),
+    })),
     nextCursor: oldestSequenceNumber > 1 ? oldestSequenceNumber : null,
   };
 }

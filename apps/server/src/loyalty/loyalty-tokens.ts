@@ -7,10 +7,10 @@ import {
   SHORT_CODE_LENGTH,
   type LoyaltyToken,
 } from '@menu/contract';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { ServerContext } from '../context';
-import type { Transaction } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { ApiError } from '../http/api-error';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { restaurants } from '../restaurants/schema';
@@ -32,9 +32,6 @@ export interface ResolvedToken {
   restaurant: { stampsForReward: number; rewardText: string };
   card: StampCardRow | null;
 }
-
-/** `text` is a scanned token or a typed short code. An expired token is resolved too. */
-export type TokenResolver = (staff: StaffIdentity, text: string) => Promise<ResolvedToken | undefined>;
 
 function hashLoyaltyCode({ settings }: ServerContext, code: string): string {
   return computeHmac(settings.SESSION_SECRET, 'loyalty-code', code);
@@ -67,9 +64,18 @@ export async function issueLoyaltyToken(context: ServerContext, userId: string):
     : { token, shortCode, expiresAt: expiresAt.toISOString() };
 }
 
-export function createTokenResolver(context: ServerContext): TokenResolver {
+export async function limitShortCodeAttempts(
+  context: ServerContext,
+  staffUserId: string,
+  text: string,
+): Promise<void> {
+  if (parseLoyaltyCode(text)?.kind !== 'shortCode') return;
+  await enforceRateLimit(context, SHORT_CODE_LIMIT_PER_STAFF_USER, staffUserId);
+}
+
+const getTokenQuery = definePreparedQuery((database) => {
   const codeHash = sql.placeholder('codeHash');
-  const query = context.database
+  return database
     .select({
       token: loyaltyTokens,
       displayName: users.displayName,
@@ -82,46 +88,26 @@ export function createTokenResolver(context: ServerContext): TokenResolver {
     .leftJoin(stampCards, and(eq(stampCards.userId, users.id), eq(stampCards.restaurantId, restaurants.id)))
     .where(or(eq(loyaltyTokens.tokenHash, codeHash), eq(loyaltyTokens.shortCodeHash, codeHash)))
     .prepare('resolve_loyalty_token');
+});
 
-  return async ({ staffUserId, restaurantId }, text) => {
-    const code = parseLoyaltyCode(text);
-    if (!code) return undefined;
-    if (code.kind === 'shortCode')
-      await enforceRateLimit(context, SHORT_CODE_LIMIT_PER_STAFF_USER, staffUserId);
-    const [resolved] = await query.execute({ restaurantId, codeHash: hashLoyaltyCode(context, code.value) });
-    return resolved;
-  };
-}
-
-function createBoundElsewhereError(): ApiError {
-  return new ApiError(409, 'loyalty_token_used', 'token is bound to another restaurant');
-}
-
-export function assertTokenUsable(
-  resolved: ResolvedToken | undefined,
+/** `text` is a scanned token or a typed short code. Throws unless `restaurantId` may use it now. */
+export async function resolveLoyaltyToken(
+  context: ServerContext,
   restaurantId: string,
-  now: Date,
-): asserts resolved is ResolvedToken {
+  text: string,
+): Promise<ResolvedToken> {
+  const code = parseLoyaltyCode(text);
+  if (!code) throw new ApiError(404, 'loyalty_token_unknown', 'token is not in the format of a loyalty code');
+  const codeHash = hashLoyaltyCode(context, code.value);
+  const [resolved] = await getTokenQuery(context.database).execute({ restaurantId, codeHash });
   if (!resolved) throw new ApiError(404, 'loyalty_token_unknown', 'token is not a known loyalty code');
-  const { expiresAt, boundRestaurantId } = resolved.token;
-  if (expiresAt <= now)
-    throw new ApiError(410, 'loyalty_token_expired', 'Code expired, ask the diner to refresh.');
-  if (boundRestaurantId !== null && boundRestaurantId !== restaurantId) throw createBoundElsewhereError();
-}
 
-/** Of two restaurants that write with an unbound token at the same time, one succeeds. */
-export async function bindToken(
-  transaction: Transaction,
-  token: LoyaltyTokenRow,
-  restaurantId: string,
-): Promise<void> {
-  if (token.boundRestaurantId === restaurantId) return;
-  const { boundRestaurantId } = loyaltyTokens;
-  const { rowCount } = await transaction
-    .update(loyaltyTokens)
-    .set({ boundRestaurantId: restaurantId })
-    .where(
-      and(eq(loyaltyTokens.id, token.id), or(isNull(boundRestaurantId), eq(boundRestaurantId, restaurantId))),
-    );
-  if (rowCount === 0) throw createBoundElsewhereError();
+  const { expiresAt, boundRestaurantId } = resolved.token;
+  if (expiresAt <= context.clock.getCurrentTime()) {
+    throw new ApiError(410, 'loyalty_token_expired', 'Code expired, ask the diner to refresh.');
+  }
+  if (boundRestaurantId !== null && boundRestaurantId !== restaurantId) {
+    throw new ApiError(409, 'loyalty_token_used', 'token is bound to another restaurant');
+  }
+  return resolved;
 }

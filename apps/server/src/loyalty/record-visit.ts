@@ -1,67 +1,54 @@
 import {
   addStamps,
+  createEmptyBalance,
   DUPLICATE_STAMP_WINDOW_MS,
   redeemReward,
   type AddStampsRequest,
   type StampResult,
 } from '@menu/contract';
-import { and, eq, sql } from 'drizzle-orm';
-import type { Transaction } from '../database/database';
-import { getOnlyRow } from '../database/rows';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../database/database';
 import { ApiError } from '../http/api-error';
 import type { IdempotencyHashes } from './idempotency';
-import { bindToken, type ResolvedToken, type StaffIdentity } from './loyalty-tokens';
-import { matchUnreversedEvents } from './reverse-stamp-event';
-import { stampCards, stampEvents, type StampCardRow } from './schema';
-import { appendStampEvent } from './stamp-events';
+import type { ResolvedToken, StaffIdentity } from './loyalty-tokens';
+import { stampEvents } from './schema';
+import { appendStampEvent, matchUnreversedEvents, type CardState, type NewStampEvent } from './stamp-events';
 
-export interface Visit {
-  staff: StaffIdentity;
-  resolved: ResolvedToken;
+export interface Visit extends StaffIdentity, ResolvedToken {
   hashes: IdempotencyHashes;
   now: Date;
 }
 
-/** Creates the card if needed. The no-op update locks an existing row and returns its latest version. */
-async function lockCard(transaction: Transaction, { staff, resolved }: Visit): Promise<StampCardRow> {
-  const rows = await transaction
-    .insert(stampCards)
-    .values({
-      userId: resolved.token.userId,
-      restaurantId: staff.restaurantId,
-      stampsForReward: resolved.restaurant.stampsForReward,
-    })
-    .onConflictDoUpdate({
-      target: [stampCards.userId, stampCards.restaurantId],
-      set: { eventCount: sql`${stampCards.eventCount}` },
-    })
-    .returning();
-  return getOnlyRow(rows);
+function createEmptyCard({ token, restaurantId, restaurant }: Visit): CardState {
+  return {
+    ...createEmptyBalance(restaurant.stampsForReward),
+    userId: token.userId,
+    restaurantId,
+    eventCount: 0,
+    lastVisitAt: null,
+    lastAddedAt: null,
+  };
 }
 
-function getEventFields({ staff, resolved, hashes, now }: Visit): IdempotencyHashes & {
-  staffUserId: string;
-  loyaltyTokenId: string;
-  restaurantTarget: number;
-  createdAt: Date;
-} {
+function buildEvent(visit: Visit, type: 'add' | 'redeem', delta: number): NewStampEvent {
   return {
-    ...hashes,
-    staffUserId: staff.staffUserId,
-    loyaltyTokenId: resolved.token.id,
-    restaurantTarget: resolved.restaurant.stampsForReward,
-    createdAt: now,
+    ...visit.hashes,
+    type,
+    delta,
+    staffUserId: visit.staffUserId,
+    loyaltyTokenId: visit.token.id,
+    restaurantTarget: visit.restaurant.stampsForReward,
+    createdAt: visit.now,
   };
 }
 
 export async function recordAdd(
-  transaction: Transaction,
+  database: Database,
   visit: Visit,
   { delta, confirmDuplicate }: AddStampsRequest,
-): Promise<StampResult> {
-  const { staff, resolved, now } = visit;
-  const card = await lockCard(transaction, visit);
-  await bindToken(transaction, resolved.token, staff.restaurantId);
+): Promise<StampResult | undefined> {
+  const { restaurant, now } = visit;
+  const card = visit.card ?? createEmptyCard(visit);
   const isDuplicate =
     card.lastAddedAt && now.getTime() - card.lastAddedAt.getTime() < DUPLICATE_STAMP_WINDOW_MS;
   if (isDuplicate && !confirmDuplicate) {
@@ -71,32 +58,28 @@ export async function recordAdd(
       'The card was stamped within 2 minutes; resend with confirmDuplicate',
     );
   }
-  return appendStampEvent(transaction, card, {
-    event: { ...getEventFields(visit), type: 'add', delta },
-    balance: addStamps(card, delta, resolved.restaurant.stampsForReward),
-    visitTimes: { lastVisitAt: now, lastAddedAt: now },
-  });
+  const changes = {
+    ...addStamps(card, delta, restaurant.stampsForReward),
+    lastVisitAt: now,
+    lastAddedAt: now,
+  };
+  return appendStampEvent(database, card, changes, buildEvent(visit, 'add', delta));
 }
 
-export async function recordRedeem(transaction: Transaction, visit: Visit): Promise<StampResult> {
-  const { staff, resolved, now } = visit;
-  const card = await lockCard(transaction, visit);
-  await bindToken(transaction, resolved.token, staff.restaurantId);
-  if (card.rewardsReady < 1)
-    throw new ApiError(409, 'no_reward_ready', 'rewardsReady must be at least 1, is 0');
-  const tokenRedeemCount = await transaction.$count(
+export async function recordRedeem(database: Database, visit: Visit): Promise<StampResult | undefined> {
+  const { card, token, now } = visit;
+  if (!card || card.rewardsReady < 1)
+    throw new ApiError(409, 'no_reward_ready', 'The card has rewardsReady 0');
+  const tokenRedeemCount = await database.$count(
     stampEvents,
     and(
-      matchUnreversedEvents(transaction, card.id),
+      matchUnreversedEvents(database, card.id),
       eq(stampEvents.type, 'redeem'),
-      eq(stampEvents.loyaltyTokenId, resolved.token.id),
+      eq(stampEvents.loyaltyTokenId, token.id),
     ),
   );
   if (tokenRedeemCount > 0)
     throw new ApiError(409, 'loyalty_token_used', 'token has already redeemed a reward');
-  return appendStampEvent(transaction, card, {
-    event: { ...getEventFields(visit), type: 'redeem', delta: 0 },
-    balance: redeemReward(card),
-    visitTimes: { lastVisitAt: now },
-  });
+  const changes = { ...redeemReward(card), lastVisitAt: now };
+  return appendStampEvent(database, card, changes, buildEvent(visit, 'redeem', 0));
 }

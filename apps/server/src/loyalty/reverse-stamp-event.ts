@@ -1,27 +1,11 @@
 import { createEmptyBalance, UNDO_WINDOW_MS, type StampEventType, type StampResult } from '@menu/contract';
-import { and, eq, max, ne, notExists, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import type { Transaction } from '../database/database';
+import { and, eq, max, ne, sql } from 'drizzle-orm';
+import type { Database } from '../database/database';
 import { getOnlyRow } from '../database/rows';
 import { ApiError } from '../http/api-error';
 import type { StaffIdentity } from './loyalty-tokens';
 import { stampCards, stampEvents } from './schema';
-import { appendStampEvent, convertEventToResult, getBalance } from './stamp-events';
-
-/** Matches the adds and redeems of a card that have not been undone. */
-export function matchUnreversedEvents(transaction: Transaction, cardId: string): SQL | undefined {
-  const reversals = alias(stampEvents, 'reversals');
-  return and(
-    eq(stampEvents.cardId, cardId),
-    ne(stampEvents.type, 'undo'),
-    notExists(
-      transaction
-        .select({ id: reversals.id })
-        .from(reversals)
-        .where(eq(reversals.reversedEventId, stampEvents.id)),
-    ),
-  );
-}
+import { appendStampEvent, convertEventToResult, getBalance, matchUnreversedEvents } from './stamp-events';
 
 /** `latestEvent` is the latest event of its card; no earlier one can be undone. */
 export function isUndoable(
@@ -34,21 +18,20 @@ export function isUndoable(
 
 /** Appends an event that restores the balance before `eventId`. Repeating it returns the same result. */
 export async function reverseStampEvent(
-  transaction: Transaction,
+  database: Database,
   { staffUserId, restaurantId }: StaffIdentity,
   eventId: string,
   now: Date,
-): Promise<StampResult> {
-  const [row] = await transaction
+): Promise<StampResult | undefined> {
+  const [row] = await database
     .select({ event: stampEvents, card: stampCards })
     .from(stampEvents)
     .innerJoin(stampCards, eq(stampCards.id, stampEvents.cardId))
-    .where(and(eq(stampEvents.id, eventId), eq(stampCards.restaurantId, restaurantId)))
-    .for('no key update', { of: stampCards });
+    .where(and(eq(stampEvents.id, eventId), eq(stampCards.restaurantId, restaurantId)));
   if (!row) throw new ApiError(404, 'not_found', 'eventId is not an event of this restaurant');
   const { event, card } = row;
 
-  const [reversal] = await transaction
+  const [reversal] = await database
     .select()
     .from(stampEvents)
     .where(eq(stampEvents.reversedEventId, eventId));
@@ -61,30 +44,28 @@ export async function reverseStampEvent(
     );
   }
 
-  const [previousEvent] = await transaction
+  const [previousEvent] = await database
     .select()
     .from(stampEvents)
     .where(and(eq(stampEvents.cardId, card.id), eq(stampEvents.sequenceNumber, event.sequenceNumber - 1)));
   const { createdAt, type } = stampEvents;
-  const visitTimeRows = await transaction
+  const visitTimeRows = await database
     .select({
       lastVisitAt: max(createdAt),
       lastAddedAt: sql`${max(createdAt)} FILTER (WHERE ${eq(type, 'add')})`.mapWith(createdAt),
     })
     .from(stampEvents)
-    .where(and(matchUnreversedEvents(transaction, card.id), ne(stampEvents.id, eventId)));
+    .where(and(matchUnreversedEvents(database, card.id), ne(stampEvents.id, eventId)));
 
   const { restaurantTarget } = event;
-  return appendStampEvent(transaction, card, {
-    event: {
-      type: 'undo',
-      delta: -event.delta,
-      reversedEventId: eventId,
-      staffUserId,
-      restaurantTarget,
-      createdAt: now,
-    },
-    balance: previousEvent ? getBalance(previousEvent) : createEmptyBalance(restaurantTarget),
-    visitTimes: getOnlyRow(visitTimeRows),
+  const balance = previousEvent ? getBalance(previousEvent) : createEmptyBalance(restaurantTarget);
+  const changes = { ...balance, ...getOnlyRow(visitTimeRows) };
+  return appendStampEvent(database, card, changes, {
+    type: 'undo',
+    delta: -event.delta,
+    reversedEventId: eventId,
+    staffUserId,
+    restaurantTarget,
+    createdAt: now,
   });
 }

@@ -11,14 +11,13 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { getRestaurantId, getSignedInUser } from '../accounts/access-control';
 import type { ServerContext } from '../context';
-import type { Transaction } from '../database/database';
 import type { AppInstance } from '../http/app-instance';
 import { listCardEvents } from './card-queries';
 import { writeIdempotently } from './idempotency';
-import { assertTokenUsable, createTokenResolver, type StaffIdentity } from './loyalty-tokens';
+import { limitShortCodeAttempts, resolveLoyaltyToken, type StaffIdentity } from './loyalty-tokens';
 import { recordAdd, recordRedeem, type Visit } from './record-visit';
 import { isUndoable, reverseStampEvent } from './reverse-stamp-event';
-import { getBalance } from './stamp-events';
+import { getBalance, retryOnConflict } from './stamp-events';
 
 const LOOKUP_EVENT_LIMIT = 20;
 
@@ -33,13 +32,12 @@ function getStaffIdentity(request: FastifyRequest): StaffIdentity {
 
 export function registerTillRoutes(app: AppInstance, context: ServerContext): void {
   const { database, clock } = context;
-  const resolveToken = createTokenResolver(context);
   const config = { access: 'staff' } as const;
   const writeSchema = { headers: idempotencyHeadersSchema, response: { 200: stampResultSchema } };
 
   function writeVisit(
     request: VisitRequest,
-    recordEvent: (transaction: Transaction, visit: Visit) => Promise<StampResult>,
+    recordEvent: (visit: Visit) => Promise<StampResult | undefined>,
   ): Promise<StampResult> {
     const staff = getStaffIdentity(request);
     const idempotentRequest = {
@@ -48,12 +46,12 @@ export function registerTillRoutes(app: AppInstance, context: ServerContext): vo
       parameters: [request.routeOptions.url, request.body.token, request.body.delta],
     };
     return writeIdempotently(database, idempotentRequest, async (hashes) => {
-      const now = clock.getCurrentTime();
-      const resolved = await resolveToken(staff, request.body.token);
-      assertTokenUsable(resolved, staff.restaurantId, now);
-      return database.transaction((transaction) =>
-        recordEvent(transaction, { staff, resolved, hashes, now }),
-      );
+      await limitShortCodeAttempts(context, staff.staffUserId, request.body.token);
+      return retryOnConflict(async () => {
+        const resolved = await resolveLoyaltyToken(context, staff.restaurantId, request.body.token);
+        const now = clock.getCurrentTime();
+        return recordEvent({ ...staff, ...resolved, hashes, now });
+      });
     });
   }
 
@@ -63,8 +61,8 @@ export function registerTillRoutes(app: AppInstance, context: ServerContext): vo
     async (request) => {
       const staff = getStaffIdentity(request);
       const now = clock.getCurrentTime();
-      const resolved = await resolveToken(staff, request.body.token);
-      assertTokenUsable(resolved, staff.restaurantId, now);
+      await limitShortCodeAttempts(context, staff.staffUserId, request.body.token);
+      const resolved = await resolveLoyaltyToken(context, staff.restaurantId, request.body.token);
       const { displayName, restaurant, card } = resolved;
       const visits = card
         ? (await listCardEvents(database, card.id, { limit: LOOKUP_EVENT_LIMIT })).events
@@ -82,26 +80,21 @@ export function registerTillRoutes(app: AppInstance, context: ServerContext): vo
   );
 
   app.post('/stamps', { config, schema: { ...writeSchema, body: addStampsRequestSchema } }, (request) =>
-    writeVisit(request, (transaction, visit) => recordAdd(transaction, visit, request.body)),
+    writeVisit(request, (visit) => recordAdd(database, visit, request.body)),
   );
 
   app.post(
     '/stamps/redeem',
     { config, schema: { ...writeSchema, body: stampLookupRequestSchema } },
-    (request) => writeVisit(request, recordRedeem),
+    (request) => writeVisit(request, (visit) => recordRedeem(database, visit)),
   );
 
   app.post(
     '/stamps/undo',
     { config, schema: { ...writeSchema, body: undoStampEventRequestSchema } },
     (request) =>
-      database.transaction((transaction) =>
-        reverseStampEvent(
-          transaction,
-          getStaffIdentity(request),
-          request.body.eventId,
-          clock.getCurrentTime(),
-        ),
+      retryOnConflict(() =>
+        reverseStampEvent(database, getStaffIdentity(request), request.body.eventId, clock.getCurrentTime()),
       ),
   );
 }

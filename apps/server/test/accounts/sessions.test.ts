@@ -103,6 +103,13 @@ describe('an access token', () => {
     expect(await isTokenAccepted(server, token)).toBe(false);
   });
 
+  it('expires after having been accepted', async () => {
+    const { token } = await createTestAccount(server);
+    await isTokenAccepted(server, token);
+    server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS + 1000);
+    expect(await isTokenAccepted(server, token)).toBe(false);
+  });
+
   it('is refused without a signature', async () => {
     const { token } = await createTestAccount(server);
     expect(await isTokenAccepted(server, new UnsecuredJWT(decodeJwt(token)).encode())).toBe(false);

@@ -1,6 +1,6 @@
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Gift from 'lucide-react-native/icons/gift';
 import Plus from 'lucide-react-native/icons/plus';
-import UtensilsCrossed from 'lucide-react-native/icons/utensils-crossed';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles, Icon, SPACING, Text } from '../../ui';
@@ -29,7 +29,7 @@ function StampSlot({
     return (
       <View style={[styles.slot, styles.stampedSlot, { transform: [{ rotate }] }]}>
         <View style={styles.stamp}>
-          <Icon icon={UtensilsCrossed} color="onPrimary" size={20} />
+          <Icon icon={ChefHat} color="onPrimary" size={20} />
         </View>
       </View>
     );
