@@ -149,7 +149,7 @@ describe('pasted text', () => {
   test('is rated again after a correction of the saved menu', async () => {
     await openPaperMenu();
     await submitText(PASTED_MENU);
-    await pressButton('Check the text');
+    await pressButton('Edit');
     await pressButton(/^Rombo al forno/);
     await fillField('Text', 'Rombo con arachidi');
     await pressButton('Done');
@@ -176,7 +176,7 @@ describe('a photo', () => {
     await openReview();
     await pressButton('Show the menu');
     await pressControl('checkbox', /Incompatible/);
-    expect(await listRedDishLabels()).toEqual([expect.stringMatching(/green beans/i)]);
+    expect(await listRedDishLabels()).toEqual([expect.stringMatching(/green bean/i)]);
   });
 
   test('that is blurred gets a message', async () => {

@@ -10,7 +10,7 @@ import { UnreadableLinesBanner } from './unreadable-lines-banner';
 
 /** Shown above the dishes of a paper menu. */
 export function PaperMenuHeader({ menuId }: { menuId: string }): ReactNode {
-  const { t } = useTranslation('paper');
+  const { t } = useTranslation(['paper', 'common']);
   const navigation = useAppNavigation();
   const menuCache = useMenuCache();
   const displayLanguage = useLanguage();
@@ -29,7 +29,7 @@ export function PaperMenuHeader({ menuId }: { menuId: string }): ReactNode {
         message={t('neverGreen')}
         action={
           draft && {
-            label: t('review.title'),
+            label: t('common:actions.edit'),
             onPress: () => navigation.navigate('PaperMenuReview', { draft, menuId }),
           }
         }

@@ -1,5 +1,6 @@
 import { isOcrLanguage } from '@menu/contract';
 import { classifyLines, PAPER_MENU_LIMITS } from '@menu/paper-menu';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
@@ -12,7 +13,7 @@ import { View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services-context';
 import { useIsOnline } from '../../services/use-is-online';
-import { Banner, Button, EmptyState, ErrorBanner, ListRow, Screen } from '../../ui';
+import { Banner, Button, EmptyState, ErrorBanner, ListRow, Screen, useUnsavedChangesGuard } from '../../ui';
 import { createDraft } from './build-paper-menu';
 import { MenuLanguageRow } from './menu-language-row';
 import { PhotoPageRow } from './photo-page-row';
@@ -28,6 +29,8 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
   const hasPages = pages.length > 0;
   const remainingPageCount = PAPER_MENU_LIMITS.pageCount - pages.length;
   const canAddPhotos = isOnline && isOcrLanguage(language) && remainingPageCount > 0;
+  // Only while focused: saving the menu closes this screen from the one above it.
+  useUnsavedChangesGuard(useIsFocused() && hasPages);
 
   async function pickPhotos(source: 'camera' | 'gallery'): Promise<MenuPhoto[]> {
     if (source === 'gallery') return paperMenu.choosePhotos(remainingPageCount);

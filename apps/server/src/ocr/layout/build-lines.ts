@@ -4,6 +4,9 @@ import { getHeight, getWidth } from './box';
 import { isNumeric, orderRows, type RecognisedSegment, type Row } from './order-rows';
 
 export const MIN_READABLE_CONFIDENCE = 60;
+const SEGMENT_SEPARATOR = '  ';
+/** The first and last dots of a leader lie in the margins of the segments that it joins. */
+const LEADER_REMNANT_PATTERN = /[ .…]* {2}[ .…]*/g;
 const LARGE_TYPE_RATIO = 1.2;
 /** In font sizes: how much wider than the page's tightest line spacing a paragraph break is. */
 const MIN_PARAGRAPH_SPACING = 0.3;
@@ -73,7 +76,8 @@ export function buildLines(segments: readonly RecognisedSegment[]): OcrLine[] {
   return rows.map((row) => ({
     text: row.segments
       .map(({ text }) => text)
-      .join('  ')
+      .join(SEGMENT_SEPARATOR)
+      .replace(LEADER_REMNANT_PATTERN, SEGMENT_SEPARATOR)
       .trim(),
     startsParagraph: row.spacing === undefined || row.spacing > lineSpacing + MIN_PARAGRAPH_SPACING,
     isLarge: row.fontSize > LARGE_TYPE_RATIO * nameFontSize,
