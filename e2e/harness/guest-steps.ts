@@ -1,7 +1,8 @@
-import { capitaliseText, getFoodName, resolveLanguage } from '@menu/food';
+import { capitaliseText, getFoodName, isAllergenCode, resolveLanguage } from '@menu/food';
 import type { PreviewPage } from './preview-page';
 
 export function getFoodLabel({ i18n }: PreviewPage, foodId: string): string {
+  if (isAllergenCode(foodId)) return i18n.t(`allergens.${foodId}`, { ns: 'profile' });
   const language = resolveLanguage(i18n.language) ?? 'en';
   return capitaliseText(getFoodName(foodId, language) ?? foodId, language);
 }

@@ -5,6 +5,8 @@ import type { DatabaseFile } from '../../src/storage/sql-connection';
 export class FakeDatabaseFile implements DatabaseFile {
   /** While true, statements that need disk space fail. */
   isDiskFull = false;
+  /** While true, those statements never run and never settle, as when the process is terminated. */
+  areWritesStalled = false;
   statementCount = 0;
   database;
   private encryptionKeyHex: string | undefined;
@@ -29,7 +31,9 @@ export class FakeDatabaseFile implements DatabaseFile {
       ...connection,
       executeStatement: async (sql, parameters) => {
         this.statementCount += 1;
-        if (this.isDiskFull && /^\s*(INSERT|UPDATE)/.test(sql)) throw new Error('SQLITE_FULL: disk is full');
+        const isWrite = /^\s*(INSERT|UPDATE)/.test(sql);
+        if (isWrite && this.isDiskFull) throw new Error('SQLITE_FULL: disk is full');
+        if (isWrite && this.areWritesStalled) await new Promise(() => undefined);
         return connection.executeStatement(sql, parameters);
       },
     };

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import cameraManager from 'expo-camera/build/ExpoCameraManager';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 async function emitDeviceEvent(eventName: string, payload?: unknown) {
@@ -8,7 +8,7 @@ async function emitDeviceEvent(eventName: string, payload?: unknown) {
 
 export function setCameraPermission(status: 'granted' | 'denied') {
   const getPermission = async () => ({ status, granted: status === 'granted', canAskAgain: false });
-  Object.assign(requireNativeModule('ExpoCamera'), {
+  Object.assign(cameraManager, {
     getCameraPermissionsAsync: getPermission,
     requestCameraPermissionsAsync: getPermission,
   });

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/app';
 import { listAccessibilityViolations } from './accessibility';
@@ -12,14 +12,14 @@ const launchedDevices = new Set<TestDevice>();
 const recordGlobalRequest = jest.fn();
 let isAppRunning = false;
 
-export function closeApp() {
-  cleanup();
+export async function closeApp() {
+  await cleanupAsync();
   isAppRunning = false;
 }
 
 /** Starts the app on `device` with an empty memory. One app runs at a time, so a running one is closed. */
 export async function launchApp(device: TestDevice, { initialUrl }: { initialUrl?: string } = {}) {
-  closeApp();
+  await closeApp();
   launchedDevices.add(device);
   const { localization } = device.services;
   localization.isRightToLeft = localization.setRightToLeft.mock.lastCall?.[0] ?? localization.isRightToLeft;
@@ -58,10 +58,10 @@ beforeEach(() => {
 });
 
 // Every test also checks that the app contacted no other host, and that its last screen is accessible.
-afterEach(() => {
+afterEach(async () => {
   const accessibilityViolations = isAppRunning ? listAccessibilityViolations() : [];
   const requests = [...launchedDevices].flatMap((device) => device.network.requests);
-  closeApp();
+  await closeApp();
   launchedDevices.clear();
   expect(recordGlobalRequest).not.toHaveBeenCalled();
   expect(requests.filter(({ path }) => !path.startsWith('/'))).toEqual([]);

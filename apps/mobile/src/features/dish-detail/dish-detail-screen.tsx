@@ -8,6 +8,7 @@ import { getSourceLanguage, type CachedDish } from '../menu-cache/cached-menu';
 import { TranslationNotes } from '../menu/translation-notes';
 import { WorsenedDishesBanner } from '../menu/worsened-dishes-banner';
 import { ProfileBanner } from '../profile/profile-banner';
+import { listRelevantReasons } from '../rating/party-ratings';
 import { rateDish } from '../rating/rate-dish';
 import { useRatingContext } from '../rating/use-rating-context';
 import { QuestionList } from '../staff-question/question-list';
@@ -27,7 +28,7 @@ function DishDetail({ menu, dish }: LoadedDish): ReactElement {
   const { retryAnalysis } = useMenuCompletion(menu);
   const context = useRatingContext(menu);
   const rating = context && rateDish(dish, context);
-  const fieldProps = { dish, reasons: rating?.reasons ?? [] };
+  const fieldProps = { dish, reasons: rating ? listRelevantReasons(rating.reasons, context.items) : [] };
   const sourceLanguage = getSourceLanguage(menu);
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BORDER_RADIUS, Column, DotLeader, Icon, Row, SPACING, Text, useTheme } from '../../ui';
 import type { CachedDish } from '../menu-cache/cached-menu';
 import { useProfileWording } from '../profile/use-profile-wording';
-import { listPersonRatings } from '../rating/list-person-ratings';
+import { listPersonRatings, listRelevantReasons } from '../rating/party-ratings';
 import { getReasonSeverity, type DishRating } from '../rating/rate-dish';
 import { STATUS_APPEARANCES, StatusBadge } from '../rating/status-badge';
 import type { PartyRatingContext } from '../rating/use-rating-context';
@@ -22,7 +22,7 @@ export function VerdictPanel({ dish, rating: { status, reasons }, context }: Rat
   const { getPersonName } = useProfileWording();
   const { describeReason } = useReasonWording(dish, context);
   const { tone, icon } = STATUS_APPEARANCES[status];
-  const distinctReasons = reasons
+  const distinctReasons = listRelevantReasons(reasons, context.items)
     .map((reason) => ({ text: describeReason(reason), ...STATUS_APPEARANCES[getReasonSeverity(reason)] }))
     .filter(({ text }, index, all) => all.findIndex((other) => other.text === text) === index);
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button, Column, Divider, ListRow, Row, Screen, Text } from '../../ui';
+import { ProfileSyncNotice } from '../accounts/entry-points';
 import { PaperMenuButton } from '../paper-menu/entry-points';
 import { PartyChips } from '../profile/party-chips';
 import { PartySummary } from '../profile/party-summary';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactElement {
         <Divider isDouble />
       </Column>
       <ProfileBanner />
+      <ProfileSyncNotice />
       <PartyChips />
       <PartySummary />
       <View>

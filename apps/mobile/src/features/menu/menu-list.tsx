@@ -96,6 +96,12 @@ export function MenuList({
     [context, openDish, viewOptions.isOriginalShown],
   );
 
+  async function scrollToRow(index: number): Promise<void> {
+    // The first scroll uses estimated row heights, and the second the measured ones.
+    await listRef.current?.scrollToIndex({ index });
+    await listRef.current?.scrollToIndex({ index });
+  }
+
   return (
     <Screen
       isScrollable={false}
@@ -103,11 +109,7 @@ export function MenuList({
         <>
           {context && <WorsenedDishesBanner dishes={menu.dishes} context={context} />}
           <Row isWrapping>
-            <SectionPicker
-              rows={rows}
-              onSelect={(index) => void listRef.current?.scrollToIndex({ index })}
-              style={styles.action}
-            />
+            <SectionPicker rows={rows} onSelect={(index) => void scrollToRow(index)} style={styles.action} />
             <Button
               icon={ConciergeBell}
               label={t('waiter:title')}

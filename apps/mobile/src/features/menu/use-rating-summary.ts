@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../ui';
 import { useProfileWording } from '../profile/use-profile-wording';
-import { listPersonRatings } from '../rating/list-person-ratings';
+import { listPersonRatings } from '../rating/party-ratings';
 import type { DishReason, DishStatus } from '../rating/rate-dish';
 import { listReasonItems, useReasonWording } from '../rating/use-reason-wording';
 import type { PartyRatingContext } from '../rating/use-rating-context';

@@ -1,5 +1,6 @@
 import { buildStaffQuestion, type Reason } from '@menu/food';
 import type { PartyItem } from '../profile/dining-party';
+import { listUndecidedItems } from '../rating/party-ratings';
 import type { DishReason } from '../rating/rate-dish';
 
 export interface DishQuestion {
@@ -50,10 +51,8 @@ function listItemQuestions(item: PartyItem, reasons: readonly DishReason[]): Dis
 export function listQuestions(reasons: readonly DishReason[], items: readonly PartyItem[]): DishQuestion[] {
   // An answered question stays listed, so that a wrong answer can be corrected.
   const menuReasons = reasons.filter(({ code }) => code !== 'staff_confirmed');
-  const redItemIds = menuReasons.filter(({ status }) => status === 'red').flatMap(({ itemIds }) => itemIds);
-  const redPersonIds = items.filter(({ id }) => redItemIds.includes(id)).map(({ personId }) => personId);
-  const questions = items
-    .filter(({ personId }) => !redPersonIds.includes(personId))
-    .flatMap((item) => listItemQuestions(item, menuReasons));
+  const questions = listUndecidedItems(menuReasons, items).flatMap((item) =>
+    listItemQuestions(item, menuReasons),
+  );
   return [...new Map(questions.map((question) => [question.id, question])).values()];
 }
