@@ -111,7 +111,12 @@ function assignScope(scopes: Scope[], indices: readonly number[], scope: Scope):
 }
 
 function assignMarkerScope(scopes: Scope[], terms: readonly Term[], index: number, marker: MarkerId): void {
-  const direction = marker.endsWith('_suffix') ? -1 : 1;
+  // Where word order is free, "may contain" can also end its sentence.
+  const isSentenceFinal =
+    marker === 'may_contain' &&
+    isFoodTerm(terms[index - 1]) &&
+    listClauseIndices(terms, index, 1).length === 0;
+  const direction = marker.endsWith('_suffix') || isSentenceFinal ? -1 : 1;
   switch (marker) {
     case 'without':
     case 'without_suffix':

@@ -7,7 +7,10 @@ import type { Phrase } from './parse-phrases';
 /** A summary lists the main ingredients; only a full list includes these. */
 const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar'];
 
-const MIN_BREAKDOWN_LENGTH = 3;
+const MIN_BREAKDOWN_LENGTH = 2;
+
+/** A list in brackets of this length is full even without a minor ingredient. */
+const MIN_LONG_BREAKDOWN_LENGTH = 7;
 
 const isMinorIngredient = memoise((foodId: string): boolean =>
   hasCommonId(getIdentityIds(foodId), MINOR_INGREDIENT_IDS),
@@ -52,7 +55,7 @@ export function findBreakdownIds(phrase: Phrase): string[] | undefined {
   const foodLists = collectFoodLists(phrase.children, []);
   if (foodLists.length < MIN_BREAKDOWN_LENGTH) return undefined;
   const foodIds = ([] as string[]).concat(...foodLists);
-  return isFullList(foodIds) ? foodIds : undefined;
+  return isFullList(foodIds) || foodLists.length >= MIN_LONG_BREAKDOWN_LENGTH ? foodIds : undefined;
 }
 
 /** Whether the brackets state the kind or the source of a general word: "nuts (almonds)", "oil (rapeseed)". */
@@ -64,5 +67,9 @@ export function findBracketRelation(foodId: string, phrase: Phrase): 'kind' | 's
   const isStatedByAll = (isMatch: (childId: string) => boolean): boolean =>
     foodLists.every((childIds) => childIds.some((childId) => childId !== foodId && isMatch(childId)));
   if (isStatedByAll((childId) => isSourceOf(childId, foodId))) return 'source';
-  return isStatedByAll((childId) => isKindOf(childId, foodId)) ? 'kind' : undefined;
+  const isKind = (childId: string): boolean => childId !== foodId && isKindOf(childId, foodId);
+  // A list of spices also has herbs and dried vegetables.
+  const isSpiceList =
+    foodId === 'spice' && foodLists.length > 1 && foodLists.some((childIds) => childIds.some(isKind));
+  return isSpiceList || isStatedByAll(isKind) ? 'kind' : undefined;
 }

@@ -2,7 +2,7 @@ import type { Evidence, EvidenceKind } from '../facts/dish-facts';
 import { type Composition, createComposition, isFried } from '../graph/composition';
 import type { LanguageCode } from '../languages';
 import type { DishInput } from './dish-input';
-import type { FoodMention, Mention, UnknownMention } from './find-mentions';
+import type { FoodMention, Mention, UnknownMention } from './mention';
 import { listNamedFoods, parseDishTexts, type ParsedText } from './parse-dish-texts';
 import { createPredictedComposition, findEnclosingWord, type WordPredictor } from './predicted-evidence';
 import { reconcileHeading, reconcileWithList } from './reconcile-with-list';
@@ -78,7 +78,11 @@ function appendFoodEvidence(
 }
 
 /** Names and descriptions are full of invented words, so there an unknown word counts only as an ingredient. */
-function blocksGreen({ isExplained, isIngredient }: UnknownMention, { field }: ParsedText): boolean {
+function blocksGreen(
+  { isExplained, isIngredient, isInStatement }: UnknownMention,
+  { field }: ParsedText,
+): boolean {
+  if (field === 'section') return isInStatement;
   return !isExplained && (isIngredient || field === 'ingredients');
 }
 

@@ -1,5 +1,10 @@
 import { foldPhrase } from '../lexicon/fold-text';
+import { memoise } from '../memoise';
 import type { Component, DishText } from './dish-input';
+
+const MAX_CACHED_NAME_COUNT = 5000;
+
+const foldComponentName = memoise(foldPhrase, MAX_CACHED_NAME_COUNT);
 
 /** The components whose name occurs in the dish's text, or in the ingredients of another such component. */
 export function listUsedComponents<Item extends Component>(
@@ -7,7 +12,7 @@ export function listUsedComponents<Item extends Component>(
   components: readonly Item[],
 ): Item[] {
   if (components.length === 0) return [];
-  const unusedNames = new Map(components.map((component) => [component, foldPhrase(component.name)]));
+  const unusedNames = new Map(components.map((component) => [component, foldComponentName(component.name)]));
   const usedComponents: Item[] = [];
   const pendingTexts = [dish.name, dish.description ?? '', ...dish.ingredients];
   for (let text = pendingTexts.pop(); text !== undefined; text = pendingTexts.pop()) {
@@ -35,7 +40,7 @@ export function findComponentReferences(
   components: readonly Component[],
 ): ComponentReference[] {
   return components.flatMap((component) => {
-    const foldedName = foldPhrase(component.name);
+    const foldedName = foldComponentName(component.name);
     if (!foldPhrase(text).includes(foldedName)) return [];
     return terms.flatMap(({ start }, startIndex) => {
       for (let index = startIndex; index < terms.length; index++) {

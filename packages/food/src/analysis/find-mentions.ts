@@ -1,52 +1,20 @@
-import type { MarkerId } from '../data/data-schemas';
 import { type Composition, createComposition, getComposition } from '../graph/composition';
 import { getFoodEntry, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchTerms, type Term } from '../lexicon/match-terms';
 import { memoise } from '../memoise';
-import { findCodeLists, isSingleLetter } from './allergen-codes';
-import { isQualified, type Scope } from './assign-scopes';
-import { findBreakdownIds } from './breakdown';
-import { parsePhrases, type Phrase, type ScopedTerm } from './parse-phrases';
+import { findCodeLists } from './allergen-codes';
+import { isQualified } from './assign-scopes';
+import type { FoodMention, Mentions, UnknownMention } from './mention';
+import { hasFood, parsePhrases, type Phrase } from './parse-phrases';
+import { applyLabellingLaw, hasProductLabel } from './product-label';
 import { type Claim, getPossibleComposition } from './refine-composition';
 import { resolveComposition } from './resolve-composition';
-
-export interface Mention {
-  start: number;
-  end: number;
-  /** The enclosing noun phrase; absent for a menu code. */
-  phrase: Phrase | undefined;
-}
-
-export interface FoodMention extends Mention {
-  kind: Exclude<Scope, 'negated'> | 'predicted';
-  foodId: string;
-  isMenuWord: boolean;
-  composition: Composition;
-}
-
-export interface UnknownMention extends Mention {
-  /** The text lists what the word consists of, or uses it as a supplier's label. */
-  isExplained: boolean;
-  /** The text presents the word as something that the dish contains. */
-  isIngredient: boolean;
-}
-
-/** A phrase of menu words whose food is left out: "Swiss" for a cheese, "arrosto" for roast meat. */
-export interface EllipsisMention extends Mention {
-  isFollowedByWith: boolean;
-}
-
-export interface Mentions {
-  foods: readonly Readonly<FoodMention>[];
-  ellipses: readonly Readonly<EllipsisMention>[];
-  unknowns: readonly Readonly<UnknownMention>[];
-}
+import { listEllipsisMentions, listUnknownMentions } from './unknown-mentions';
 
 interface TextContext {
   foods: FoodMention[];
-  ellipses: EllipsisMention[];
   unknowns: UnknownMention[];
   text: string;
   terms: readonly Term[];
@@ -56,15 +24,6 @@ interface TextContext {
 /** Short texts ("salt", "olive oil", a section) recur in dish after dish. */
 const MAX_CACHED_TEXT_LENGTH = 24;
 const MAX_CACHED_TEXT_COUNT = 2500;
-
-// prettier-ignore
-const INGREDIENT_CONNECTIVES = new Set<MarkerId | undefined>([
-  'with', 'served_with', 'stuffed_with', 'topped_with', 'contains', 'may_contain',
-]);
-
-function hasFood(phrase: Phrase | undefined): boolean {
-  return phrase !== undefined && phrase.foodIds.length > 0;
-}
 
 /** Collects the claims of the phrase, and of brackets that hold nothing else: "pasta (gluten-free)". */
 function findClaim(phrase: Phrase, terms: readonly Term[]): Claim | undefined {
@@ -96,7 +55,11 @@ function createFoodMention(
   return { start, end, phrase, kind, foodId, isMenuWord: isMenuWord(foodId), composition };
 }
 
-function collectFoodMentions(phrase: Phrase, { text, terms, language, foods }: TextContext): void {
+function collectFoodMentions(
+  phrase: Phrase,
+  isOnLabel: boolean,
+  { text, terms, language, foods }: TextContext,
+): void {
   const claim = phrase.terms.length > 1 || phrase.children.length > 0 ? findClaim(phrase, terms) : undefined;
   phrase.terms.forEach(({ term, scope, termIndex }, index) => {
     if (scope === 'negated') return;
@@ -105,73 +68,35 @@ function collectFoodMentions(phrase: Phrase, { text, terms, language, foods }: T
     }
     for (const { foodId } of term.foods) {
       const food = { foodId, quote: text.slice(term.start, term.end), language };
+      const composition = resolveComposition(food, phrase, index, claim);
       foods.push(
-        createFoodMention(term, phrase, scope, foodId, resolveComposition(food, phrase, index, claim)),
+        createFoodMention(
+          term,
+          phrase,
+          scope,
+          foodId,
+          isOnLabel ? applyLabellingLaw(foodId, composition, language) : composition,
+        ),
       );
 
       // "Not gluten-free" and "gluten-free on request" both suggest that the dish as served has gluten.
       const { freeFrom } = getFoodEntry(foodId);
       if (freeFrom && isQualified(terms, termIndex)) {
-        const composition = createComposition({ often: freeFrom, unspecified: freeFrom });
-        foods.push(createFoodMention(term, phrase, 'may_contain', foodId, composition));
+        const deniedFoods = createComposition({ often: freeFrom, unspecified: freeFrom });
+        foods.push(createFoodMention(term, phrase, 'may_contain', foodId, deniedFoods));
       }
     }
   });
 }
 
-/** An unknown word is an ingredient in an allergen statement, after "with", or alone in a list of foods. */
-function isIngredientPhrase(phrase: Phrase, isNextToFood: boolean): boolean {
-  if (phrase.terms.some(({ scope }) => scope === 'declared' || scope === 'may_contain')) return true;
-  if (hasFood(phrase)) return false;
-  const hasStopWord = phrase.terms.some(
-    ({ term }) => term.type === 'known' && !term.marker && term.foods.length === 0,
-  );
-  return INGREDIENT_CONNECTIVES.has(phrase.connective) || (isNextToFood && !hasStopWord);
-}
-
-function collectPhraseMentions(phrases: readonly Phrase[], isNested: boolean, context: TextContext): void {
+function collectPhraseMentions(phrases: readonly Phrase[], isOnLabel: boolean, context: TextContext): void {
   phrases.forEach((phrase, index) => {
-    for (const { term, scope } of phrase.terms) {
-      if (term.type !== 'unknown' || scope === 'negated') continue;
-      const isLabel = phrase.isLabelNote || (isNested && phrase.hasColon && phrase.children.some(hasFood));
-      // A single letter is an initial, a vitamin or a size. Letter codes are found by `findCodeLists`.
-      const isExplained =
-        isLabel || isSingleLetter(term, context.text) || findBreakdownIds(phrase) !== undefined;
-      const isIngredient = isIngredientPhrase(
-        phrase,
-        hasFood(phrases[index - 1]) || hasFood(phrases[index + 1]),
-      );
-      context.unknowns.push({ start: term.start, end: term.end, phrase, isExplained, isIngredient });
+    if (phrase.terms.some(({ term }) => term.type === 'unknown')) {
+      context.unknowns.push(...listUnknownMentions(phrases, index, context.text));
     }
-    collectFoodMentions(phrase, context);
-    collectPhraseMentions(phrase.children, true, context);
-  });
-}
-
-function isFoodModifier({ term, scope }: ScopedTerm): boolean {
-  return (
-    scope === 'named' &&
-    term.foods.some(({ foodId }) => {
-      const { wordClass, freeFrom } = getFoodEntry(foodId);
-      return (wordClass === 'adjective' || wordClass === 'part') && !freeFrom && !term.marker;
-    })
-  );
-}
-
-/** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
-function collectEllipsisMentions(phrases: readonly Phrase[], { ellipses }: TextContext): void {
-  phrases.forEach((phrase, index) => {
-    if (phrase.sentenceIndex > 0 || hasFood(phrase) || phrase.children.some(hasFood)) return;
-    if (!phrase.terms.some(isFoodModifier) || phrase.terms.some(({ term }) => term.type === 'unknown'))
-      return;
-    const start = phrase.terms[0]?.term.start ?? 0;
-    const end = phrase.terms[phrase.terms.length - 1]?.term.end ?? 0;
-    ellipses.push({
-      start,
-      end,
-      phrase,
-      isFollowedByWith: !phrase.connective && phrases[index + 1]?.connective === 'with',
-    });
+    collectFoodMentions(phrase, isOnLabel, context);
+    if (phrase.children.length > 0)
+      collectPhraseMentions(phrase.children, isOnLabel || hasProductLabel(phrase), context);
   });
 }
 
@@ -186,18 +111,24 @@ function collectCodeMentions({ text, terms, language, foods, unknowns }: TextCon
       foods.push(createFoodMention({ start, end }, undefined, kind, foodId, getComposition(foodId)));
     }
     if (hasUnknownCode)
-      unknowns.push({ start, end, phrase: undefined, isExplained: false, isIngredient: true });
+      unknowns.push({
+        start,
+        end,
+        phrase: undefined,
+        isExplained: false,
+        isIngredient: true,
+        isInStatement: true,
+      });
   }
 }
 
 function computeMentions(text: string, language: LanguageCode): Mentions {
   const terms = matchTerms(text, language);
-  const context: TextContext = { text, terms, language, foods: [], unknowns: [], ellipses: [] };
+  const context: TextContext = { text, terms, language, foods: [], unknowns: [] };
   const phrases = parsePhrases(terms);
   collectPhraseMentions(phrases, false, context);
-  collectEllipsisMentions(phrases, context);
   collectCodeMentions(context);
-  return context;
+  return { foods: context.foods, unknowns: context.unknowns, ellipses: listEllipsisMentions(phrases) };
 }
 
 const getCachedMentionFinder = memoise((language: LanguageCode) =>

@@ -1,10 +1,10 @@
 import type { TextSpan } from '../facts/dish-facts';
-import { isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { matchTerms } from '../lexicon/match-terms';
 import { type ComponentReference, findComponentReferences, listUsedComponents } from './components';
 import type { Component, DishInput } from './dish-input';
-import { findMentions, type FoodMention, type Mention, type Mentions } from './find-mentions';
+import { findMentions } from './find-mentions';
+import type { FoodMention, Mention, Mentions } from './mention';
 import type { Phrase } from './parse-phrases';
 import { applyBreakdown } from './resolve-composition';
 
@@ -35,10 +35,10 @@ export function listNamedFoods(parsedTexts: readonly ParsedText[]): FoodMention[
   return namedFoods;
 }
 
-/** A component named "sauce" does not explain "mango sauce". */
+/** A component named "sauce" explains neither "mango sauce" nor "spicy sauce". */
 function coversPhrase({ start, end }: ComponentReference, phrase: Phrase | undefined): boolean {
   return (phrase?.terms ?? []).every(({ term }) => {
-    const isContentWord = term.type === 'unknown' || term.foods.some(({ foodId }) => !isMenuWord(foodId));
+    const isContentWord = term.type === 'unknown' || term.foods.length > 0;
     return !isContentWord || (term.start >= start && term.end <= end);
   });
 }

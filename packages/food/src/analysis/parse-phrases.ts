@@ -17,6 +17,7 @@ export interface Phrase {
   foodIds: string[];
   /** The phrases in the brackets that follow this one, or after its colon. */
   children: Phrase[];
+  parent: Phrase | undefined;
   /** The children follow a colon, so the end of their list is not marked. */
   hasColon: boolean;
   /** The phrase is in brackets directly before a colon: "substitute (Acme): rice". */
@@ -66,6 +67,7 @@ function getOpenPhrase(list: PhraseList): Phrase {
       terms: [],
       foodIds: [],
       children: [],
+      parent: list.enclosingList?.openPhrase,
       hasColon: false,
       isLabelNote: false,
       connective: list.connective,
@@ -160,4 +162,8 @@ export function parsePhrases(terms: readonly Term[]): Phrase[] {
     list = readTerm(list, { term, scope: scopes[termIndex] ?? 'named', termIndex });
   });
   return phrases;
+}
+
+export function hasFood(phrase: Phrase | undefined): boolean {
+  return phrase !== undefined && phrase.foodIds.length > 0;
 }

@@ -1,4 +1,4 @@
-import { type Composition, getCertainAllergens, getComposition } from '../graph/composition';
+import { type Composition, getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
 import { getFoodEntry } from '../graph/food-graph';
 import { subtractIds } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
@@ -26,7 +26,7 @@ export interface FoodOccurrence {
 function listSpelledAllergens({ quote, language }: FoodOccurrence): string[] {
   return matchSubterms(quote, language)
     .flatMap(({ foods }) => foods)
-    .filter(({ foodId }) => !getComposition(foodId).isComposite)
+    .filter(({ foodId }) => !getComposition(foodId).isComposite && !getFoodEntry(foodId).sources)
     .flatMap(({ foodId }) => getCertainAllergens(foodId));
 }
 
@@ -39,10 +39,19 @@ export function applyBreakdown(
   ingredientIds: readonly string[],
 ): Composition | undefined {
   const isReplaced = (allergen: string): boolean =>
-    hasSubstitute(allergen, ingredientIds) && !listSpelledAllergens(food).includes(allergen);
+    (getFoodEntry(food.foodId).removable?.includes(allergen) || hasSubstitute(allergen, ingredientIds)) &&
+    !listSpelledAllergens(food).includes(allergen);
   if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
   const { isComposite } = getComposition(food.foodId);
   return isComposite ? getIdentityComposition(food.foodId) : getCertainComposition(food.foodId);
+}
+
+/** In "rapeseed oil (seed from France)" the general word refers back to the food, so its kind is known. */
+function isRawMaterialOfParent(foodId: string, { parent }: Phrase): boolean {
+  if (!parent || getComposition(foodId).isComposite) return false;
+  return parent.foodIds.some(
+    (id) => id !== foodId && !getComposition(id).isComposite && getCertainIds(id).includes(foodId),
+  );
 }
 
 function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: number): Composition {
@@ -50,6 +59,7 @@ function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: numbe
   if (getFoodEntry(foodId).sources && hasSourceModifier(foodId, phrase.terms, index, getGrammar(language))) {
     return getSourcedComposition(foodId);
   }
+  if (isRawMaterialOfParent(foodId, phrase)) return getCertainComposition(foodId);
   if (phrase.children.length === 0) return getComposition(foodId);
 
   const bracketRelation = findBracketRelation(foodId, phrase);

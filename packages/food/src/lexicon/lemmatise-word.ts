@@ -1,6 +1,9 @@
 import type { InflectionRule } from '../data/data-schemas';
+import { getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
+import { isMenuWord } from '../graph/food-graph';
+import { hasCommonId, subtractIds } from '../graph/id-lists';
 import { memoise } from '../memoise';
-import type { Dictionary, Meaning } from './dictionary';
+import type { Dictionary, FoodSense, Meaning } from './dictionary';
 
 /** A dictionary word of which a word in the text is a form. */
 export interface Lemma {
@@ -54,6 +57,22 @@ export function selectAccentedLemmas(candidates: readonly Lemma[], dictionary: D
   );
 }
 
+/** A form of both a plain food and a recipe ("vehnästä": wheat, or a bun) is the plain food, if that hides no allergen. */
+function removeRedundantRecipes(senses: FoodSense[]): FoodSense[] {
+  const plainIds = senses
+    .map(({ foodId }) => foodId)
+    .filter((id) => !isMenuWord(id) && !getComposition(id).isComposite);
+  if (plainIds.length === 0) return senses;
+  const plainAllergens = plainIds.flatMap(getCertainAllergens);
+  const isMadeFromPlainFood = (id: string): boolean => hasCommonId(getCertainIds(id), plainIds);
+  return senses.filter(
+    ({ foodId }) =>
+      plainIds.includes(foodId) ||
+      !isMadeFromPlainFood(foodId) ||
+      subtractIds(getCertainAllergens(foodId), plainAllergens).length > 0,
+  );
+}
+
 /** Uninflected matches exclude inflected ones. Among the rest every sense is kept, so none can hide an allergen. */
 export function mergeMeanings(lemmas: readonly Lemma[], dictionary: Dictionary): Meaning | undefined {
   const namedLemmas = lemmas.filter(({ key }) => dictionary.meanings.has(key));
@@ -72,5 +91,6 @@ export function mergeMeanings(lemmas: readonly Lemma[], dictionary: Dictionary):
       mergedMeaning.foods.push({ ...sense, isPlural, isModifier: sense.isModifier ?? rule?.isModifier });
     }
   }
+  if (exactLemmas.length === 0) mergedMeaning.foods = removeRedundantRecipes(mergedMeaning.foods);
   return mergedMeaning;
 }

@@ -5,7 +5,7 @@ import { findFoodEntry, getCoreEntries, isMenuWord } from '../graph/food-graph';
 import { subtractIds } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import { getNameEntries } from '../lexicon/food-names';
-import { getDictionary } from '../lexicon/load-dictionary';
+import { getDictionary, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
 
 /** Every spelling of the entry that the dictionary matches. */
@@ -37,6 +37,16 @@ function listAmbiguityProblems(language: LanguageCode): string[] {
     const foodIds = foods.map(({ foodId }) => foodId).filter((foodId) => foodId in nameEntries);
     if (marker && foodIds.some((foodId) => !isMenuWord(foodId))) {
       return [`"${key}" is both the marker ${marker} and a name of ${foodIds.join(', ')}`];
+    }
+    const loanFoods =
+      foods.length === 0 && !marker ? (getDictionary(LOAN_LANGUAGE).meanings.get(key)?.foods ?? []) : [];
+    if (
+      loanFoods.some(
+        ({ foodId, isSynonym }) =>
+          !isSynonym && getCoreEntries().has(foodId) && getCertainAllergens(foodId).length > 0,
+      )
+    ) {
+      return [`stop word "${key}" hides the English name of an allergen`];
     }
     if (new Set(foodIds.map(describeMeaning)).size <= 1) return [];
     return [`"${key}" has two meanings: ${foodIds.map((id) => `${id} (${describeMeaning(id)})`).join(', ')}`];

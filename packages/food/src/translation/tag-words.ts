@@ -1,3 +1,4 @@
+import { getComposition } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
@@ -97,14 +98,12 @@ function splitName(term: Term, text: string, { from, to }: LanguagePair): Term[]
 /** A synonym that adds a word to its food's name ("black olives") would lose that word if translated whole. */
 function splitSynonym(term: Term, text: string, languages: LanguagePair): Term[] {
   const [sense] = term.foods;
-  if (!sense?.isSynonym || getRole(sense) !== 'noun') return [term];
+  if (!sense?.isSynonym || isMenuWord(sense.foodId) || getComposition(sense.foodId).isComposite)
+    return [term];
   const subterms = splitName(term, text, languages);
-  const hasSameFood = subterms.some(({ foods }) => foods[0]?.foodId === sense.foodId);
-  const addsOnlyMenuWords = subterms.every(
-    ({ foods: [first] }) => !first || first.foodId === sense.foodId || isMenuWord(first.foodId),
-  );
-  const hasMenuWord = subterms.some(({ foods: [first] }) => first && first.foodId !== sense.foodId);
-  return hasSameFood && addsOnlyMenuWords && hasMenuWord ? subterms : [term];
+  const otherSenses = subterms.map(({ foods }) => foods[0]).filter((other) => other?.foodId !== sense.foodId);
+  const addsOnlyAdjectives = otherSenses.every((other) => other && getRole(other) === 'adjective');
+  return otherSenses.length === subterms.length - 1 && addsOnlyAdjectives ? subterms : [term];
 }
 
 /** A compound with an unknown part stays whole, because a partial translation would be a guess. */

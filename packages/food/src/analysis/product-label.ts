@@ -1,0 +1,42 @@
+import { type Composition, createComposition, getComposition } from '../graph/composition';
+import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
+import type { LanguageCode } from '../languages';
+import { getGrammar } from '../lexicon/load-dictionary';
+import { memoise } from '../memoise';
+import { isAllergenCode } from '../restrictions';
+import { findBreakdownIds } from './breakdown';
+import type { Phrase } from './parse-phrases';
+
+/** Cooks do not list additives; manufacturers do. */
+export function hasAdditive(foodIds: readonly string[]): boolean {
+  return foodIds.some((foodId) => isKindOf(foodId, 'additive') && !getComposition(foodId).isComposite);
+}
+
+/** Whether the phrase's brackets hold a manufacturer's ingredient list. */
+export function hasProductLabel(phrase: Phrase): boolean {
+  return phrase.children.length > 0 && hasAdditive(findBreakdownIds(phrase) ?? []);
+}
+
+/** A class name ("flavouring", "starch", "extract") or a single ingredient, as opposed to a recipe ("stock"). */
+const isLabelTerm = memoise((foodId: string): boolean => {
+  if (isMenuWord(foodId) || isKindOf(foodId, 'additive') || foodId === 'spice') return true;
+  const { sources, always } = getFoodEntry(foodId);
+  return (sources !== undefined && !always) || !getComposition(foodId).isComposite;
+});
+
+/** Annex II of EU 1169/2011 lists these; the laws of the US and of most Asian countries do not. */
+const EU_ONLY_ALLERGENS = ['celery', 'mustard', 'lupin', 'molluscs'];
+
+/** Labelling law requires a class name to state any allergen that it covers, so on a label it hides none. */
+export function applyLabellingLaw(
+  foodId: string,
+  composition: Composition,
+  language: LanguageCode,
+): Composition {
+  if (!composition.unverified || !isLabelTerm(foodId)) return composition;
+  // English, Spanish and Portuguese labels are also written outside Europe.
+  const isEuropean = getGrammar(language).allergenNumbers === 'eu' && !['en', 'es', 'pt'].includes(language);
+  const mayBeUnstated = (id: string): boolean =>
+    !isAllergenCode(id) || (!isEuropean && EU_ONLY_ALLERGENS.includes(id));
+  return createComposition({ ...composition, unverified: composition.unverified.filter(mayBeUnstated) });
+}

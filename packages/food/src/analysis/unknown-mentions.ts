@@ -1,0 +1,76 @@
+import type { MarkerId } from '../data/data-schemas';
+import { getFoodEntry } from '../graph/food-graph';
+import { isSingleLetter } from './allergen-codes';
+import { findBreakdownIds } from './breakdown';
+import type { EllipsisMention, UnknownMention } from './mention';
+import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
+
+// prettier-ignore
+const INGREDIENT_CONNECTIVES = new Set<MarkerId | undefined>([
+  'with', 'served_with', 'stuffed_with', 'topped_with', 'contains', 'may_contain',
+]);
+
+const MIN_NOTE_STOP_WORD_COUNT = 2;
+
+function countStopWords({ terms }: Phrase): number {
+  return terms.filter(({ term }) => term.type === 'known' && !term.marker && term.foods.length === 0).length;
+}
+
+/** In brackets, "Acme: rice, salt" names a supplier, and prose after the list's full stop is a note. */
+function isSupplierOrNote(phrase: Phrase, isInStatement: boolean): boolean {
+  if (!phrase.parent || isInStatement) return false;
+  if (phrase.isLabelNote || (phrase.hasColon && phrase.children.some(hasFood))) return true;
+  return phrase.sentenceIndex > 0 && countStopWords(phrase) >= MIN_NOTE_STOP_WORD_COUNT;
+}
+
+/** The unknown words of `phrases[index]`, each with the role that its context gives it. */
+export function listUnknownMentions(
+  phrases: readonly Phrase[],
+  index: number,
+  text: string,
+): UnknownMention[] {
+  const phrase = phrases[index] as Phrase;
+  const isInStatement = phrase.terms.some(({ scope }) => scope === 'declared' || scope === 'may_contain');
+  const isListElement =
+    (hasFood(phrases[index - 1]) || hasFood(phrases[index + 1])) && countStopWords(phrase) === 0;
+  const isIngredient =
+    isInStatement || (!hasFood(phrase) && (isListElement || INGREDIENT_CONNECTIVES.has(phrase.connective)));
+  const isPhraseExplained = isSupplierOrNote(phrase, isInStatement) || findBreakdownIds(phrase) !== undefined;
+
+  return phrase.terms
+    .filter(({ term, scope }) => term.type === 'unknown' && scope !== 'negated')
+    .map(({ term }) => ({
+      start: term.start,
+      end: term.end,
+      phrase,
+      // A single letter is an initial, a vitamin or a size. Letter codes are found by `findCodeLists`.
+      isExplained: isPhraseExplained || isSingleLetter(term, text),
+      isIngredient,
+      isInStatement,
+    }));
+}
+
+function isFoodModifier({ term, scope }: ScopedTerm): boolean {
+  if (scope !== 'named' || term.marker) return false;
+  return term.foods.some(({ foodId }) => {
+    const { wordClass, freeFrom } = getFoodEntry(foodId);
+    return (wordClass === 'adjective' || wordClass === 'part') && !freeFrom;
+  });
+}
+
+/** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
+export function listEllipsisMentions(phrases: readonly Phrase[]): EllipsisMention[] {
+  const mentions: EllipsisMention[] = [];
+  phrases.forEach((phrase, index) => {
+    const { terms, children, sentenceIndex, connective } = phrase;
+    if (hasFood(phrase) || sentenceIndex > 0 || children.some(hasFood)) return;
+    if (!terms.some(isFoodModifier) || terms.some(({ term }) => term.type === 'unknown')) return;
+    mentions.push({
+      start: terms[0]?.term.start ?? 0,
+      end: terms[terms.length - 1]?.term.end ?? 0,
+      phrase,
+      isFollowedByWith: !connective && phrases[index + 1]?.connective === 'with',
+    });
+  });
+  return mentions;
+}
