@@ -1,4 +1,4 @@
-import { joinIngredients, type DraftMenu } from '@menu/contract';
+import type { DraftMenu } from '@menu/contract';
 import type { AllergenCode } from '@menu/food';
 import Papa from 'papaparse';
 import { escapeFormula } from './cells/formula-escape';
@@ -16,7 +16,7 @@ export function exportMenuCsv(menu: DraftMenu, currency: string): string {
       dish.section,
       dish.name,
       dish.description,
-      joinIngredients(dish.ingredients),
+      dish.ingredients.join('\n'),
       dish.price === null ? '' : formatPrice(dish.price),
       currency,
       formatAllergens(dish.contains),

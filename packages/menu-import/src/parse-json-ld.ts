@@ -15,7 +15,7 @@ interface MenuItem {
 }
 
 /** Parses the `MenuItem` nodes of a schema.org document, wherever they are nested. */
-export function parseJsonLd(text: string): ParsedMenu {
+export function parseJsonLd(text: string, language = 'en'): ParsedMenu {
   const items = listMenuItems(parseJson(text), '', 0);
   if (items.length === 0) throw new ImportError('no_dishes', 'The JSON has no node whose @type is MenuItem');
   assertDishCount(items.length);
@@ -29,7 +29,7 @@ export function parseJsonLd(text: string): ParsedMenu {
     const ingredients = [node.recipeIngredient ?? node.ingredients]
       .flat()
       .map(readText)
-      .flatMap(splitIngredients);
+      .flatMap((list) => splitIngredients(list, language));
     const offer = getOffer(node);
     const availability = readText(offer.availability);
     return {

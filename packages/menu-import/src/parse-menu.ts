@@ -38,5 +38,16 @@ export function parseMenuText(text: string, options: ParseOptions = {}): ParsedM
       'The file must be CSV, TSV, XLSX or JSON-LD, received binary data',
     );
   }
-  return JSON_START_PATTERN.test(text) ? parseJsonLd(text) : parseSheets([readDelimitedText(text)], options);
+  assertSeparatorCount(text);
+  return JSON_START_PATTERN.test(text)
+    ? parseJsonLd(text, options.language)
+    : parseSheets([readDelimitedText(text)], options);
+}
+
+/** Parsing time follows the number of cells and nodes, which this bounds without parsing. */
+function assertSeparatorCount(text: string): void {
+  const separatorPattern = /[,;|\t\n"{[]/g;
+  for (let separatorCount = 1; separatorPattern.test(text); separatorCount++) {
+    assertFileLimit('separators and quotes', separatorCount, IMPORT_LIMITS.cellCount);
+  }
 }

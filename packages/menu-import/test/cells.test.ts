@@ -1,3 +1,4 @@
+import { EU_ALLERGEN_ORDER } from '@menu/food';
 import { describe, expect, it } from 'vitest';
 import { parseMenuText } from '../src';
 
@@ -60,6 +61,17 @@ describe('allergen matrices', () => {
       contains: ['gluten'],
       mayContain: ['eggs'],
     });
+  });
+
+  it.each([
+    'Cereals containing gluten*|Crustaceans|Eggs|Fish|Peanuts|Soya|Milk (including lactose)|Nuts|Celery|Mustard|Sesame seeds|Sulphur dioxide and sulphites|Lupin|Molluscs',
+    'Céréales contenant du gluten|Crustacés|Oeufs|Poissons|Arachides|Soja|Lait|Fruits à coque|Céleri|Moutarde|Graines de sésame|Anhydride sulfureux et sulfites|Lupin|Mollusques',
+    'Glutenhaltiges Getreide|Krebstiere|Eier|Fische|Erdnüsse|Sojabohnen|Milch/Laktose|Schalenfrüchte|Sellerie|Senf|Sesamsamen|Schwefeldioxid und Sulfite|Lupinen|Weichtiere',
+    'Cereales con gluten|Crustáceos|Huevos|Pescado|Cacahuetes|Soja|Lácteos|Frutos de cáscara|Apio|Mostaza|Granos de sésamo|Dióxido de azufre y sulfitos|Altramuces|Moluscos',
+    'Cereali contenenti glutine|Crostacei|Uova|Pesce|Arachidi|Soia|Latte e derivati|Frutta a guscio|Sedano|Senape|Semi di sesamo|Anidride solforosa e solfiti|Lupini|Molluschi',
+  ])('recognises all 14 headers of %s', (headers) => {
+    const { columns } = parseCells(headers.replaceAll('|', '\t'), ['x']).table;
+    expect(columns.map(({ role }) => role)).toEqual(['name', ...EU_ALLERGEN_ORDER]);
   });
 
   it('does not read a "Gluten free" column as gluten', () => {

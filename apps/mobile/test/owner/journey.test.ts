@@ -1,11 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  callServer,
-  openSignIn,
-  renderSignedInApp,
-  submitSignIn,
-  TEST_PASSWORD,
-} from '../accounts/account-steps';
+import { callServer, openSignIn, submitSignIn, TEST_PASSWORD } from '../accounts/account-steps';
 import {
   advanceQueryTimers,
   createAllergenItem,

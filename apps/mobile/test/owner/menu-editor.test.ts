@@ -46,6 +46,20 @@ describe('the dish form', () => {
     await expectDraft({ dishes: [{}, {}, { name: 'Cod', section: 'Mains', price: 14.5 }, {}] });
   });
 
+  it('adds a dish once when the first response is lost', async () => {
+    const { network } = await openMenuEditor(owner, 'Add dish: Desserts');
+    await fillField('Name', 'Trifle');
+    network.interceptRequests((_, forwardRequest) =>
+      forwardRequest().then(() => Promise.reject(new Error('Connection reset'))),
+    );
+    await pressButton('Save to draft');
+    await screen.findByText(/^No answer from the server/);
+    network.interceptRequests(undefined);
+    await fillField('Price (EUR)', '7');
+    await pressButton('Save to draft');
+    await expectDraft({ dishes: [{}, {}, {}, { name: 'Trifle', price: 7 }] });
+  });
+
   it('rejects a price with a thousands separator', async () => {
     await openChicken();
     await fillField('Price (EUR)', '1,200');
@@ -128,7 +142,7 @@ describe('two people editing one dish', () => {
 describe('the menu list', () => {
   async function markAppleSoldOut() {
     await fillField('Search dishes and ingredients', 'BUTTER');
-    await pressControl('checkbox', /^Sold out/);
+    await pressControl('switch', /^Available/);
   }
 
   it('publishes sold out at once', async () => {
@@ -142,7 +156,7 @@ describe('the menu list', () => {
     device.network.setOnline(false);
     await markAppleSoldOut();
     await screen.findByText(/^No answer from the server/);
-    await waitFor(() => expect(screen.getByRole('checkbox', { name: /^Sold out/ })).not.toBeChecked());
+    await waitFor(() => expect(screen.getByRole('switch', { name: /^Available/ })).toBeChecked());
   });
 
   it('reorders dishes and sections', async () => {

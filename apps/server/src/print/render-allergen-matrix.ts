@@ -10,7 +10,13 @@ import {
 import { html, type Html } from '../pages/html';
 import { PRINT_TEXTS, renderPrintDocument } from './print-document';
 
-const MARKS = { contains: '●', mayContain: '△', unconfirmed: '?', notListed: '–' } as const;
+// The dot is drawn with a border, because the glyph is tiny in some fonts and printers may omit backgrounds.
+const MARKS = {
+  contains: html`<i class="dot">●</i>`,
+  mayContain: '△',
+  unconfirmed: '?',
+  notListed: '–',
+} as const;
 const LEGEND_ORDER = ['contains', 'mayContain', 'unconfirmed', 'notListed'] as const;
 
 interface MatrixDish {
@@ -42,11 +48,12 @@ const STYLE = html`<style>
   .columns .allergen { padding: 1mm 0; text-align: center; }
   .allergen span { display: inline-block; writing-mode: vertical-rl; white-space: nowrap; }
   .allergen span::first-letter { text-transform: uppercase; }
+  .dot { display: inline-block; width: 0; height: 0; border: 1.5mm solid; border-radius: 50%; overflow: hidden; }
   .section { break-after: avoid; }
   .section th { padding-top: 2.5mm; border-bottom: 0.5mm solid #000; font-weight: 700; }
 </style>`;
 
-function selectMark({ contains, possible, clear }: AllergenSummary, code: AllergenCode): string {
+function selectMark({ contains, possible, clear }: AllergenSummary, code: AllergenCode): Html | string {
   if (contains.includes(code)) return MARKS.contains;
   if (possible.includes(code)) return MARKS.mayContain;
   return clear.includes(code) ? MARKS.notListed : MARKS.unconfirmed;

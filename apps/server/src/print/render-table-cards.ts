@@ -18,10 +18,10 @@ interface TableCard {
 const STYLE = html`<style>
   main { display: grid; grid-template-columns: 50% 50%; }
   article { display: flex; flex-direction: column; align-items: center; justify-content: space-between;
-    height: 122mm; padding: 7mm; border: 0.2mm dashed #888; text-align: center; break-inside: avoid; }
+    height: 112mm; padding: 6mm; border: 0.2mm dashed #888; text-align: center; break-inside: avoid; }
   h1 { font-size: 17pt; line-height: 1.2; }
   h1.long { font-size: 11pt; }
-  svg { flex: none; width: 56mm; height: 56mm; }
+  svg { flex: none; width: 48mm; height: 48mm; }
   .prompt { font-size: 11pt; font-weight: 600; }
   code { display: block; font: 700 19pt/1.2 ui-monospace, monospace; letter-spacing: 0.12em; }
 </style>`;

@@ -76,7 +76,7 @@ describe('table cards', () => {
 describe('the allergen matrix', () => {
   const getMatrixHtml = async (query = '') =>
     (await owner.getJson(`/owner/print/allergen-matrix${query}`)).html;
-  const listMarks = (html) => [...html.matchAll(/<td>(.)<\/td>/g)].map(([, mark]) => mark).join('');
+  const listMarks = (html) => [...html.matchAll(/<td>(?:<i[^>]*>)?(.)/g)].map(([, mark]) => mark).join('');
 
   it('requires a published menu', async () => {
     expect((await owner.getJson('/owner/print/allergen-matrix')).code).toBe('menu_not_published');

@@ -6,15 +6,16 @@ it.each([
   ['pesto (basil, pine nuts), pasta', ['pesto (basil, pine nuts)', 'pasta']],
   ['Milch 3,5%, Zucker', ['Milch 3,5%', 'Zucker']],
   ['えび、たれ（醤油、みりん）', ['えび', 'たれ（醤油、みりん）']],
-  ['flour\n\nmay contain nuts, sesame', ['flour', 'may contain nuts, sesame']],
+  ['flour, may contain nuts, sesame', ['flour', 'may contain nuts, sesame']],
+  ['egg, milk\n\nsalt\n', ['egg', 'milk', 'salt']],
   [' , ', []],
 ])('splits %j', (text, expected) => {
-  expect(splitIngredients(text)).toEqual(expected);
+  expect(splitIngredients(text, 'en')).toEqual(expected);
 });
 
-it.each([[['salt, pepper']], [['a (b', 'c']], [['egg', 'milk']]])(
+it.each([[['may contain nuts', 'milk']], [['a (b', 'c']], [['egg', 'milk']]])(
   'splits the joined list %j back',
   (ingredients) => {
-    expect(splitIngredients(joinIngredients(ingredients))).toEqual(ingredients);
+    expect(splitIngredients(joinIngredients(ingredients, 'en'), 'en')).toEqual(ingredients);
   },
 );

@@ -16,7 +16,8 @@ const indexSchema = z.int().min(0).max(DRAFT_LIMITS.dishCount);
 export const menuEditSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('save_dish'),
-    base: draftDishSchema.nullable(),
+    /** The empty form of a new dish is also a valid base. */
+    base: draftDishSchema.extend({ name: z.string().max(DRAFT_LIMITS.nameLength) }).nullable(),
     dish: draftDishSchema,
     /** The components of `dish` as the editor saw them. A confirmation holds only while they are current. */
     components: z.array(menuComponentSchema).max(DRAFT_LIMITS.componentCount),

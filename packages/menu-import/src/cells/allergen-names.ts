@@ -10,7 +10,7 @@ import {
   type AllergenCode,
 } from '@menu/food';
 import { once } from 'es-toolkit';
-import { matchHeaderPrefix } from '../table/match-header';
+import { matchHeaderPrefix, MAX_HEADER_LENGTH } from '../table/match-header';
 import { createLabelSet, normaliseLabel } from './normalise-label';
 
 /** Returns what a name or an EU number declares, or undefined when it names no allergen. */
@@ -22,7 +22,7 @@ export type AllergenNameResolver = (
 /** Wordings of allergen charts that are not the lexicon's display name of the allergen. */
 const CHART_LABELS: Record<AllergenCode, string> = {
   gluten:
-    'cereals; cereals containing gluten; glutenhaltiges getreide; cereali; cereales; cereali contenenti glutine',
+    'cereals; cereals containing gluten; glutenhaltiges getreide; cereali; cereales; cereali contenenti glutine; cereales con gluten; céréales contenant du gluten',
   peanuts: 'peanut',
   tree_nuts: 'tree nut; treenuts; schalenfrüchte; frutos de cáscara',
   milk: 'dairy; lactose; 乳; 乳成分',
@@ -30,12 +30,13 @@ const CHART_LABELS: Record<AllergenCode, string> = {
   crustaceans: 'crustacean; crustacea',
   fish: 'finfish',
   soy: 'soy; soya; soybeans',
-  sesame: 'sesame seeds',
+  sesame: 'sesame seeds; granos de sésamo',
   celery: 'celeriac',
   mustard: 'mustard seeds',
   lupin: 'lupine; lupins',
   molluscs: 'mollusc; mollusk; mollusks',
-  sulphites: 'sulphur; sulfur; sulphite; sulfites; sulphur dioxide; so2',
+  sulphites:
+    'sulphur; sulfur; sulphite; sulfites; sulphur dioxide; so2; anhydride sulfureux; schwefeldioxid; dióxido de azufre; anidride solforosa',
 };
 
 /** A kitchen that writes "nuts" may be including peanuts, and "shellfish" covers two allergens. */
@@ -77,7 +78,7 @@ function resolveName(name: string, languages: readonly string[]): DeclaredAllerg
   return findAllergenLabel(name) ?? resolveFoodName(name, languages);
 }
 
-/** Extracts "Milk" from a header such as "7. Milk (including lactose)" or "Contains Milk". */
+/** Extracts "Milk" from a header such as "7. Milk (including lactose)", "Milk and derivatives" or "Contains Milk". */
 function getHeaderName(header: string): string {
   const prefixMatch = matchHeaderPrefix(header);
   const name =
@@ -86,15 +87,28 @@ function getHeaderName(header: string): string {
       : header;
   return name
     .replace(/^\d+[\s.):-]+(?=\p{L})/u, '')
-    .replace(/[(（/].*/s, '')
+    .replace(/([(（/]|\s(&|and|et|und|y|e)\s).*/is, '')
     .trim();
 }
 
-export function createAllergenNameResolver(language = 'en'): AllergenNameResolver {
+/** The languages in which one of `headers` is the name of an allergen. */
+function listHeaderLanguages(headers: string[]): string[] {
+  const labels = new Set(
+    headers.map((header) => normaliseLabel(getHeaderName(header.slice(0, MAX_HEADER_LENGTH)))),
+  );
+  const isHeader = (code: AllergenCode, language: string): boolean =>
+    labels.has(normaliseLabel(getFoodName(code, language) ?? code));
+  return LANGUAGE_CODES.filter((language) =>
+    ALLERGEN_CODES.some((code) => isHeader(code, language) && !isHeader(code, 'en')),
+  );
+}
+
+export function createAllergenNameResolver(headers: string[], language = 'en'): AllergenNameResolver {
+  const headerLanguages = [language, ...listHeaderLanguages(headers)];
   const declarationsByCellName = new Map<string, DeclaredAllergens | undefined>();
   return (name, options) => {
     // Most unknown headers are not foods, so they do not justify loading the lexicon of every language.
-    if (options?.isHeader) return resolveName(getHeaderName(name), [language]);
+    if (options?.isHeader) return resolveName(getHeaderName(name), headerLanguages);
     if (!declarationsByCellName.has(name)) {
       declarationsByCellName.set(name, resolveName(name, [language, ...LANGUAGE_CODES]));
     }

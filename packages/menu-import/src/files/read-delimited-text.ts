@@ -1,5 +1,4 @@
-import { IMPORT_LIMITS } from '@menu/contract';
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { assertFileLimit } from '../import-error';
 import { HEADER_SEARCH_ROW_COUNT, findHeaderRow } from '../table/find-header-row';
@@ -7,21 +6,17 @@ import type { Sheet } from './sheet';
 
 const DELIMITERS = ['\t', ';', ',', '|'] as const;
 const EXCEL_DELIMITER_HINT_PATTERN = /^sep=.\n/i;
+const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 const MAX_ROW_COUNT = 100_000;
 
 export function readDelimitedText(rawText: string): Sheet {
   const text = rawText.replace(/\r\n?/g, '\n').replace(EXCEL_DELIMITER_HINT_PATTERN, '');
   const { data: rows, errors } = Papa.parse<string[]>(text, {
-    delimiter: selectDelimiter(text),
+    delimiter: selectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH)),
     newline: '\n',
     preview: MAX_ROW_COUNT + 1,
   });
   assertFileLimit('rows', rows.length, MAX_ROW_COUNT);
-  assertFileLimit(
-    'cells',
-    sumBy(rows, (row) => row.length),
-    IMPORT_LIMITS.cellCount,
-  );
   return { name: '', rows, malformedRowIndex: errors[0]?.row };
 }
 

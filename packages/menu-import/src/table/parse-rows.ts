@@ -47,8 +47,12 @@ function findStatedCurrency(rows: TableRow[]): string | undefined {
 }
 
 function createDishRowParser(rows: TableRow[], context: TableContext): (dishRow: DishRow) => ImportedDish {
-  const { columns, currency } = context;
+  const { columns, currency, language = 'en' } = context;
   const readText = isOwnExport(context) ? unescapeFormula : cleanText;
+  const splitList = (text: string): string[] =>
+    isOwnExport(context)
+      ? text.split('\n').filter((line) => !isBlank(line))
+      : splitIngredients(text, language);
   const parsePrice = createPriceParser(
     rows.map((row) => row.getText('price')),
     currency,
@@ -61,7 +65,7 @@ function createDishRowParser(rows: TableRow[], context: TableContext): (dishRow:
   return ({ row, section, name }) => {
     const extraCell = row.cells.slice(columns.length).find((cell) => !isBlank(cell));
     if (extraCell !== undefined) throw new RowError('extra_cells', extraCell);
-    const ingredients = row.listCells('ingredients').flatMap((cell) => splitIngredients(readText(cell)));
+    const ingredients = row.listCells('ingredients').flatMap((cell) => splitList(readText(cell)));
     const soldOutCell = row.getText('sold_out');
     return {
       section: readText(hasCategoryList ? getFirstCategory(section) : section) || undefined,

@@ -28,7 +28,7 @@ export function parseSheets(sheets: Sheet[], { language, currency, layout = {} }
   const columnCount = headers?.length ?? Math.max(0, ...sampleRows.map((cells) => cells.length));
   assertFileLimit('columns', columnCount, IMPORT_LIMITS.columnCount);
 
-  const resolveAllergenName = createAllergenNameResolver(language);
+  const resolveAllergenName = createAllergenNameResolver(headers ?? [], language);
   const detectedRoles = headers
     ? assignRolesByHeader(
         headers,

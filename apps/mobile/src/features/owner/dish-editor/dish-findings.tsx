@@ -1,4 +1,4 @@
-import type { DishReview, DraftDish } from '@menu/contract';
+import { findComponent, type DishReview, type DraftDish } from '@menu/contract';
 import { listUsedComponents } from '@menu/food';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
@@ -28,6 +28,7 @@ export function DishFindings({ dish, review }: { dish: DraftDish; review: DishRe
               key={name}
               icon={CircleQuestionMark}
               title={t('dish.question', { name })}
+              subtitle={findComponent(menu.components, name) && t('dish.incompleteAnswer')}
               onPress={() => setComponentName(name)}
             />
           ))}

@@ -5,6 +5,7 @@ import {
   splitIngredients,
   type DraftDish,
   type MenuComponent,
+  type OwnedRestaurant,
 } from '@menu/contract';
 import { z } from 'zod';
 
@@ -30,10 +31,15 @@ export function parsePriceText(text: string, currency: string): number | null {
   return pattern.test(asciiText) ? Number(asciiText) : Number.NaN;
 }
 
-export function createDishFormSchema(currency: string): z.ZodType<DishFormValues, DishFormValues> {
+export function createDishFormSchema({
+  currency,
+  menuLanguage,
+}: OwnedRestaurant): z.ZodType<DishFormValues, DishFormValues> {
   const { ingredients, price } = draftDishSchema.shape;
   return draftDishSchema.omit({ isConfirmed: true }).extend({
-    ingredients: z.string().refine((text) => ingredients.safeParse(splitIngredients(text)).success),
+    ingredients: z
+      .string()
+      .refine((text) => ingredients.safeParse(splitIngredients(text, menuLanguage)).success),
     price: z.string().refine((text) => price.safeParse(parsePriceText(text, currency)).success),
     confirmedTextKey: z.string().nullable(),
   });
@@ -44,11 +50,15 @@ export function getTextKey(dish: DraftDish, components: MenuComponent[]): string
   return getRecipeKey({ ...dish, contains: [], mayContain: [] }, components);
 }
 
-export function convertDishToValues(dish: DraftDish, components: MenuComponent[]): DishFormValues {
+export function convertDishToValues(
+  dish: DraftDish,
+  components: MenuComponent[],
+  { menuLanguage }: OwnedRestaurant,
+): DishFormValues {
   const { isConfirmed, ...fields } = dish;
   return {
     ...fields,
-    ingredients: joinIngredients(dish.ingredients),
+    ingredients: joinIngredients(dish.ingredients, menuLanguage),
     price: String(dish.price ?? ''),
     confirmedTextKey: isConfirmed ? getTextKey(dish, components) : null,
   };
@@ -57,7 +67,7 @@ export function convertDishToValues(dish: DraftDish, components: MenuComponent[]
 export function convertValuesToDish(
   values: DishFormValues,
   components: MenuComponent[],
-  currency: string,
+  { currency, menuLanguage }: OwnedRestaurant,
 ): DraftDish {
   const { confirmedTextKey, ...fields } = values;
   const dish = {
@@ -65,7 +75,7 @@ export function convertValuesToDish(
     section: values.section.trim(),
     name: values.name.trim(),
     description: values.description.trim(),
-    ingredients: splitIngredients(values.ingredients),
+    ingredients: splitIngredients(values.ingredients, menuLanguage),
     price: parsePriceText(values.price, currency),
     isConfirmed: false,
   };

@@ -1,7 +1,8 @@
 import { DRAFT_LIMITS, reviewDish } from '@menu/contract';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormField, Screen, useConfirmation, useUnsavedChangesGuard } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, FormField, Row, Screen, useConfirmation, useUnsavedChangesGuard } from '../../../ui';
 import { useDraft } from '../draft/draft-provider';
 import { OwnerErrorBanner } from '../owner-error-banner';
 import { ConflictNotice } from './conflict-notice';
@@ -67,20 +68,28 @@ export function DishForm({ dishId, section, onClose, onDirtyChange }: DishFormPr
         maxLength={DRAFT_LIMITS.nameLength}
         autoFocus={form.isNew}
       />
-      <FormField
-        control={control}
-        name="section"
-        label={t('fields.section')}
-        maxLength={DRAFT_LIMITS.sectionLength}
-        trailing={<SectionPicker value={dish.section} onChange={form.setSection} />}
-      />
-      <FormField
-        control={control}
-        name="price"
-        label={`${t('fields.price')} (${restaurant.currency})`}
-        invalidMessage={t('errors.invalidPrice')}
-        keyboardType="decimal-pad"
-      />
+      <Row gap="md" isWrapping style={styles.fieldRow}>
+        <View style={styles.sectionField}>
+          {' '}
+          <FormField
+            control={control}
+            name="section"
+            label={t('fields.section')}
+            maxLength={DRAFT_LIMITS.sectionLength}
+            trailing={<SectionPicker value={dish.section} onChange={form.setSection} />}
+          />
+        </View>
+        <View style={styles.priceField}>
+          {' '}
+          <FormField
+            control={control}
+            name="price"
+            label={`${t('fields.price')} (${restaurant.currency})`}
+            invalidMessage={t('errors.invalidPrice')}
+            keyboardType="decimal-pad"
+          />
+        </View>
+      </Row>
       <FormField
         control={control}
         name="description"
@@ -116,3 +125,9 @@ export function DishForm({ dishId, section, onClose, onDirtyChange }: DishFormPr
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fieldRow: { alignItems: 'flex-start' },
+  sectionField: { flexGrow: 2, flexBasis: 160 },
+  priceField: { flexGrow: 1, flexBasis: 100 },
+});

@@ -48,17 +48,17 @@ export function useDishForm(dishId: string | undefined, section = ''): DishFormS
   const { createUuid } = useServices();
   const { menu, restaurant } = useDraft();
   const mutation = useMenuEdit();
-  const current = menu.dishes.find(({ id }) => id === dishId);
   // The version that the form was filled from. The server merges the differences from it.
-  const [base, setBase] = useState(current ?? null);
-  const [defaultValues] = useState(() =>
-    convertDishToValues(current ?? createDraftDish({ id: createUuid(), section }), menu.components),
+  const [base, setBase] = useState(
+    () => menu.dishes.find(({ id }) => id === dishId) ?? createDraftDish({ id: createUuid(), section }),
   );
-  const form = useForm({ defaultValues, resolver: zodResolver(createDishFormSchema(restaurant.currency)) });
-  const dish = convertValuesToDish(form.watch(), menu.components, restaurant.currency);
+  const [defaultValues] = useState(() => convertDishToValues(base, menu.components, restaurant));
+  const form = useForm({ defaultValues, resolver: zodResolver(createDishFormSchema(restaurant)) });
+  const dish = convertValuesToDish(form.watch(), menu.components, restaurant);
+  const current = menu.dishes.find(({ id }) => id === base.id);
 
   function findConflict(): DishConflict | undefined {
-    if (!base || !current) return undefined;
+    if (!current) return undefined;
     const fields = listConflictingFields({ base, edited: dish, current });
     if (fields.length === 0) return undefined;
     const keepEditedValues = (): void => {
@@ -75,7 +75,7 @@ export function useDishForm(dishId: string | undefined, section = ''): DishFormS
   return {
     control: form.control,
     dish,
-    isNew: base === null,
+    isNew: base.id !== dishId,
     isDirty: form.formState.isDirty,
     conflict: findConflict(),
     mutation,

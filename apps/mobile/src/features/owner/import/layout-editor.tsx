@@ -50,7 +50,9 @@ export function LayoutEditor({ table, layout, onChange }: LayoutEditorProps): Re
     role: layout.columnRoles?.[index] ?? role,
   }));
   const unusedCount = columns.filter(({ role }) => role === 'ignore').length;
-  const isCollapsed = !isExpanded && unusedCount > MAX_LISTED_UNUSED_COLUMN_COUNT;
+  // In a matrix, an unused column may be an allergen that was not recognised, so none is hidden.
+  const isMatrix = columns.some(({ role }) => isAllergenCode(role));
+  const isCollapsed = !isExpanded && !isMatrix && unusedCount > MAX_LISTED_UNUSED_COLUMN_COUNT;
   const editedColumn = columns.find(({ index }) => index === editedIndex);
 
   const getRoleName = (role: ColumnRole): string =>

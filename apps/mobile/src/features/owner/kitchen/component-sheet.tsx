@@ -14,6 +14,7 @@ import { AllergenFindings } from '../dish-editor/allergen-findings';
 import { useDraft } from '../draft/draft-provider';
 import { EditSheet } from '../draft/edit-sheet';
 import { useMenuEdit } from '../draft/use-menu-edit';
+import { AffectedDishes } from './affected-dishes';
 
 interface ComponentSheetProps {
   /** Empty to let the owner name a new component. */
@@ -23,15 +24,15 @@ interface ComponentSheetProps {
 
 export function ComponentSheet({ name: givenName, onClose }: ComponentSheetProps): ReactElement {
   const { t } = useTranslation(['owner', 'common']);
-  const { menu, sourceLanguages } = useDraft();
+  const { menu, restaurant, sourceLanguages } = useDraft();
   const { mutate, isPending, error } = useMenuEdit();
   const requestConfirmation = useConfirmation();
   const current = findComponent(menu.components, givenName);
   const [base] = useState(current ?? null);
-  const initialText = joinIngredients(base?.ingredients ?? []);
+  const initialText = joinIngredients(base?.ingredients ?? [], restaurant.menuLanguage);
   const [name, setName] = useState(givenName);
   const [text, setText] = useState(initialText);
-  const component = { name, ingredients: splitIngredients(text) };
+  const component = { name, ingredients: splitIngredients(text, restaurant.menuLanguage) };
   const isValid = menuComponentSchema.safeParse(component).success;
   const isTooLong = !isValid && name.trim() !== '' && component.ingredients.length > 0;
   const review = reviewDish(
@@ -81,6 +82,7 @@ export function ComponentSheet({ name: givenName, onClose }: ComponentSheetProps
         multiline
       />
       <AllergenFindings review={review} />
+      <AffectedDishes componentName={name} />
       {base && (
         <Button
           variant="danger"

@@ -3,9 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Chip, createStyles, Row, SPACING, Text, Touchable } from '../../../ui';
+import { Badge, createStyles, Row, SPACING, Text, Touchable } from '../../../ui';
 import { useDraft } from '../draft/draft-provider';
 import { useAllergenNames } from '../use-allergen-names';
+import { AvailabilitySwitch } from './availability-switch';
 
 const BADGES = {
   contradiction: { tone: 'red', icon: TriangleAlert },
@@ -68,12 +69,7 @@ export function DraftDishRow({
         )}
         {badge && <Badge label={t(`status.${badge}`)} {...BADGES[badge]} />}
       </Touchable>
-      <Chip
-        role="checkbox"
-        label={t('fields.isSoldOut')}
-        isChecked={dish.isSoldOut}
-        onPress={onToggleSoldOut}
-      />
+      <AvailabilitySwitch dish={dish} onToggle={onToggleSoldOut} />
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import type { MenuFix } from '@menu/contract';
+import { findComponent, type MenuFix } from '@menu/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,8 @@ export function ReadinessScreen(): ReactElement {
       : t('dish.question', { name: quote });
   }
 
-  function describeDishes({ dishIds }: MenuFix): string {
+  function describeFix({ quote, dishIds }: MenuFix): string {
+    if (quote && findComponent(menu.components, quote)) return t('dish.incompleteAnswer');
     if (dishIds.length > MAX_NAMED_DISH_COUNT) return t('menu.dishCount', { number: dishIds.length });
     return menu.dishes
       .filter(({ id }) => dishIds.includes(id))
@@ -59,7 +60,7 @@ export function ReadinessScreen(): ReactElement {
               <ListRow
                 key={fix.quote ?? fix.code}
                 title={getFixTitle(fix)}
-                subtitle={describeDishes(fix)}
+                subtitle={describeFix(fix)}
                 isDestructive={fix.code === 'contradiction'}
                 onPress={() => openFix(fix)}
               />

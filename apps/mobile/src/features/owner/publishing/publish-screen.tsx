@@ -14,8 +14,10 @@ import { ChangeRow } from './change-row';
 
 export function PublishScreen(): ReactElement {
   const reviewQuery = useReviewQuery(0);
+  // A cached review could claim that everything is published while an edit is not.
+  const data = reviewQuery.isFetchedAfterMount && !reviewQuery.isError ? reviewQuery.data : undefined;
   return (
-    <QueryBoundary query={reviewQuery}>
+    <QueryBoundary query={{ ...reviewQuery, data }}>
       {(review) =>
         review.unpublishedChanges.length > 0 ? (
           <ChangeReview review={review} isRefreshing={reviewQuery.isFetching} />

@@ -63,7 +63,7 @@ function SignUpSteps({ user }: { user: User }): ReactElement {
     <QueryBoundary query={statusQuery}>
       {({ isOpen, isEmailConfirmed }) => {
         if (!isOpen) return <EmptyState icon={Store} title={t('setup.closed')} />;
-        return isEmailConfirmed ? <NewRestaurantForm /> : <EmailConfirmation email={user.email} />;
+        return isEmailConfirmed ? <NewRestaurantForm /> : <EmailConfirmation user={user} />;
       }}
     </QueryBoundary>
   );

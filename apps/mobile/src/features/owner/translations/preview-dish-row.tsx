@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles, LanguageView, Row, Section, SPACING, Text, Touchable } from '../../../ui';
 import { StatusBadge } from '../../rating/status-badge';
+import { TranslationNotes } from '../../menu/translation-notes';
 import { DishTitle } from '../dish-title';
 import { useDraft } from '../draft/draft-provider';
 
@@ -50,6 +51,7 @@ export function PreviewDishRow({
             {getText('description')}
           </Text>
         )}
+        {dish.translation && <TranslationNotes translation={dish.translation.name} />}
         <Row>
           <StatusBadge status={status} />
         </Row>
