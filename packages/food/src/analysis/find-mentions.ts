@@ -1,5 +1,10 @@
-import { type Composition, createComposition, getComposition } from '../graph/composition';
-import { getFoodEntry, isMenuWord } from '../graph/food-graph';
+import {
+  type Composition,
+  createComposition,
+  getCertainAllergens,
+  getComposition,
+} from '../graph/composition';
+import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchTerms, type Term } from '../lexicon/match-terms';
@@ -55,6 +60,22 @@ function createFoodMention(
   return { start, end, phrase, kind, foodId, isMenuWord: isMenuWord(foodId), composition };
 }
 
+/** In "cipolla dolce" the word is "sweet", not "dessert". A sense that has a certain allergen is never discarded. */
+function isUsedAsAdjective(
+  foodId: string,
+  { terms }: Phrase,
+  index: number,
+  language: LanguageCode,
+): boolean {
+  if (isMenuWord(foodId) || !isKindOf(foodId, 'dish') || getCertainAllergens(foodId).length > 0) return false;
+  const nounIndex = getGrammar(language).adjectivePosition === 'after' ? index - 1 : index + 1;
+  const hasAdjectiveSense = terms[index]?.term.foods.some(
+    (sense) => getFoodEntry(sense.foodId).wordClass === 'adjective',
+  );
+  const hasNoun = terms[nounIndex]?.term.foods.some((sense) => !isMenuWord(sense.foodId));
+  return Boolean(hasAdjectiveSense && hasNoun);
+}
+
 function collectFoodMentions(
   phrase: Phrase,
   isOnLabel: boolean,
@@ -67,6 +88,7 @@ function collectFoodMentions(
       foods.push(createFoodMention(term, phrase, 'predicted', foodId, getPossibleComposition(foodId)));
     }
     for (const { foodId } of term.foods) {
+      if (term.foods.length > 1 && isUsedAsAdjective(foodId, phrase, index, language)) continue;
       const food = { foodId, quote: text.slice(term.start, term.end), language };
       const composition = resolveComposition(food, phrase, index, claim);
       foods.push(

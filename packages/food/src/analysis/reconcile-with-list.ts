@@ -1,4 +1,9 @@
-import { type Composition, createComposition } from '../graph/composition';
+import {
+  type Composition,
+  createComposition,
+  getCertainAllergens,
+  getComposition,
+} from '../graph/composition';
 import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import { removeDuplicates } from '../graph/id-lists';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
@@ -20,6 +25,10 @@ function isSpecificDish(foodId: string): boolean {
   return !isMenuWord(foodId) && !(is.includes('dish') && unverified.includes('all'));
 }
 
+function hasBreakdown({ foodId, composition }: FoodMention): boolean {
+  return !composition.isComposite && getComposition(foodId).isComposite === true;
+}
+
 function isCertainInList(foodId: string, listedFoods: readonly FoodMention[]): boolean {
   return listedFoods.some(
     ({ composition }) => composition.is?.includes(foodId) || composition.always?.includes(foodId),
@@ -28,7 +37,7 @@ function isCertainInList(foodId: string, listedFoods: readonly FoodMention[]): b
 
 /**
  * The composition of a food in the name or description, given the foods of the ingredient list.
- * - If the list has the food, the list's version stands.
+ * - If the list has the food, the list's version stands. So does a breakdown of bread for "toast".
  * - If the food is the dish itself, or a way of cooking it, the list is its breakdown, provided that the list
  *   has every allergen that the dish must have. Only a full list also rules out what the dish often contains.
  * - Any other food that the list omits keeps its whole recipe, unless the list is a recipe system's export.
@@ -44,6 +53,16 @@ export function reconcileWithList(
   }
   if (always.some((id) => isAllergenCode(id) && !isCertainInList(id, listedFoods))) return composition;
   if (!composition.isComposite && !isMenuWord(foodId)) return composition;
+  if (
+    listedFoods.some(
+      (listedFood) =>
+        hasBreakdown(listedFood) &&
+        isKindOf(foodId, listedFood.foodId) &&
+        getCertainAllergens(listedFood.foodId).length > 0,
+    )
+  ) {
+    return createComposition({ is, always });
+  }
 
   const listedIds = removeDuplicates(listedFoods.map((listedFood) => listedFood.foodId));
   const isWholeDish = isMenuWord(foodId) || isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink');

@@ -38,8 +38,9 @@ export function applyBreakdown(
   food: FoodOccurrence,
   ingredientIds: readonly string[],
 ): Composition | undefined {
+  const { removable = [] } = getFoodEntry(food.foodId);
   const isReplaced = (allergen: string): boolean =>
-    (getFoodEntry(food.foodId).removable?.includes(allergen) || hasSubstitute(allergen, ingredientIds)) &&
+    (removable.includes(allergen) || hasSubstitute(allergen, ingredientIds)) &&
     !listSpelledAllergens(food).includes(allergen);
   if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
   const { isComposite } = getComposition(food.foodId);

@@ -130,9 +130,10 @@ export function tagWords(text: string, languages: LanguagePair): TaggedText {
     if (term.foods.length === 0) return [term];
     if (isTranslatable(term, languages.to)) return splitSynonym(term, text, languages);
     const dish = tagTerm(term, undefined, text, languages.from);
-    unnamedDishes.push(dish);
-    const hasEnglishName = languages.to === 'en' && dish.foodId && getFoodEntry(dish.foodId).englishName;
-    return hasEnglishName ? [term] : splitName(term, text, languages);
+    if (languages.to === 'en' && dish.foodId && getFoodEntry(dish.foodId).englishName) return [term];
+    const subterms = splitName(term, text, languages);
+    if (subterms.length === 1) unnamedDishes.push(dish);
+    return subterms;
   });
   const { adjectivePosition } = getGrammar(languages.from);
   const words = terms.map((term, index) => {

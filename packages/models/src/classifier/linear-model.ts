@@ -17,13 +17,14 @@ export function computeLogits(
   buckets: readonly number[],
   weightScale = 1,
 ): number[] {
-  const sums = new Array<number>(CLASS_COUNT).fill(0);
-  for (const bucket of buckets) {
-    for (let classIndex = 0; classIndex < CLASS_COUNT; classIndex++) {
-      sums[classIndex] = (sums[classIndex] ?? 0) + (weights[bucket * CLASS_COUNT + classIndex] ?? 0);
-    }
+  const featureScale = weightScale / Math.sqrt(buckets.length);
+  const logits: number[] = [];
+  for (let classIndex = 0; classIndex < CLASS_COUNT; classIndex++) {
+    let weightSum = 0;
+    for (const bucket of buckets) weightSum += weights[bucket * CLASS_COUNT + classIndex] ?? 0;
+    logits.push(BIAS + weightSum * featureScale);
   }
-  return sums.map((sum) => BIAS + (sum * weightScale) / Math.sqrt(buckets.length));
+  return logits;
 }
 
 /** One step of stochastic gradient descent on the log loss. */

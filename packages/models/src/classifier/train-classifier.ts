@@ -17,6 +17,8 @@ const RANDOM_SEED = 14;
 const EPOCH_COUNT = 16;
 const INITIAL_LEARNING_RATE = 4;
 const REQUIRED_PRECISION = 0.99;
+/** The model's own probability must reach the required precision too. */
+const MIN_CERTAIN_LOGIT = Math.log(REQUIRED_PRECISION / (1 - REQUIRED_PRECISION));
 const MIN_CALIBRATION_COUNT = 100;
 const HOLD_OUT_INTERVAL = 5;
 
@@ -79,7 +81,7 @@ function calibrateCertainLogit(
     if (index + 1 >= MIN_CALIBRATION_COUNT && correctCount / (index + 1) >= REQUIRED_PRECISION)
       certainLogit = logit;
   });
-  return certainLogit;
+  return certainLogit === null ? null : Math.max(certainLogit, MIN_CERTAIN_LOGIT);
 }
 
 export function trainClassifier(words: readonly TrainingWord[]): Classifier {

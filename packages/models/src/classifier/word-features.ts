@@ -2,7 +2,7 @@ import { foldPhrase, removeAccents } from '@menu/food';
 
 export const FEATURE_BUCKET_COUNT = 2 ** 16;
 
-const NGRAM_LENGTHS = [2, 3, 4, 5];
+const MAX_NGRAM_LENGTH = 5;
 
 /** `[prefixLength, suffixLength]` pairs. The two ends of a word together survive any error between them. */
 const AFFIX_LENGTHS = [
@@ -19,24 +19,30 @@ export function normaliseWord(word: string): string {
   return removeAccents(foldPhrase(word)).normalize('NFD');
 }
 
-/** FNV-1a. */
-function hashFeature(feature: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < feature.length; index++) {
-    hash = Math.imul(hash ^ feature.charCodeAt(index), 0x01000193);
-  }
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+/** Continues an FNV-1a hash over `text.slice(start, end)`. */
+function extendHash(initialHash: number, text: string, start: number, end: number): number {
+  let hash = initialHash;
+  for (let index = start; index < end; index++) hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  return hash;
+}
+
+function getBucket(hash: number): number {
   return ((hash >>> 16) ^ hash) & (FEATURE_BUCKET_COUNT - 1);
 }
 
-/** The hashed character n-grams of a normalised word. */
+/** The hashed affix pairs and character n-grams of a normalised word. */
 export function listFeatureBuckets(word: string): number[] {
+  const buckets = AFFIX_LENGTHS.map(([prefixLength, suffixLength], pairIndex) => {
+    const prefixHash = extendHash(pairIndex, word, 0, prefixLength);
+    return getBucket(extendHash(prefixHash, word, word.length - suffixLength, word.length));
+  });
   const paddedWord = `<${word}>`;
-  const buckets = AFFIX_LENGTHS.map(([prefixLength, suffixLength]) =>
-    hashFeature(`${word.slice(0, prefixLength)}*${word.slice(-suffixLength)}`),
-  );
-  for (const length of NGRAM_LENGTHS) {
-    for (let start = 0; start + length <= paddedWord.length; start++) {
-      buckets.push(hashFeature(paddedWord.slice(start, start + length)));
+  for (let start = 0; start < paddedWord.length; start++) {
+    for (let end = start + 2; end <= Math.min(paddedWord.length, start + MAX_NGRAM_LENGTH); end++) {
+      buckets.push(getBucket(extendHash(FNV_OFFSET_BASIS, paddedWord, start, end)));
     }
   }
   return buckets;
