@@ -40,6 +40,7 @@ describe('allergen lists', () => {
     ['1-3-7', ['gluten', 'milk', 'eggs'], []],
     ['latte e uova', ['milk', 'eggs'], []],
     ['小麦・乳・えび', ['gluten', 'milk', 'crustaceans'], []],
+    ['1a, 7', ['gluten', 'milk'], []],
     ['almonds', ['tree_nuts'], []],
     ['nuts', ['tree_nuts'], ['peanuts']],
     ['milk; may contain sesame, soy', ['milk'], ['soy', 'sesame']],
@@ -76,6 +77,16 @@ describe('allergen matrices', () => {
 
   it('does not read a "Gluten free" column as gluten', () => {
     expect(parseCells('Gluten free', ['yes']).dishes[0].contains).toEqual([]);
+  });
+
+  it('does not read an "Allergen free" column as a declaration', () => {
+    expect(parseCells('Allergen free', ['milk']).dishes[0].contains).toEqual([]);
+  });
+
+  it('parses a matrix with a header of two rows', () => {
+    expect(parseMenuText('Dish,Price,Allergens,,\n,,Gluten,Milk,Eggs\nSoup,5,x,,x').dishes).toMatchObject([
+      { name: 'Soup', contains: ['gluten', 'eggs'] },
+    ]);
   });
 
   it('parses a matrix whose name column has no header', () => {

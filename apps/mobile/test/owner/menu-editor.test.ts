@@ -175,7 +175,7 @@ describe('the menu list', () => {
   });
 
   it('raises the count of dishes that can be green after the first fix', async () => {
-    await openMenuEditor(owner, /can be green: 2 \/ 3/, /^What is in “house sauce”/);
+    await openMenuEditor(owner, /can be green: 2\/3/, /^What is in “house sauce”/);
     await fillField('Made from', 'tomato');
     await pressButton('Save');
     expect(await screen.findByText('3 / 3')).toBeOnTheScreen();

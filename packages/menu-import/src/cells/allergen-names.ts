@@ -71,8 +71,9 @@ function resolveFoodName(name: string, languages: readonly string[]): DeclaredAl
 }
 
 function resolveName(name: string, languages: readonly string[]): DeclaredAllergens | undefined {
-  if (/^\d+$/.test(name)) {
-    const code = EU_ALLERGEN_ORDER[Number(name) - 1];
+  // A letter after 1 or 8 is the kind of cereal or nut.
+  if (/^(\d+|[18][a-h])$/.test(name)) {
+    const code = EU_ALLERGEN_ORDER[Number.parseInt(name, 10) - 1];
     return code && { contains: [code], mayContain: [] };
   }
   return findAllergenLabel(name) ?? resolveFoodName(name, languages);

@@ -51,10 +51,10 @@ function findRoleCandidate(
   const allergenCode = resolveAllergenName(header, { isHeader: true })?.contains[0];
   if (allergenCode) return { role: allergenCode, rank: 0 };
   const prefixMatch = matchHeaderPrefix(header);
+  if (!prefixMatch || /^free\b/i.test(prefixMatch.suffix)) return IGNORED;
+  if (matchHeader(prefixMatch.suffix)?.role === 'may_contain') return { role: 'may_contain', rank: 0 };
   // "Contains Alcohol" is a yes-or-no column, not a list of allergens.
-  return prefixMatch && !getValues().every((value) => BOOLEAN_FLAG_PATTERN.test(value))
-    ? prefixMatch
-    : IGNORED;
+  return getValues().every((value) => BOOLEAN_FLAG_PATTERN.test(value)) ? IGNORED : prefixMatch;
 }
 
 /** For cells without a header: the first two text columns are name and description, the last numeric one price. */

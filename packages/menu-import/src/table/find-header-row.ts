@@ -26,8 +26,14 @@ export function findHeaderRow(rows: string[][]): HeaderRow | undefined {
 function scoreHeaderRow(row: string[]): number {
   const cells = row.filter((cell) => cell.length <= MAX_HEADER_LENGTH);
   const fieldCount = new Set(cells.flatMap((cell) => matchHeader(cell)?.role ?? [])).size;
-  const allergenCount = new Set(cells.flatMap((cell) => findAllergenLabel(cell)?.contains[0] ?? [])).size;
-  const roleCount = fieldCount + Number(allergenCount >= MIN_MATRIX_COLUMN_COUNT);
+  const roleCount = fieldCount + Number(hasAllergenHeaders(cells));
   // A title such as "Allergens" is a known header too, but it is alone in its row.
   return countFilledCells(row) > 1 ? roleCount * 2 : roleCount;
+}
+
+export function hasAllergenHeaders(cells: string[]): boolean {
+  const allergenCodes = cells.flatMap(
+    (cell) => findAllergenLabel(cell.slice(0, MAX_HEADER_LENGTH))?.contains[0] ?? [],
+  );
+  return new Set(allergenCodes).size >= MIN_MATRIX_COLUMN_COUNT;
 }

@@ -17,7 +17,7 @@ export function parseRows(rows: TableRow[], context: TableContext): Omit<ParsedM
   const dishRows = isOwnExport(context) ? itemRows.map(createDishRow) : resolveRowContext(itemRows);
   assertDishCount(dishRows.length);
 
-  const currency = findStatedCurrency(itemRows);
+  const currency = findStatedCurrency(itemRows, context);
   const parseDishRow = createDishRowParser(itemRows, { ...context, currency: currency ?? context.currency });
   const sources = dishRows.map((dishRow) => ({
     rowNumber: dishRow.row.rowNumber,
@@ -39,10 +39,11 @@ function isOwnExport({ columns }: TableContext): boolean {
   return columns.some(({ role }) => role === 'confirmation');
 }
 
-function findStatedCurrency(rows: TableRow[]): string | undefined {
+function findStatedCurrency(rows: TableRow[], { columns }: TableContext): string | undefined {
   const pricedRow = rows.find((row) => /\p{Nd}/u.test(row.getText('price')));
-  return (
-    pricedRow && findCurrency(`${pricedRow.getText('currency')} ${pricedRow.getText('price')}`.toUpperCase())
+  const priceHeader = columns.find(({ role }) => role === 'price')?.header;
+  return findCurrency(
+    [pricedRow?.getText('currency').toUpperCase(), pricedRow?.getText('price'), priceHeader].join(' '),
   );
 }
 

@@ -1,12 +1,13 @@
 import { IMPORT_LIMITS, type ParsedMenu } from '@menu/contract';
-import { isEqual, maxBy } from 'es-toolkit';
+import { isEqual, maxBy, zip } from 'es-toolkit';
 import { createAllergenNameResolver } from '../cells/allergen-names';
 import { createExcerpt } from '../collect-dishes';
 import { countFilledCells, type Sheet } from '../files/sheet';
 import { assertFileLimit, ImportError } from '../import-error';
 import type { ParseOptions } from '../parse-menu';
 import { assignRolesByContent, assignRolesByHeader, listColumnValues } from './assign-column-roles';
-import { findHeaderRow } from './find-header-row';
+import { findHeaderRow, hasAllergenHeaders } from './find-header-row';
+import { matchHeader } from './match-header';
 import { parseRows } from './parse-rows';
 import { TableRow } from './table-row';
 
@@ -80,5 +81,17 @@ function splitHeader({ rows }: Sheet, hasHeader: boolean | undefined): SheetCont
   const dataRows = filledRows.filter(
     ({ rowNumber, cells }) => rowNumber > headerIndex + 1 && !isEqual(cells, headers),
   );
-  return { headers, dataRows };
+  return mergeSubheader({ headers, dataRows });
+}
+
+/** A matrix often has one "Allergens" header above a second row that names them. */
+function mergeSubheader({ headers = [], dataRows }: SheetContent): SheetContent {
+  const subheaders = dataRows[0]?.cells.slice(0, IMPORT_LIMITS.columnCount) ?? [];
+  const nameIndex = headers.findIndex((header) => matchHeader(header)?.role === 'name');
+  const isNameEmpty = subheaders[nameIndex]?.trim() === '';
+  if (!isNameEmpty || !hasAllergenHeaders(subheaders)) return { headers, dataRows };
+  return {
+    headers: zip(subheaders, headers).map(([subheader, header]) => subheader || header || ''),
+    dataRows: dataRows.slice(1),
+  };
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { DotLeader, Row, Text } from '../../ui';
 
 export function DishTitle({
@@ -14,9 +15,11 @@ export function DishTitle({
       {priceText !== undefined && (
         <>
           <DotLeader />
-          <Text style={{ flexShrink: 0 }}>{priceText}</Text>
+          <Text style={styles.price}>{priceText}</Text>
         </>
       )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ price: { flexShrink: 0 } });

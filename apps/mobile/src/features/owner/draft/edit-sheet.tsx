@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, useConfirmation } from '../../../ui';
+import { Button, Sheet } from '../../../ui';
 import { OwnerErrorBanner } from '../owner-error-banner';
+import { useDiscardConfirmation } from './use-discard-confirmation';
 
 interface EditSheetProps {
   title: string;
@@ -26,15 +27,10 @@ export function EditSheet({
   children,
 }: EditSheetProps): ReactElement {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
 
   async function handleClose(): Promise<void> {
-    const question = {
-      title: t('unsavedChanges.title'),
-      confirmLabel: t('unsavedChanges.discard'),
-      isDestructive: true,
-    };
-    if (!isDirty || (await requestConfirmation(question))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const footer = (

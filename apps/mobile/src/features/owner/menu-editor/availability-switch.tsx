@@ -1,10 +1,10 @@
 import type { DraftDish } from '@menu/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
-import { SPACING, Text, Touchable, useTheme } from '../../../ui';
+import { View } from 'react-native';
+import { createStyles, SPACING, Text, Touchable } from '../../../ui';
 
-/** The switch and its caption are one control, since a native switch alone is too small a target. */
+/** Not the native `Switch`, which animates whenever the list recycles its row for another dish. */
 export function AvailabilitySwitch({
   dish,
   onToggle,
@@ -13,7 +13,7 @@ export function AvailabilitySwitch({
   onToggle: () => void;
 }): ReactElement {
   const { t } = useTranslation('owner');
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -22,13 +22,8 @@ export function AvailabilitySwitch({
       onPress={onToggle}
       style={styles.control}
     >
-      <View aria-hidden pointerEvents="none">
-        <Switch
-          value={!dish.isSoldOut}
-          trackColor={{ true: colors.primary, false: colors.outline }}
-          ios_backgroundColor={colors.outline}
-          thumbColor={colors.onPrimary}
-        />
+      <View style={[styles.track, !dish.isSoldOut && styles.checkedTrack]}>
+        <View style={styles.thumb} />
       </View>
       <Text variant={dish.isSoldOut ? 'captionStrong' : 'caption'} color={dish.isSoldOut ? 'text' : 'muted'}>
         {t(dish.isSoldOut ? 'fields.isSoldOut' : 'menu.available')}
@@ -37,4 +32,9 @@ export function AvailabilitySwitch({
   );
 }
 
-const styles = StyleSheet.create({ control: { alignItems: 'center', gap: SPACING.xs, minWidth: 72 } });
+const useStyles = createStyles(({ colors }) => ({
+  control: { alignItems: 'center', gap: SPACING.xs, minWidth: 72 },
+  track: { width: 44, padding: 3, borderRadius: 13, backgroundColor: colors.outline },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: colors.onPrimary },
+}));

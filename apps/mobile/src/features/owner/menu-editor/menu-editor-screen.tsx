@@ -3,8 +3,9 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/routes';
-import { createStyles, EmptyState, useConfirmation } from '../../../ui';
+import { createStyles, EmptyState } from '../../../ui';
 import { DishForm, type DishSelection } from '../dish-editor/dish-form';
+import { useDiscardConfirmation } from '../draft/use-discard-confirmation';
 import { MenuPane } from './menu-pane';
 
 const MIN_TWO_PANE_WIDTH = 740;
@@ -15,7 +16,7 @@ export function MenuEditorScreen({ navigation, route }: ScreenProps<'MenuEditor'
   const { t } = useTranslation(['owner', 'common']);
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const [selection, setSelection] = useState<DishSelection>();
   const [isFormDirty, setIsFormDirty] = useState(false);
   const clearSelection = useCallback(() => setSelection(undefined), []);
@@ -25,12 +26,8 @@ export function MenuEditorScreen({ navigation, route }: ScreenProps<'MenuEditor'
 
   async function openDish(nextSelection: DishSelection): Promise<void> {
     if (!hasTwoPanes) return navigation.navigate('DishEditor', nextSelection);
-    const question = {
-      title: t('common:unsavedChanges.title'),
-      confirmLabel: t('common:unsavedChanges.discard'),
-      isDestructive: true,
-    };
-    if (!isFormDirty || (await requestConfirmation(question))) setSelection(nextSelection);
+    if (JSON.stringify(nextSelection) === JSON.stringify(selection)) return;
+    if (!isFormDirty || (await confirmDiscard())) setSelection(nextSelection);
   }
 
   return (

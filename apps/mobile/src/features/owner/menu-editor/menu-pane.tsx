@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../navigation/routes';
-import { Button, Chip, Column, EmptyState, Row, Screen, SearchField, Text } from '../../../ui';
+import { Button, Chip, ChipGroup, Column, EmptyState, Screen, SearchField, Text } from '../../../ui';
 import type { DishSelection } from '../dish-editor/dish-form';
 import { useDraft } from '../draft/draft-provider';
 import { useOptimisticEdits } from '../draft/use-optimistic-edits';
@@ -76,7 +76,7 @@ export function MenuPane({ visibleDishIds, selectedDishId, onOpenDish }: MenuPan
         <SearchField label={t('menu.search')} value={searchText} onChangeText={setSearchText} />
       )}
       {!isReordering && <ReadinessRow />}
-      <Row isWrapping>
+      <ChipGroup>
         <Chip icon={Plus} label={t('menu.addDish')} onPress={() => onOpenDish({})} />
         <Chip
           role="checkbox"
@@ -85,7 +85,7 @@ export function MenuPane({ visibleDishIds, selectedDishId, onOpenDish }: MenuPan
           isChecked={isReordering}
           onPress={() => setIsReordering(!isReordering)}
         />
-      </Row>
+      </ChipGroup>
     </Column>
   );
   return (

@@ -12,7 +12,7 @@ export function ReadinessRow(): ReactNode {
   const { menu } = useDraft();
   const readiness = useReviewQuery().data?.readiness;
   if (menu.dishes.length === 0) return null;
-  const counts = readiness ? `${readiness.greenEligibleCount} / ${readiness.dishCount}` : '…';
+  const counts = readiness ? `${readiness.greenEligibleCount}/${readiness.dishCount}` : '…';
   return (
     <ListRow
       icon={ListChecks}
