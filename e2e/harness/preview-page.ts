@@ -48,6 +48,10 @@ export async function openPreviewPage(preview: Preview, options: PageOptions): P
       origins: [{ origin: preview.url, localStorage: [{ name: 'apiUrl', value: preview.server.url }] }],
     },
   });
+  await page.route(
+    ({ origin }) => origin !== preview.url && origin !== preview.server.url,
+    (route) => route.abort(),
+  );
   page.on('pageerror', (error) => console.error(error));
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Page.setFontFamilies', { fontFamilies: { serif: 'Noto Serif' } }); // Android's serif.

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 export const REPOSITORY_DIRECTORY = path.join(__dirname, '../..');
 
-const OFFLINE_ENVIRONMENT = {
+export const OFFLINE_ENVIRONMENT = {
   CI: '1',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
   wrapping: { flexWrap: 'wrap' },
   divider: { height: 1, backgroundColor: colors.rule },
   doubleDivider: { height: 5, borderTopWidth: 2, borderBottomWidth: 1, borderColor: colors.primary },
-  dotLeader: { flex: 1, minWidth: SPACING.lg, height: 2 },
+  dotLeader: { flex: 1, minWidth: SPACING.sm, height: 2, marginVertical: 6 },
   section: { gap: SPACING.sm, paddingTop: SPACING.sm },
   sectionDivider: { flex: 1, height: 1, backgroundColor: colors.primary },
 }));

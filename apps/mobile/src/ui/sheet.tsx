@@ -45,7 +45,11 @@ export function Sheet({ title, isVisible, onClose, children, footer }: SheetProp
             </Text>
             <IconButton label={t('actions.close')} icon={X} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer ? <View style={styles.content}>{footer}</View> : null}
@@ -103,6 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: SPACING.lg,
     backgroundColor: colors.surface,
   },
+  scrollView: { flexGrow: 0 },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
   title: { flex: 1, paddingHorizontal: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.page, paddingBottom: SPACING.lg },

@@ -3,6 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useDirection } from './direction';
 import { getColor, TYPOGRAPHY, useTheme, type ColorName } from './theme';
 
+/** Body text can triple with the system's font size. Headings stop sooner, so that a word fits a line. */
+const MAX_SCALED_FONT_SIZE = 48;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
@@ -20,6 +23,7 @@ export function Text({
   const writingDirection = useDirection();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / TYPOGRAPHY[variant].fontSize}
       {...props}
       style={[
         TYPOGRAPHY[variant],

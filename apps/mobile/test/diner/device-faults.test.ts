@@ -81,10 +81,9 @@ describe('full storage', () => {
 
     await pressButton(/^Sì/);
     await screen.findByText(/^Could not save/);
+    await navigateBack();
 
-    expect(
-      screen.getByRole('heading', { name: 'Incompatible', includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Incompatible' })).toBeVisible();
   });
 });
 

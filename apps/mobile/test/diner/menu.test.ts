@@ -10,6 +10,7 @@ import {
   setAppState,
 } from '../harness';
 import { findDishRow, listDishNames, openDish, openMenu } from './menu-steps';
+import { countRerenderedRows, mapRowProps } from './row-renders';
 import { publishSaladChange } from './test-menus';
 
 const SALAD_WITH_PEANUTS = { ingredients: ['pomodori', 'arachidi'] };
@@ -104,6 +105,16 @@ describe('menu', () => {
     await findDishRow('.*100.*', '');
 
     expect(listDishNames().length).toBeLessThanOrEqual(30);
+  });
+
+  test('a keystroke in the search field renders no unchanged row again', async () => {
+    await openMenu();
+    await findDishRow('Tomato salad', 'Compatible');
+    const previousRowProps = mapRowProps();
+
+    await fillField('Search dishes', 'sal');
+
+    expect(countRerenderedRows(previousRowProps)).toBe(0);
   });
 
   test('choosing a section scrolls to it', async () => {

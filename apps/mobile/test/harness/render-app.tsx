@@ -27,8 +27,9 @@ export async function launchApp(device: TestDevice, { initialUrl }: { initialUrl
   focusManager.setFocused(true);
   render(<App services={device.services} />);
   isAppRunning = true;
-  await waitFor(() =>
-    expect(screen.queryAllByText(/./, { includeHiddenElements: true })).not.toHaveLength(0),
+  await waitFor(
+    () => expect(screen.queryAllByText(/./, { includeHiddenElements: true })).not.toHaveLength(0),
+    { interval: 1 },
   );
 }
 

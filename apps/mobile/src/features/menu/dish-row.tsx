@@ -55,10 +55,10 @@ export const DishRow = memo(function DishRow({
           marks={listUntranslatedMarks(name.unknownRanges)}
         />
         {price && (
-          <Row style={styles.price}>
+          <>
             <DotLeader />
-            <Text numberOfLines={1}>{price}</Text>
-          </Row>
+            <Text style={styles.price}>{price}</Text>
+          </>
         )}
       </View>
       {description.text !== '' && (
@@ -96,6 +96,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.rule,
   },
   titleLine: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  price: { flexGrow: 1 },
+  price: { flexShrink: 0 },
   badges: { paddingTop: SPACING.xs, paddingBottom: 2 },
 }));

@@ -1,6 +1,6 @@
 import Languages from 'lucide-react-native/icons/languages';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguageName } from '../../i18n/language-options';
@@ -43,6 +43,10 @@ export function MenuHeader({
   const { t } = useTranslation('menu');
   const getLanguageName = useLanguageName();
   const { statusFilter, searchQuery, isOriginalShown } = viewOptions;
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  // A search collapses the header, so that its results fit above the keyboard.
+  const isExpanded = !isSearchFocused && searchQuery === '';
+  const hasColorFilter = statusFilter !== 'all' && statusFilter !== 'notRed';
   const dishCounts = useMemo(
     () => STATUS_COLORS.map((color) => dishRows.filter((row) => hasStatusColor(row, color)).length),
     [dishRows],
@@ -55,23 +59,27 @@ export function MenuHeader({
 
   return (
     <Column style={styles.header}>
-      <View>
-        <Text role="heading" variant="display" color="primary" isCentered>
-          {menu.restaurant.name}
-        </Text>
-        <Text variant="caption" color="muted" isCentered>
-          {t('sourceLanguage', { language: getLanguageName(getSourceLanguage(menu)) })}
-        </Text>
-      </View>
-      <Divider isDouble />
+      {isExpanded && (
+        <>
+          <View>
+            <Text role="heading" variant="display" color="primary" isCentered>
+              {menu.restaurant.name}
+            </Text>
+            <Text variant="caption" color="muted" isCentered>
+              {t('sourceLanguage', { language: getLanguageName(getSourceLanguage(menu)) })}
+            </Text>
+          </View>
+          <Divider isDouble />
+        </>
+      )}
       {isPaperMenuId(menu.id) ? (
         <PaperMenuHeader menuId={menu.id} />
       ) : (
         <MenuBanners menu={menu} revalidation={revalidation} />
       )}
       <ProfileBanner />
-      <PartyChips />
-      {context && (
+      {isExpanded && <PartyChips />}
+      {context && (isExpanded || hasColorFilter) && (
         <StatusCounts
           dishCounts={dishCounts}
           greenLabel={getGreenLabel(context)}
@@ -84,6 +92,8 @@ export function MenuHeader({
           label={t('search')}
           value={searchQuery}
           maxLength={MAX_SEARCH_LENGTH}
+          onFocus={() => setIsSearchFocused(true)}
+          onBlur={() => setIsSearchFocused(false)}
           onChangeText={(text) => onChangeViewOptions({ searchQuery: text })}
         />
         <ChipGroup>
@@ -113,4 +123,4 @@ export function MenuHeader({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.page } });
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.page, paddingTop: SPACING.xs } });
