@@ -9,7 +9,10 @@ export function createStubAnalysisService(
   return {
     async analyseDish({ dish, language, items }) {
       const facts = analyseDish({ ingredients: [], ...dish }, [language]);
-      const { status, reasons, matchedItemIds } = computeVerdict(facts, items);
+      const { status, reasons, matchedItemIds } = computeVerdict(
+        facts,
+        items.map((item) => ({ ...item, kind: item.kind ?? 'custom' })),
+      );
       const response = { status, reasons: reasons.map(({ code }) => code), matched: matchedItemIds, facts };
       return responsesByDishName.get(dish.name) ?? response;
     },

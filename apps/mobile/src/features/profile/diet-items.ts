@@ -1,7 +1,6 @@
 import { getItemKey, type Person } from '@menu/contract';
 import {
   findFoodIds,
-  getFoodName,
   isAllergenCode,
   SEVERITIES,
   type DietCode,
