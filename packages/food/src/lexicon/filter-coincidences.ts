@@ -35,7 +35,8 @@ function reassessPart(part: WordPart, attachedParts: readonly WordPart[], word: 
   if (!part.meaning || (length >= limits.minCertainLength && !isEmbeddedInAlphabet)) return part;
 
   // An unknown word can consist entirely of minimal words: "はも" (pike conger) of two particles.
-  const isMinimal = (candidate: WordPart): boolean => getPartLength(candidate) <= limits.minPartLength;
+  const isMinimal = (candidate: WordPart): boolean =>
+    getPartLength(candidate) <= (candidate.meaning?.marker ? 1 : limits.minPartLength);
   const isInMinimalPair = isMinimal(part) && attachedParts.some(isMinimal);
   if (unknownPartCount === 0 && !isInMinimalPair) return part;
 

@@ -3,7 +3,7 @@ import { getCertainAllergens, getCertainIds, getComposition } from '../graph/com
 import { isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
 import { memoise } from '../memoise';
-import type { Dictionary, FoodSense, Meaning } from './dictionary';
+import { combineMeanings, type Dictionary, type FoodSense, type Meaning } from './dictionary';
 
 /** A dictionary word of which a word in the text is a form. */
 export interface Lemma {
@@ -46,7 +46,7 @@ export function listLemmaCandidates(word: string, dictionary: Dictionary): Lemma
 }
 
 export function selectKnownLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
-  return candidates.filter(({ key }) => dictionary.words.has(key));
+  return candidates.filter(({ key }) => dictionary.hasWord(key));
 }
 
 /** The dictionary words that differ from the candidates only by having accents. */
@@ -58,7 +58,7 @@ export function selectAccentedLemmas(candidates: readonly Lemma[], dictionary: D
 }
 
 /** A form of both a plain food and a recipe ("vehnästä": wheat, or a bun) is the plain food, if that hides no allergen. */
-function removeRedundantRecipes(senses: FoodSense[]): FoodSense[] {
+function removeRedundantRecipes(senses: readonly FoodSense[]): readonly FoodSense[] {
   const plainIds = senses
     .map(({ foodId }) => foodId)
     .filter((id) => !isMenuWord(id) && !getComposition(id).isComposite);
@@ -73,24 +73,31 @@ function removeRedundantRecipes(senses: FoodSense[]): FoodSense[] {
   );
 }
 
-/** Uninflected matches exclude inflected ones. Among the rest every sense is kept, so none can hide an allergen. */
-export function mergeMeanings(lemmas: readonly Lemma[], dictionary: Dictionary): Meaning | undefined {
-  const namedLemmas = lemmas.filter(({ key }) => dictionary.meanings.has(key));
-  if (namedLemmas.length === 0) return undefined;
-  const exactLemmas = namedLemmas.filter(({ rule }) => !rule);
+function applyRule({ foodId, isPlural, isModifier, isSynonym }: FoodSense, rule: InflectionRule): FoodSense {
+  return {
+    foodId,
+    isPlural: isPlural ?? rule.isPlural,
+    isModifier: isModifier ?? rule.isModifier,
+    isSynonym,
+  };
+}
 
-  const mergedMeaning: Meaning = { foods: [] };
-  for (const { key, rule } of exactLemmas.length > 0 ? exactLemmas : namedLemmas) {
-    const { foods = [], marker } = dictionary.meanings.get(key) ?? {};
+/** Uninflected matches exclude inflected ones. Among the rest every sense is kept, so none can hide an allergen. */
+export function mergeMeanings(lemmas: readonly Lemma[], { meanings }: Dictionary): Meaning | undefined {
+  let exactMeaning: Meaning | undefined;
+  let inflectedMeaning: Meaning | undefined;
+  lemmas.forEach(({ key, rule }) => {
+    const meaning = meanings.get(key);
+    if (meaning && !rule) exactMeaning = combineMeanings(exactMeaning, meaning);
+    if (!meaning || !rule) return;
+
     // Function words do not inflect, unless they are part of a phrase.
-    if (!rule || key.includes(' ')) mergedMeaning.marker ??= marker;
-    else if (marker && namedLemmas.length === 1 && foods.length === 0) return undefined;
-    for (const sense of foods) {
-      if (mergedMeaning.foods.some(({ foodId }) => foodId === sense.foodId)) continue;
-      const isPlural = sense.isPlural ?? rule?.isPlural;
-      mergedMeaning.foods.push({ ...sense, isPlural, isModifier: sense.isModifier ?? rule?.isModifier });
-    }
-  }
-  if (exactLemmas.length === 0) mergedMeaning.foods = removeRedundantRecipes(mergedMeaning.foods);
-  return mergedMeaning;
+    const marker = key.includes(' ') ? meaning.marker : undefined;
+    if (meaning.marker && !marker && meaning.foods.length === 0) return;
+    const foods = meaning.foods.map((sense) => applyRule(sense, rule));
+    inflectedMeaning = combineMeanings(inflectedMeaning, { foods, marker });
+  });
+  if (exactMeaning || !inflectedMeaning || inflectedMeaning.foods.length < 2)
+    return exactMeaning ?? inflectedMeaning;
+  return { ...inflectedMeaning, foods: removeRedundantRecipes(inflectedMeaning.foods) };
 }

@@ -1,4 +1,4 @@
-import type { Dictionary, Meaning } from './dictionary';
+import { combineMeanings, type Dictionary, type Meaning } from './dictionary';
 import { removeAccents } from './fold-text';
 import {
   type Lemma,
@@ -29,18 +29,11 @@ function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): L
     const fullKey = `e${digits}${letter ?? ''}`;
     return [{ key: loanDictionary.meanings.has(fullKey) ? fullKey : `e${digits}` }];
   }
-  const alteredCandidates = [
-    ...listLemmaCandidates(removeAccents(word), loanDictionary),
-    ...nativeCandidates,
-  ];
-  return [
-    { key: word },
-    ...alteredCandidates.filter(
-      ({ key }) =>
-        Math.max(key.length, word.length - 1) >= MIN_ALTERED_LOAN_LENGTH &&
-        key.length >= MIN_ALTERED_LOAN_LENGTH - 1,
-    ),
-  ];
+  if (word.length < MIN_ALTERED_LOAN_LENGTH) return [{ key: word }];
+  const alteredCandidates = listLemmaCandidates(removeAccents(word), loanDictionary).concat(nativeCandidates);
+  const minKeyLength =
+    word.length > MIN_ALTERED_LOAN_LENGTH ? MIN_ALTERED_LOAN_LENGTH - 1 : MIN_ALTERED_LOAN_LENGTH;
+  return alteredCandidates.filter(({ key }) => key.length >= minKeyLength);
 }
 
 function findLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
@@ -67,9 +60,9 @@ export function lookUpWord(word: string, dictionary: Dictionary): WordLookup {
   // An exact loan word competes with a native reading that needs inflection, so both are kept.
   const competingLemmas = nativeMeaning ? loanLemmas.filter(({ key }) => key === word) : loanLemmas;
   const loanMeaning = isBorrowable ? selectLoanMeaning(competingLemmas) : undefined;
-  if (!nativeMeaning || !loanMeaning) return { meaning: nativeMeaning ?? loanMeaning, lemmas, loanLemmas };
-
-  const nativeIds = nativeMeaning.foods.map(({ foodId }) => foodId);
-  const loanFoods = loanMeaning.foods.filter(({ foodId }) => !nativeIds.includes(foodId));
-  return { meaning: { ...nativeMeaning, foods: [...nativeMeaning.foods, ...loanFoods] }, lemmas, loanLemmas };
+  return {
+    meaning: loanMeaning ? combineMeanings(nativeMeaning, loanMeaning) : nativeMeaning,
+    lemmas,
+    loanLemmas,
+  };
 }

@@ -26,7 +26,8 @@ function canBeCompound(word: string, { grammar }: Dictionary): boolean {
 
 /** Reads a clitic such as Arabic "بال" or Hebrew "ו". An article stays in its word, so phrases match across it. */
 function splitPrefix(word: string, wholePart: WordPart, dictionary: Dictionary): WordPart[] | undefined {
-  const readings = Object.entries(dictionary.grammar.prefixes ?? {})
+  if (!dictionary.grammar.prefixes) return undefined;
+  const readings = Object.entries(dictionary.grammar.prefixes)
     .filter(([prefix]) => word.length > prefix.length && word.startsWith(dictionary.foldText(prefix)))
     .sort(([firstPrefix], [secondPrefix]) => firstPrefix.length - secondPrefix.length)
     .map(([prefix, marker]) => ({
@@ -34,7 +35,7 @@ function splitPrefix(word: string, wholePart: WordPart, dictionary: Dictionary):
       marker,
       lookup: lookUpWord(word.slice(prefix.length), dictionary),
     }))
-    .filter(({ marker }) => marker === 'article' || wholePart.lemmas.every(({ rule }) => rule));
+    .filter(({ marker }) => marker === 'article' || !dictionary.meanings.has(word));
   const reading =
     readings.find(({ lookup }) => lookup.meaning) ?? readings.find(({ lookup }) => lookup.lemmas.length > 0);
   if (!reading) return undefined;
@@ -49,14 +50,16 @@ function splitPrefix(word: string, wholePart: WordPart, dictionary: Dictionary):
     const meaning = wholePart.meaning ? { ...wholePart.meaning, foods } : lookup.meaning;
     return [{ ...wholePart, meaning, lemmas: [...wholePart.lemmas, ...lookup.lemmas] }];
   }
-  return [createMarkerPart(marker, 0, prefix.length), { ...lookup, start: prefix.length, end: word.length }];
+  // The clitic can end a phrase, as in "محشو ب" (stuffed with).
+  const cliticPart = { ...createMarkerPart(marker, 0, prefix.length), lemmas: [{ key: prefix.charAt(0) }] };
+  return [cliticPart, { ...lookup, start: prefix.length, end: word.length }];
 }
 
 /** Reads a case ending that has a marker's meaning, such as Turkish "-siz" or Hungarian "-val". */
 function splitMarkerEnding(word: string, dictionary: Dictionary): WordPart[] | undefined {
   for (const { key, rule } of listLemmaCandidates(word, dictionary)) {
     if (!rule?.marker) continue;
-    const isDictionaryWord = dictionary.words.has(key);
+    const isDictionaryWord = dictionary.hasWord(key);
     if (!isDictionaryWord && !canBeCompound(key, dictionary)) continue;
     const stemParts = isDictionaryWord
       ? [{ ...lookUpWord(key, dictionary), start: 0, end: key.length }]

@@ -100,9 +100,9 @@ function appendWordSegments(segments: Segment[], token: Token, text: string, dic
 }
 
 /** Where words are written without spaces, a space divides list elements as a comma does. */
-function isListGap(previousToken: Token, token: Token): boolean {
-  if (previousToken.type !== 'word' || token.type !== 'word' || previousToken.end === token.start)
-    return false;
+function isListGap(previousToken: Token, token: Token, text: string): boolean {
+  if (previousToken.type !== 'word' || token.type !== 'word') return false;
+  if (!/\s/.test(text.slice(previousToken.end, token.start))) return false;
   const adjacentCharacters = [previousToken.text.slice(-1), token.text.charAt(0)];
   return adjacentCharacters.some((character) => !getScriptLimits(character).isAlphabetic);
 }
@@ -112,7 +112,11 @@ export function segmentText(text: string, dictionary: Dictionary): Segment[] {
   const resolveLiteral = getLiteralResolver(dictionary);
   let previousToken: Token | undefined;
   for (const token of tokeniseText(text)) {
-    if (dictionary.grammar.wordSeparation === 'none' && previousToken && isListGap(previousToken, token)) {
+    if (
+      dictionary.grammar.wordSeparation === 'none' &&
+      previousToken &&
+      isListGap(previousToken, token, text)
+    ) {
       segments.push({
         type: 'separator',
         start: previousToken.end,

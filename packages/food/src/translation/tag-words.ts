@@ -53,7 +53,7 @@ function isVarietyName(text: string, { foodId, isSynonym }: FoodSense): boolean 
   const isVarietyKind = (id: string): boolean => hasCommonId(getIdentityIds(id), VARIETY_KIND_IDS);
   if (!isSynonym || !isVarietyKind(foodId) || text.includes(' ')) return false;
   const loanDictionary = getDictionary(LOAN_LANGUAGE);
-  const loanSense = loanDictionary.meanings.get(loanDictionary.createKey(text))?.foods[0];
+  const loanSense = loanDictionary.meanings.get(loanDictionary.foldText(text))?.foods[0];
   return loanSense?.isSynonym === true && isVarietyKind(loanSense.foodId);
 }
 
