@@ -32,4 +32,4 @@ export function ConflictNotice({ conflict }: { conflict: DishConflict }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ values: { maxHeight: 160 }, button: { flex: 1 } });
+const styles = StyleSheet.create({ values: { flexGrow: 0, maxHeight: 160 }, button: { flex: 1 } });
