@@ -147,6 +147,25 @@ describe('sync', () => {
     await expectDeviceAllergens(device, ['fish', 'peanuts']);
   });
 
+  test('consent can be withdrawn on a device that never uploaded', async () => {
+    const { session } = await renderSyncedProfile();
+    const device = await signInWithMilkAllergy(session);
+    await pressButton('Keep on this device');
+    await pressButton(/^Test User/);
+    await pressButton('Delete the synced profile');
+    await answerDialog(device, 'Stop syncing');
+    await expectServerAllergens(session, undefined);
+  });
+
+  test('reports a download that the full disk cannot store', async () => {
+    const { session, device } = await renderSyncedProfile();
+    await renderSignedInApp(session, { items: [createAllergenItem('soy')] });
+    await expectServerAllergens(session, ['peanuts', 'soy']);
+    device.databaseFile.isDiskFull = true;
+    await launchApp(device);
+    expect(await screen.findByText(/^Your profile could not be synced/)).toBeVisible();
+  });
+
   test("withdrawing consent deletes only the server's copy", async () => {
     const { session, device } = await renderSyncedProfile();
     await pressControl('checkbox', /^Sync my profile/);

@@ -1,6 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { loadStorage } from '../../src/storage/app-storage';
 import { callServer, listRequests, renderSignedInApp } from '../accounts/account-steps';
-import { advanceQueryTimers, launchApp, pressButton, renderApp, server, setAppState } from '../harness';
+import {
+  advanceQueryTimers,
+  answerDialog,
+  launchApp,
+  navigateBack,
+  pressButton,
+  renderApp,
+  server,
+  setAppState,
+} from '../harness';
 import {
   addStampsOnServer,
   createLoyaltyFixture,
@@ -89,6 +99,17 @@ test('offline after a restart, the cached cards show without a code', async () =
   expect(await screen.findByText('4 / 10, 6 to go')).toBeVisible();
   expect(screen.getByText('Your code needs a connection.')).toBeVisible();
   expect(screen.queryByLabelText(QR_CODE_LABEL)).toBeNull();
+});
+
+test('signing out removes the cached cards from the device', async () => {
+  const { device } = await renderLoyaltyCard([4]);
+  await navigateBack();
+  await pressButton('Sign out');
+  await answerDialog(device, 'Sign out');
+  await screen.findByRole('button', { name: 'Scan menu' });
+  const { connection } = (await loadStorage(device.services)).storage;
+  const storedValues = await connection.executeStatement('SELECT value FROM key_values');
+  expect(JSON.stringify(storedValues)).not.toMatch(/Trattoria|Test Diner/);
 });
 
 test('a code that cannot be renewed is removed', async () => {

@@ -1,8 +1,8 @@
-import { resolveLanguage } from '@menu/food';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { translateAccountText } from '../accounts/texts';
 import { html } from '../pages/html';
+import { negotiateLanguage } from '../pages/negotiate-language';
 import { sendPage } from '../pages/send-page';
 
 /** A missing or malformed token leads to the invalid-link page instead of a JSON error. */
@@ -19,8 +19,7 @@ export const linkPageOptions = {
 } as const;
 
 export function sendInvalidLinkPage(reply: FastifyReply): FastifyReply {
-  const [preferredTag = ''] = (reply.request.headers['accept-language'] ?? '').split(/[,;]/);
-  const language = resolveLanguage(preferredTag) ?? 'en';
+  const language = negotiateLanguage(reply.request);
   return sendPage(reply.status(410), {
     language,
     title: translateAccountText(language, 'invalidLinkTitle'),

@@ -13,15 +13,18 @@ import { NEW_PASSWORD, requestResetPath, signIn } from './account-requests';
 // Documentation addresses (RFC 5737 and 3849). They appear only in the X-Forwarded-For header.
 const CLIENT_ADDRESS = '192.0.2.1';
 const OTHER_CLIENT_ADDRESS = '198.51.100.1';
-const options = { environment: { TRUSTED_PROXIES: '127.0.0.1' } };
+const environment = { TRUSTED_PROXIES: '127.0.0.1' };
 
 let server;
 let replica;
 let email;
 
 beforeAll(async () => {
-  server = await startTestServer(options);
-  replica = await startTestReplica(server.databaseUrl, options);
+  server = await startTestServer({ environment });
+  // Either replica's worker may send a mail, so both use one mail catcher.
+  replica = await startTestReplica(server.databaseUrl, {
+    environment: { ...environment, ...server.standIns.environment },
+  });
 });
 beforeEach(async () => {
   server.clock.resetTime();

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services-context';
 import { Button, ErrorBanner, ListRow, Screen, useUnsavedChangesGuard } from '../../ui';
+import { RemoteProfileRow } from '../profile-sync/remote-profile-row';
 import { RequireUser } from '../session/require-user';
 import { useAuthenticatedClient, useSessionManager } from '../session/use-session';
 import { DisplayLanguageRow } from '../settings/display-language-row';
@@ -76,6 +77,7 @@ function AccountSettings({ user }: { user: User }): ReactElement {
           onPress={() => navigation.navigate('ChangePassword')}
         />
         <ExportDataRow />
+        <RemoteProfileRow userId={user.id} />
         <DeleteAccountRow user={user} />
       </View>
     </Screen>

@@ -69,8 +69,9 @@ function LoyaltyCards({ userId }: { userId: string }): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column>
-            <LoyaltyCode userId={userId} eventCount={countEvents(cards)} />
-            {error && <ErrorBanner error={error} onRetry={refetchCards} />}
+            <LoyaltyCode userId={userId} eventCount={countEvents(cards)}>
+              {error && <ErrorBanner error={error} onRetry={refetchCards} />}
+            </LoyaltyCode>
             {cards?.length === 0 && <EmptyState icon={Stamp} title={t('card.none')} />}
           </Column>
         }

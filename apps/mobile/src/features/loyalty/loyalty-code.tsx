@@ -1,7 +1,7 @@
 import { formatShortCode, LOYALTY_TOKEN_LIFETIME_MS, loyaltyTokenSchema } from '@menu/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -22,9 +22,11 @@ interface LoyaltyCodeProps {
   userId: string;
   /** The total over all cards. An event binds the code to one restaurant, so a change renews the code. */
   eventCount: number;
+  /** Shown below a working code only, so that one outage is not reported twice. */
+  children?: ReactNode;
 }
 
-function RotatingCode({ userId, eventCount }: LoyaltyCodeProps): ReactElement {
+function RotatingCode({ userId, eventCount, children }: LoyaltyCodeProps): ReactElement {
   const { t } = useTranslation('loyalty');
   const { createUuid } = useServices();
   const client = useAuthenticatedClient();
@@ -46,7 +48,7 @@ function RotatingCode({ userId, eventCount }: LoyaltyCodeProps): ReactElement {
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!code) return <LoadingState />;
   return (
-    <Column gap="sm" style={styles.code}>
+    <Column gap="sm">
       <View accessible role="img" aria-label={t('code.label')} style={styles.qrFrame}>
         <QRCode
           value={code.token}
@@ -56,12 +58,13 @@ function RotatingCode({ userId, eventCount }: LoyaltyCodeProps): ReactElement {
           backgroundColor="white"
         />
       </View>
-      <Text aria-label={[...code.shortCode].join(' ')} style={styles.shortCode}>
+      <Text aria-label={[...code.shortCode].join(' ')} isCentered style={styles.shortCode}>
         {formatShortCode(code.shortCode)}
       </Text>
       <Text variant="caption" color="muted" isCentered>
         {t('code.hint')}
       </Text>
+      {children}
     </Column>
   );
 }
@@ -80,8 +83,7 @@ export function LoyaltyCode(props: LoyaltyCodeProps): ReactElement {
 const styles = StyleSheet.create({
   // Reserves the height of a loaded code, so that the cards below do not move.
   container: { minHeight: QR_SIZE + 68 },
-  code: { alignItems: 'center' },
-  qrFrame: { overflow: 'hidden', borderRadius: BORDER_RADIUS },
+  qrFrame: { alignSelf: 'center', overflow: 'hidden', borderRadius: BORDER_RADIUS },
   shortCode: {
     fontSize: 24,
     lineHeight: 32,

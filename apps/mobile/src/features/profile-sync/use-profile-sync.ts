@@ -48,6 +48,11 @@ export function useAutomaticProfileSync(userId: string): void {
   );
 }
 
+export function useProfileSyncState(userId: string): ProfileSyncState {
+  const synchroniser = useProfileSynchroniser();
+  return useSyncExternalStore(synchroniser.subscribe, () => synchroniser.getState(userId));
+}
+
 interface ProfileSyncStatus {
   uploadConsent: ProfileSyncState['uploadConsent'];
   hasUnsentEdits: boolean;
@@ -56,7 +61,7 @@ interface ProfileSyncStatus {
 
 export function useProfileSyncStatus(userId: string): ProfileSyncStatus {
   const synchroniser = useProfileSynchroniser();
-  const state = useSyncExternalStore(synchroniser.subscribe, () => synchroniser.getState(userId));
+  const state = useProfileSyncState(userId);
   const hasUnsentEdits = useSyncExternalStore(synchroniser.subscribe, () =>
     synchroniser.hasUnsentEdits(userId),
   );
