@@ -9,7 +9,10 @@ export const DEMO_ACCOUNTS = [
   { email: 'owner@example.test', displayName: 'Demo Owner', role: 'staff', canManageRestaurant: true },
 ] as const;
 
-export async function seedDemoAccounts({ context }: LocalServer, restaurantId: string): Promise<void> {
+export async function seedDemoAccounts(
+  { context }: Pick<LocalServer, 'context'>,
+  restaurantId: string,
+): Promise<void> {
   for (const account of DEMO_ACCOUNTS) {
     await createUser(context.database, {
       ...account,
