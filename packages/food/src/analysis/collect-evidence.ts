@@ -70,7 +70,7 @@ function appendFoodEvidence(
       kind = 'in_heading';
       composition = reconcileHeading(mention, listedFoods);
     } else if (kind === 'named' && source.field !== 'ingredients') {
-      composition = reconcileWithList(mention, listedFoods);
+      composition = reconcileWithList(mention, source, listedFoods);
     }
     if (isInformative(mention, composition))
       evidence.push(createEvidence(kind, mention, source, composition, mention.foodId));

@@ -13,7 +13,7 @@ import { findCodeLists } from './allergen-codes';
 import { isQualified } from './assign-scopes';
 import type { FoodMention, Mentions, UnknownMention } from './mention';
 import { hasFood, parsePhrases, type Phrase } from './parse-phrases';
-import { applyLabellingLaw, hasProductLabel } from './product-label';
+import { applyLabellingLaw, hasProductLabel, listNumberedAdditives } from './product-label';
 import { type Claim, getPossibleComposition } from './refine-composition';
 import { resolveComposition } from './resolve-composition';
 import { listEllipsisMentions, listUnknownMentions } from './unknown-mentions';
@@ -84,6 +84,11 @@ function collectFoodMentions(
   const claim = phrase.terms.length > 1 || phrase.children.length > 0 ? findClaim(phrase, terms) : undefined;
   phrase.terms.forEach(({ term, scope, termIndex }, index) => {
     if (scope === 'negated') return;
+    for (const { foodId } of term.type === 'number'
+      ? listNumberedAdditives(text.slice(term.start, term.end), phrase)
+      : []) {
+      foods.push(createFoodMention(term, phrase, scope, foodId, getComposition(foodId)));
+    }
     for (const { foodId } of term.possibleFoods) {
       foods.push(createFoodMention(term, phrase, 'predicted', foodId, getPossibleComposition(foodId)));
     }

@@ -1,7 +1,9 @@
 import { type Composition, createComposition, getComposition } from '../graph/composition';
 import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
-import { getGrammar } from '../lexicon/load-dictionary';
+import type { FoodSense } from '../lexicon/dictionary';
+import { getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
+import { matchTerms } from '../lexicon/match-terms';
 import { memoise } from '../memoise';
 import { isAllergenCode } from '../restrictions';
 import { findBreakdownIds } from './breakdown';
@@ -39,4 +41,15 @@ export function applyLabellingLaw(
   const mayBeUnstated = (id: string): boolean =>
     !isAllergenCode(id) || (!isEuropean && EU_ONLY_ALLERGENS.includes(id));
   return createComposition({ ...composition, unverified: composition.unverified.filter(mayBeUnstated) });
+}
+
+/** Outside Europe a label writes "preservative (223)" for E223. */
+export function listNumberedAdditives(numberText: string, { foodIds, parent }: Phrase): readonly FoodSense[] {
+  const followsClassName = [...foodIds, ...(parent?.foodIds ?? [])].some((id) => isKindOf(id, 'additive'));
+  if (!followsClassName) return [];
+  const codes = numberText
+    .normalize('NFKC')
+    .split(',')
+    .filter((code) => /^\d{3,4}$/.test(code));
+  return codes.flatMap((code) => matchTerms(`e${code}`, LOAN_LANGUAGE)[0]?.foods ?? []);
 }

@@ -10,12 +10,15 @@ export const getNameEntries = memoise((language: LanguageCode) => NAME_LOADERS[l
 export function findNameEntry(foodId: string, language: LanguageCode): NameEntry | undefined {
   const entry = getOwnValue(getNameEntries(language), foodId);
   if (entry) return entry;
-  const substituteId = findFoodEntry(foodId)?.translateAs;
-  return substituteId === undefined ? undefined : getOwnValue(getNameEntries(language), substituteId);
+  const { translateAs, englishName } = findFoodEntry(foodId) ?? {};
+  if (!translateAs || (language === 'en' && englishName)) return undefined;
+  return getOwnValue(getNameEntries(language), translateAs);
 }
 
 /** The food's name in the language, else its English or international name; undefined for an unknown id. */
 export function getFoodName(foodId: string, languageTag: string): string | undefined {
   const entry = findNameEntry(foodId, resolveLanguage(languageTag) ?? 'en');
-  return entry?.name ?? findFoodEntry(foodId)?.internationalNames?.[0] ?? findNameEntry(foodId, 'en')?.name;
+  if (entry) return entry.name;
+  const { internationalNames, englishName } = findFoodEntry(foodId) ?? {};
+  return internationalNames?.[0] ?? englishName ?? findNameEntry(foodId, 'en')?.name;
 }

@@ -1,5 +1,6 @@
 import type { Grammar } from '../data/data-schemas';
-import { getFoodEntry, isKindOf } from '../graph/food-graph';
+import { getComposition } from '../graph/composition';
+import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { NounModifier, NounPhrase, Word } from './syntax-tree';
 
 export function createNounPhrase(nouns: Word[], adjectives: Word[] = []): NounPhrase {
@@ -14,17 +15,31 @@ export function isPart(word: Word | undefined): boolean {
   return word?.foodId !== undefined && getFoodEntry(word.foodId).wordClass === 'part';
 }
 
+function isDish({ foodId }: Word): boolean {
+  return foodId !== undefined && (isKindOf(foodId, 'dish') || isKindOf(foodId, 'pasta'));
+}
+
+function isSimpleFood({ foodId }: Word): boolean {
+  return foodId !== undefined && !isMenuWord(foodId) && !getComposition(foodId).isComposite;
+}
+
+/** A language whose `part_of` template has a preposition does not normally modify nouns by juxtaposition. */
+function needsPreposition({ modifierPosition, templates }: Grammar): boolean {
+  return modifierPosition === 'after' && /\} *[^\s{][^{]*\{/.test(templates.part_of ?? templates.of ?? '');
+}
+
 /** In "pizza margherita" or "spaghetti carbonara" neither noun is what the other is made of. */
-function isApposition(first: Word, second: Word, { modifierPosition, templates }: Grammar): boolean {
+function isApposition(first: Word, second: Word, grammar: Grammar): boolean {
   if (first.isModifier || second.isModifier) return false;
   if (!first.foodId || !second.foodId) return true;
-  const isDish = (foodId: string): boolean => isKindOf(foodId, 'dish') || isKindOf(foodId, 'pasta');
+  if (isSimpleFood(first) && isDish(second)) return false;
+  if (isDish(first) && isSimpleFood(second)) return false;
   const isVariety = isKindOf(second.foodId, first.foodId) || isKindOf(first.foodId, 'pasta');
-  if (isDish(first.foodId) && isVariety && first.end !== second.start && !isKindOf(second.foodId, 'salad'))
-    return true;
-  // A language whose `part_of` template has a preposition does not modify nouns by juxtaposition.
-  const needsPreposition = /\} *[^\s{][^{]*\{/.test(templates.part_of ?? templates.of ?? '');
-  return modifierPosition === 'after' && needsPreposition;
+  const isSeparateWord = first.end !== second.start;
+  return (
+    (isDish(first) && isVariety && isSeparateWord && !isKindOf(second.foodId, 'salad')) ||
+    needsPreposition(grammar)
+  );
 }
 
 /** Groups a run of content words into nouns in apposition, each group with its own adjectives. */
@@ -64,6 +79,11 @@ export function buildNounPhrase(words: readonly Word[], grammar: Grammar): NounP
   detachedAdjectives.unshift(...(outerGroup?.adjectives.splice(0) ?? []));
 
   const chain = isHeadFinal ? nounGroups.reverse() : nounGroups;
+  // Menus in any language put a dish and its main ingredient in either order: "gambas korma", "gnocchi speck".
+  const [firstNoun, secondNoun] = chain.map(({ nouns }) => nouns[0]);
+  const isShorthand = needsPreposition(grammar) && chain.length === 2 && !secondNoun?.isModifier;
+  if (isShorthand && firstNoun && secondNoun && !isDish(firstNoun) && isDish(secondNoun)) chain.reverse();
+  const relation = isShorthand && firstNoun && isDish(firstNoun) ? 'flavoured' : 'of';
   const head = chain.find(({ nouns }) => !nouns[0]?.isModifier) ?? chain[0] ?? createNounPhrase([]);
   head.adjectives.unshift(...detachedAdjectives);
   let modifiedGroup = head;
@@ -71,7 +91,7 @@ export function buildNounPhrase(words: readonly Word[], grammar: Grammar): NounP
     if (group.nouns[0]?.isModifier) {
       head.modifiers.push(createModifier('of', group));
     } else {
-      modifiedGroup.modifiers.push(createModifier('of', group));
+      modifiedGroup.modifiers.push(createModifier(relation, group));
       modifiedGroup = group;
     }
   }

@@ -31,18 +31,25 @@ export const parseTemplate = memoise((source: string): Template => {
   return { parts, cases };
 });
 
+export function getLiteralText({ parts }: Template): string {
+  return parts.filter((part) => typeof part === 'string').join('');
+}
+
 export function joinFragments(fragments: readonly Fragment[]): string {
   return fragments.map(({ text }) => text).join('');
 }
 
-/** Text next to an empty slot loses its outer whitespace. */
+/** Text next to an empty slot loses its outer whitespace, and the brackets that would set it off from a head. */
 export function fillTemplate({ parts }: Template, slots: Record<SlotName, readonly Fragment[]>): Fragment[] {
   const fragments = parts.flatMap((part) => (typeof part === 'string' ? [{ text: part }] : slots[part.slot]));
   return fragments
     .map((fragment, index) => {
       if (fragment.word) return fragment;
-      const text = index === 0 ? fragment.text.replace(/^[\s,、，،]+/, '') : fragment.text;
-      return { text: index === fragments.length - 1 ? text.trimEnd() : text };
+      let { text } = fragment;
+      if (index === 0) text = text.replace(/^[\s,、，،(（]+/, '');
+      if (index === fragments.length - 1)
+        text = text.replace(slots.head.length === 0 ? /[\s)）]+$/ : /\s+$/, '');
+      return { text };
     })
     .filter(({ text }) => text !== '');
 }

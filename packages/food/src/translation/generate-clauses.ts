@@ -1,5 +1,5 @@
 import type { MarkerId } from '../data/data-schemas';
-import { applyContractions, fillTemplate, type Fragment } from './fill-template';
+import { applyContractions, fillTemplate, type Fragment, getLiteralText } from './fill-template';
 import { generateList } from './generate-noun-phrase';
 import { findTemplate, type GenerationContext } from './generation-context';
 import type { Clause, Complement, Word } from './syntax-tree';
@@ -44,7 +44,9 @@ function generatePunctuation(
 ): string {
   const normalisedMark = text.normalize('NFKC');
   const asciiMark = ASCII_PUNCTUATION[normalisedMark] ?? normalisedMark;
-  const mark = context.grammar.wordSeparation === 'none' ? text : asciiMark;
+  const isUnspaced = context.grammar.wordSeparation === 'none';
+  if (isUnspaced && asciiMark === ',') return getLiteralText(findTemplate(['comma'], [], context));
+  const mark = isUnspaced ? text : asciiMark;
   const needsSpace = mark !== text;
   const hasSpaceBefore = sourceText.charAt(start - 1) === ' ' || (needsSpace && mark === '(');
   const hasSpaceAfter = sourceText.charAt(end) === ' ' || (needsSpace && mark !== '(');

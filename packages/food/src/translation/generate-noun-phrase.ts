@@ -1,6 +1,6 @@
 import type { Grammar, NameEntry } from '../data/data-schemas';
 import { isPart } from './build-noun-phrase';
-import { fillTemplate, type Fragment, type Template } from './fill-template';
+import { fillTemplate, type Fragment, getLiteralText } from './fill-template';
 import {
   findHeadNoun,
   findTemplate,
@@ -26,10 +26,6 @@ function joinWithSpaces(groups: readonly (readonly Fragment[])[], { wordSeparati
     fragments.push(...group);
   }
   return fragments;
-}
-
-function getLiteralText({ parts }: Template): string {
-  return parts.filter((part) => typeof part === 'string').join('');
 }
 
 function generateNoun(word: Word, grammaticalCase: string | undefined, context: GenerationContext): Fragment {

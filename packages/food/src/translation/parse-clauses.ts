@@ -144,6 +144,9 @@ class ClauseParser {
 }
 
 export function parseClauses(words: readonly Word[], language: LanguageCode): Clause[] {
-  const meaningfulWords = words.filter(({ marker }) => marker !== 'article');
+  const meaningfulWords = words.filter(({ marker, text }, index) => {
+    const isMarkerColon = /^[:：]$/.test(text) && words[index - 1]?.marker !== undefined;
+    return marker !== 'article' && !isMarkerColon;
+  });
   return new ClauseParser(reorderSuffixMarkers(meaningfulWords), language).parseClauses();
 }

@@ -1,4 +1,4 @@
-import { getIdentityIds } from '../graph/food-graph';
+import { getIdentityIds, isKindOf } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { isPart } from './build-noun-phrase';
@@ -33,18 +33,23 @@ function listTemplateKeys(
   if (context.keepsNounsApart) return ['with'];
   if (head && nameWord(head, context).entry.isPortion) return ['portion_of', 'part_of', 'of'];
   if (modifier.relation === 'flavoured') {
-    // Before its head, a flavour reads well only when it is short and alone: "mushroom risotto".
-    const isLong =
+    // Before its head, a flavour reads well only when it is short and alone ("mushroom risotto"), and never with pasta.
+    const needsPreposition =
+      (head?.foodId !== undefined && isKindOf(head.foodId, 'pasta')) ||
       nounPhrase.modifiers.length + nounPhrase.adjectives.length > 1 ||
       modifier.conjuncts.length > 1 ||
       modifier.conjuncts.some((conjunct) => conjunct.nounPhrase.modifiers.length > 0);
-    return isLong && context.grammar.modifierPosition === 'before' ? ['with'] : ['flavoured', 'of'];
+    return needsPreposition && context.grammar.modifierPosition === 'before' ? ['with'] : ['flavoured', 'of'];
   }
   if (isPart(head)) return ['part_of', 'of'];
   const sourceMarksFlavour = getGrammar(context.languages.from).markers.flavoured !== undefined;
   const takesFlavour = head?.foodId && hasCommonId(getIdentityIds(head.foodId), FLAVOURED_KIND_IDS);
   const { flavoured, with: withTemplate } = context.grammar.templates;
-  return takesFlavour && !sourceMarksFlavour && flavoured !== withTemplate ? ['flavoured', 'of'] : ['of'];
+  return takesFlavour &&
+    (!sourceMarksFlavour || isKindOf(head.foodId ?? '', 'dessert')) &&
+    flavoured !== withTemplate
+    ? ['flavoured', 'of']
+    : ['of'];
 }
 
 /** The plan of a modifier that needs no template, with its own noun as the last compound part. */
@@ -63,8 +68,15 @@ function findRelationalAdjective({ adjectives, compoundParts }: ModifierPlan): N
   return { word: part.word, entry: { name: part.entry.adjective } };
 }
 
-function canFormCompound(head: NamedWord, chain: ModifierPlan, { grammar }: GenerationContext): boolean {
+function canFormCompound(
+  head: NamedWord,
+  chain: ModifierPlan,
+  { relation }: NounModifier,
+  { grammar }: GenerationContext,
+): boolean {
   if (!grammar.joinsCompounds || !head.word.foodId || head.entry.name.includes(' ')) return false;
+  if (relation === 'flavoured' && !isKindOf(head.word.foodId, 'dish') && !isKindOf(head.word.foodId, 'sauce'))
+    return false;
   // The adjectives of "fillet of smoked trout" can move to the head; those of "soup of smoked trout" cannot.
   if (chain.adjectives.length > 0 && !isPart(head.word)) return false;
   return chain.compoundParts.every(({ entry }) => !(entry.modifier ?? entry.name).includes(' '));
@@ -85,7 +97,12 @@ export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext
     const relationalAdjective = chain && modifier.relation === 'of' && findRelationalAdjective(chain);
     if (relationalAdjective) {
       plan.adjectives.unshift(relationalAdjective);
-    } else if (head && chain && plan.compoundParts.length === 0 && canFormCompound(head, chain, context)) {
+    } else if (
+      head &&
+      chain &&
+      plan.compoundParts.length === 0 &&
+      canFormCompound(head, chain, modifier, context)
+    ) {
       plan.adjectives.unshift(...chain.adjectives);
       plan.compoundParts = chain.compoundParts;
     } else {

@@ -52,7 +52,9 @@ export function reorderSuffixMarkers(sourceWords: readonly Word[]): Word[] {
     }
     const continuesHead = marker
       ? !STATEMENT_MARKERS.includes(marker)
-      : isContentWord(word) || word.marker === 'of_suffix';
+      : isContentWord(word) ||
+        word.marker === 'of_suffix' ||
+        (isConjunction(word) && deferredWords[0]?.marker === 'without');
     if (!continuesHead) {
       words.push(...deferredWords);
       deferredWords = [];

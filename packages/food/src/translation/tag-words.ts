@@ -1,5 +1,5 @@
 import { getComposition } from '../graph/composition';
-import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
+import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
@@ -79,7 +79,9 @@ function tagTerm(term: Term, neighbour: Term | undefined, text: string, language
 }
 
 function isTranslatable(term: Term, language: LanguageCode): boolean {
-  return term.marker !== undefined || term.foods.some(({ foodId }) => findNameEntry(foodId, language));
+  const hasName = ({ foodId }: FoodSense): boolean =>
+    Boolean(findNameEntry(foodId, language) ?? (language === 'en' && getFoodEntry(foodId).englishName));
+  return term.marker !== undefined || term.foods.some(hasName);
 }
 
 /** A descriptive dish name ("zuppa di cozze") translates better by its parts than it reads untranslated. */
@@ -93,6 +95,16 @@ function splitName(term: Term, text: string, { from, to }: LanguagePair): Term[]
     start: term.start + subterm.start,
     end: term.start + subterm.end,
   }));
+}
+
+/** "Crema catalana" is not cream: a dessert's parts must name a dish or several foods. */
+function describesDish(subterms: readonly Term[], { foodId, role }: Word): boolean {
+  if (!foodId || role !== 'noun') return !subterms.some(hasNounSense) || subterms[0]?.marker !== undefined;
+  const partIds = subterms.flatMap(({ foods }) => foods[0]?.foodId ?? []);
+  const foodPartIds = partIds.filter((id) => !isMenuWord(id));
+  const isDessertNamedAfterIngredient =
+    foodPartIds.length === 1 && isKindOf(foodId, 'dessert') && !isKindOf(foodPartIds[0] ?? '', 'dish');
+  return foodPartIds.length > 0 && !isDessertNamedAfterIngredient;
 }
 
 /** A synonym that adds a word to its food's name ("black olives") would lose that word if translated whole. */
@@ -130,10 +142,10 @@ export function tagWords(text: string, languages: LanguagePair): TaggedText {
     if (term.foods.length === 0) return [term];
     if (isTranslatable(term, languages.to)) return splitSynonym(term, text, languages);
     const dish = tagTerm(term, undefined, text, languages.from);
-    if (languages.to === 'en' && dish.foodId && getFoodEntry(dish.foodId).englishName) return [term];
     const subterms = splitName(term, text, languages);
-    if (subterms.length === 1) unnamedDishes.push(dish);
-    return subterms;
+    if (subterms.length > 1 && describesDish(subterms, dish)) return subterms;
+    unnamedDishes.push(dish);
+    return [term];
   });
   const { adjectivePosition } = getGrammar(languages.from);
   const words = terms.map((term, index) => {

@@ -9,7 +9,8 @@ import type { LanguagePair } from './tag-words';
 export function getUntranslatedName({ foodId, text }: Word, { from, to }: LanguagePair): string {
   const romanisation = foodId && getFoodEntry(foodId).internationalNames?.[0];
   const isReadable = getGrammar(from).script === getGrammar(to).script || /^[a-z]/i.test(text);
-  return isReadable || !romanisation ? text : romanisation;
+  if (!isReadable && romanisation) return romanisation;
+  return text === text.toUpperCase() ? text.toLowerCase() : text;
 }
 
 /** The target language's entry for the word, or an invariant entry that holds the untranslated text. */

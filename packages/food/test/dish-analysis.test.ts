@@ -1,0 +1,197 @@
+import { describe, expect, it } from 'vitest';
+import { analyseDish, listOpenQuestions, listUsedComponents, summariseAllergens } from '../src';
+import { classifyAllergen, createDish, summariseDish } from './dish-builders';
+
+describe('ingredient list', () => {
+  it.each([[[]], [['', ' ', '-']], [['fresh']], [['gluten-free']], [['may contain sesame']]])(
+    'clears no allergen when it is %j',
+    (ingredients) => {
+      expect(summariseDish({ name: 'Tomato', ingredients }).clear).toEqual([]);
+    },
+  );
+
+  it('locates evidence by its offsets in the original text', () => {
+    const [, evidence] = analyseDish(createDish({ ingredients: ['rice', 'ﬁnely chopped Peanuts'] }), [
+      'en',
+    ]).evidence;
+    expect(evidence).toMatchObject({
+      quote: 'Peanuts',
+      span: { field: 'ingredients', index: 1, start: 14, end: 21 },
+    });
+  });
+});
+
+describe('name, description and section', () => {
+  it('counts a food in the name that the list omits', () => {
+    expect(
+      classifyAllergen({ name: 'Rice with pesto', ingredients: ['rice', 'tomato', 'salt'] }, 'tree_nuts'),
+    ).toBe('contains');
+  });
+
+  it('uses the list as the breakdown of the dish itself', () => {
+    expect(
+      classifyAllergen({ name: 'Pumpkin soup', ingredients: ['pumpkin', 'onion', 'water', 'salt'] }, 'fish'),
+    ).toBe('clear');
+  });
+
+  it('keeps what a named dish often contains when its list is a summary', () => {
+    expect(
+      classifyAllergen({ name: 'Pad thai', ingredients: ['rice noodles', 'tofu', 'lime'] }, 'peanuts'),
+    ).toBe('possible');
+  });
+
+  it('does not clear what a named dish often contains merely because its list has salt', () => {
+    const dish = { name: 'Pad thai', ingredients: ['rice noodles', 'tofu', 'lime', 'salt'] };
+    expect(classifyAllergen(dish, 'peanuts')).not.toBe('clear');
+  });
+
+  it('does not take one listed sauce for another sauce in the name', () => {
+    const dish = { name: 'Chicken with kohlrabi sauce', ingredients: ['chicken', 'soy sauce', 'salt'] };
+    expect(classifyAllergen(dish, 'milk')).toBe('unknown');
+  });
+
+  it('rejects a list that lacks what the dish must have', () => {
+    expect(classifyAllergen({ name: 'Pizza', ingredients: ['tomato', 'basil', 'salt'] }, 'sesame')).toBe(
+      'unknown',
+    );
+  });
+
+  it('ignores an invented word in the name', () => {
+    expect(classifyAllergen({ name: 'Zorblat', ingredients: ['tomato'] }, 'fish')).toBe('clear');
+  });
+
+  it('does not ignore an unknown word that the description presents as an ingredient', () => {
+    expect(classifyAllergen({ description: 'Served with zorblat', ingredients: ['tomato'] }, 'fish')).toBe(
+      'unknown',
+    );
+  });
+
+  it('does not ignore an unknown element of a list of foods in the description', () => {
+    expect(classifyAllergen({ description: 'Tomato, zorblat, basil', ingredients: ['tomato'] }, 'fish')).toBe(
+      'unknown',
+    );
+  });
+
+  it('treats a food in the section as possible', () => {
+    expect(classifyAllergen({ section: 'Fish', ingredients: ['tomato'] }, 'fish')).toBe('possible');
+  });
+
+  it('treats a serving suggestion as possible', () => {
+    expect(classifyAllergen({ description: 'Goes well with cheese', ingredients: ['tomato'] }, 'milk')).toBe(
+      'possible',
+    );
+  });
+});
+
+describe('languages', () => {
+  it.each([[['sw']], [['en', 'sw']], [[]]])('clears no allergen for the languages %j', (languages) => {
+    expect(summariseAllergens(analyseDish(createDish({ ingredients: ['tomato'] }), languages)).clear).toEqual(
+      [],
+    );
+  });
+
+  it('takes the more severe result of two languages', () => {
+    const facts = analyseDish(createDish({ ingredients: ['rape'] }), ['it', 'es']);
+    expect(summariseAllergens(facts).contains).toEqual(['fish']);
+  });
+});
+
+describe('declarations', () => {
+  const completeDeclaration = { contains: [], mayContain: [], isComplete: true };
+
+  it('answers for a house sauce when complete', () => {
+    expect(classifyAllergen({ ingredients: ['house sauce'], declaration: completeDeclaration }, 'fish')).toBe(
+      'clear',
+    );
+  });
+
+  it('answers for nothing when incomplete', () => {
+    const declaration = { ...completeDeclaration, isComplete: false };
+    expect(classifyAllergen({ ingredients: ['house sauce'], declaration }, 'fish')).toBe('unknown');
+  });
+
+  it('never clears a named ingredient', () => {
+    expect(classifyAllergen({ ingredients: ['anchovy'], declaration: completeDeclaration }, 'fish')).toBe(
+      'contains',
+    );
+  });
+
+  it('never clears a dish without ingredients', () => {
+    expect(summariseDish({ name: 'Tomato', declaration: completeDeclaration }).clear).toEqual([]);
+  });
+
+  it('adds a declared allergen that the text omits', () => {
+    const declaration = { ...completeDeclaration, contains: ['lupin' as const] };
+    expect(classifyAllergen({ ingredients: ['tomato'], declaration }, 'lupin')).toBe('contains');
+  });
+});
+
+describe('components', () => {
+  const houseSauce = { name: 'House sauce', ingredients: ['tomato', 'anchovy'] };
+
+  it('adds the allergens of a component', () => {
+    expect(classifyAllergen({ ingredients: ['house sauce'], components: [houseSauce] }, 'fish')).toBe(
+      'contains',
+    );
+  });
+
+  it('replaces the unknown recipe with the component', () => {
+    expect(classifyAllergen({ ingredients: ['house sauce'], components: [houseSauce] }, 'milk')).toBe(
+      'clear',
+    );
+  });
+
+  it('does not explain a longer phrase that includes the name of a component', () => {
+    const components = [{ name: 'sauce', ingredients: ['tomato'] }];
+    expect(classifyAllergen({ ingredients: ['kohlrabi sauce'], components }, 'milk')).toBe('unknown');
+  });
+
+  it('does not explain components that list each other', () => {
+    const components = [
+      { name: 'zorblat', ingredients: ['tomato', 'quuxle'] },
+      { name: 'quuxle', ingredients: ['tomato', 'zorblat'] },
+    ];
+    expect(classifyAllergen({ ingredients: ['zorblat'], components }, 'milk')).toBe('unknown');
+  });
+
+  it('lists the components that other components use', () => {
+    const components = [
+      { name: 'zorblat', ingredients: ['house sauce'] },
+      houseSauce,
+      { name: 'quuxle', ingredients: [] },
+    ];
+    expect(listUsedComponents(createDish({ ingredients: ['zorblat'] }), components)).toEqual(
+      components.slice(0, 2),
+    );
+  });
+
+  it('asks about the whole phrase around a composite food', () => {
+    const facts = analyseDish(createDish({ ingredients: ['tomato', 'kohlrabi sauce'] }), ['en']);
+    expect(listOpenQuestions(facts)).toEqual([{ code: 'composite_food', quote: 'kohlrabi sauce' }]);
+  });
+});
+
+describe('shared fryer', () => {
+  const kitchenRisks = [{ kind: 'shared_fryer' as const, allergenCodes: ['lupin' as const] }];
+
+  it('applies to a fried dish', () => {
+    expect(
+      classifyAllergen(
+        { name: 'Fries', ingredients: ['potato', 'olive oil', 'salt'], kitchenRisks },
+        'lupin',
+      ),
+    ).toBe('possible');
+  });
+
+  it('applies to a dish whose name is not understood', () => {
+    expect(classifyAllergen({ name: 'Zorblat', ingredients: ['potato'], kitchenRisks }, 'lupin')).toBe(
+      'possible',
+    );
+  });
+
+  it('does not apply to a boiled dish', () => {
+    expect(
+      classifyAllergen({ name: 'Boiled potatoes', ingredients: ['potato'], kitchenRisks }, 'lupin'),
+    ).toBe('clear');
+  });
+});

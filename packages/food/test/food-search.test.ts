@@ -1,0 +1,39 @@
+import { describe, expect, it } from 'vitest';
+import { findFoodIds, resolveLanguage, searchFoods } from '../src';
+
+describe('searchFoods', () => {
+  it.each([
+    ['en', 'buckw', 'buckwheat'],
+    ['en', 'Cashews', 'cashew'],
+    ['fr', 'peche', 'peach'],
+    ['ja', 'きうい', 'kiwi'],
+  ])('suggests for %s "%s" first %s', (language, query, expectedId) => {
+    expect(searchFoods(query, language, 5)[0].foodId).toBe(expectedId);
+  });
+
+  it('suggests nothing for a blank query', () => {
+    expect(searchFoods(' ', 'en', 5)).toEqual([]);
+  });
+});
+
+describe('findFoodIds', () => {
+  it('finds a food by a synonym', () => {
+    expect(findFoodIds('Soya', 'en')).toEqual(['soy']);
+  });
+
+  it('finds nothing when only part of the text is a name', () => {
+    expect(findFoodIds('soya zorblat', 'en')).toEqual([]);
+  });
+});
+
+describe('resolveLanguage', () => {
+  it.each([
+    ['pt-BR', 'pt'],
+    ['zh_TW', 'zh-Hant'],
+    ['zh-Hans-HK', 'zh'],
+    ['no', 'nb'],
+    ['sw', undefined],
+  ])('resolves %s to %s', (languageTag, expected) => {
+    expect(resolveLanguage(languageTag)).toBe(expected);
+  });
+});

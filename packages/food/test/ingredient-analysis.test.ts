@@ -1,0 +1,136 @@
+import { describe, expect, it } from 'vitest';
+import { classifyAllergen } from './dish-builders';
+
+type IngredientCase = [language: string, ingredient: string, allergen: string, expected: string];
+
+const CASES_BY_RULE: Record<string, IngredientCase[]> = {
+  'graph relations': [
+    ['en', 'parmesan', 'milk', 'contains'],
+    ['en', 'mayonnaise', 'eggs', 'contains'],
+    ['en', 'chocolate', 'soy', 'possible'],
+    ['en', 'seafood', 'molluscs', 'possible'],
+    ['en', 'bread', 'sesame', 'unknown'],
+    ['en', 'house sauce', 'lupin', 'unknown'],
+    ['en', 'tomato', 'lupin', 'clear'],
+  ],
+  rulings: [
+    ['en', 'pine nuts', 'tree_nuts', 'contains'],
+    ['en', 'coconut', 'tree_nuts', 'clear'],
+    ['en', 'oats', 'gluten', 'contains'],
+    ['en', 'gluten-free rolled oats', 'gluten', 'possible'],
+    ['en', 'red wine vinegar', 'sulphites', 'possible'],
+    ['en', 'refined soybean oil', 'soy', 'possible'],
+  ],
+  'false positives': [
+    ['en', 'nutmeg', 'tree_nuts', 'clear'],
+    ['en', 'eggplant', 'eggs', 'clear'],
+    ['en', 'buckwheat', 'gluten', 'clear'],
+    ['en', 'oyster mushrooms', 'molluscs', 'clear'],
+    ['en', 'cocoa butter', 'milk', 'clear'],
+    ['it', 'noce moscata', 'tree_nuts', 'clear'],
+    ['fr', 'noix de Saint-Jacques', 'tree_nuts', 'clear'],
+    ['vi', 'cà chua', 'fish', 'clear'],
+  ],
+  'inflection, compounds and scripts': [
+    ['ru', 'с креветками', 'crustaceans', 'contains'],
+    ['pl', 'z orzechami włoskimi', 'tree_nuts', 'contains'],
+    ['de', 'Haselnussstückchen', 'tree_nuts', 'contains'],
+    ['fi', 'katkarapuja', 'crustaceans', 'contains'],
+    ['tr', 'FINDIKLI', 'tree_nuts', 'contains'],
+    ['el', 'ΓΑΡΙΔΕΣ', 'crustaceans', 'contains'],
+    ['ar', 'أرز بالسمسم', 'sesame', 'contains'],
+    ['he', 'אורז ושומשום', 'sesame', 'contains'],
+    ['ja', 'ｴﾋﾞとﾄﾏﾄ', 'crustaceans', 'contains'],
+    ['zh', '花生菜', 'peanuts', 'contains'],
+    ['th', 'ข้าวกุ้งสด', 'crustaceans', 'contains'],
+    ['ko', '다진땅콩', 'peanuts', 'contains'],
+    ['es', 'salmon', 'fish', 'contains'],
+  ],
+  'loan words': [
+    ['es', 'pollo tikka masala', 'milk', 'contains'],
+    ['nb', 'okonomiyaki', 'gluten', 'contains'],
+    ['de', 'peanut butter', 'peanuts', 'contains'],
+  ],
+  'unrecognised text': [
+    ['en', 'tomato zorblat', 'fish', 'unknown'],
+    ['de', 'Zorblattomaten', 'fish', 'unknown'],
+    ['de', 'Zorblaterdnüsse', 'peanuts', 'contains'],
+    ['en', 'tomato 🥜', 'peanuts', 'unknown'],
+    ['en', 'tomato 落花生', 'peanuts', 'unknown'],
+    ['en', 'constructor', 'fish', 'unknown'],
+    ['en', 'E9999', 'fish', 'unknown'],
+  ],
+  'overlapping phrases': [['en', 'almond milk chocolate', 'milk', 'possible']],
+  'product words and their sources': [
+    ['en', 'flour', 'gluten', 'contains'],
+    ['en', 'lentil flour', 'gluten', 'clear'],
+    ['it', 'farina di lenticchie', 'gluten', 'clear'],
+    ['it', 'farina e lenticchie', 'gluten', 'contains'],
+    ['en', 'vegetable oil', 'peanuts', 'unknown'],
+    ['en', 'vegetable oil (rapeseed)', 'peanuts', 'clear'],
+    ['en', 'basil oil', 'peanuts', 'unknown'],
+    ['en', 'broad bean pasta', 'gluten', 'unknown'],
+  ],
+  breakdowns: [
+    ['en', 'mayonnaise (rapeseed oil, water, potato starch, salt)', 'eggs', 'clear'],
+    ['en', 'mayonnaise (France)', 'eggs', 'contains'],
+    ['en', 'bread (water, yeast, salt)', 'gluten', 'contains'],
+    ['en', 'stock (chicken stock)', 'celery', 'possible'],
+    ['en', 'stock (chicken, water, onion, salt)', 'celery', 'clear'],
+    ['en', 'peanut sauce (water, sugar, salt)', 'peanuts', 'contains'],
+    ['en', 'egg pasta (wheat flour, water, potato starch, salt)', 'eggs', 'contains'],
+    ['en', 'sauce (tomato, dressing (oil, salt, spices (mustard)), salt)', 'mustard', 'contains'],
+    ['en', 'zorblat (water, pea protein, salt)', 'fish', 'clear'],
+    ['en', 'tomato)) (anchovy', 'fish', 'contains'],
+  ],
+  'precautionary statements': [
+    ['en', 'rice (may contain peanuts, sesame and milk)', 'milk', 'possible'],
+    ['en', 'rice (may contain peanuts), milk', 'milk', 'contains'],
+    ['en', 'rice. May contain peanuts. Contains milk', 'milk', 'contains'],
+    ['en', 'rice, not suitable for a peanut allergy', 'peanuts', 'possible'],
+    ['de', 'Reis, kann Spuren von Sesam enthalten', 'sesame', 'possible'],
+  ],
+  claims: [
+    ['en', 'lactose-free milk', 'milk', 'contains'],
+    ['en', 'gluten-free wheat flour', 'gluten', 'contains'],
+    ['en', 'gluten-free spaghetti', 'gluten', 'possible'],
+    ['en', 'vegan chicken', 'soy', 'possible'],
+    ['en', 'rice without peanuts', 'peanuts', 'clear'],
+    ['en', 'rice without peanuts, milk', 'milk', 'contains'],
+    ['en', 'rice without salt and milk', 'milk', 'possible'],
+    ['en', 'rice with or without cheese', 'milk', 'possible'],
+    ['en', 'rice, not nut-free', 'tree_nuts', 'possible'],
+    ['en', 'rice, without sesame on request', 'sesame', 'possible'],
+    ['en', 'free range eggs', 'eggs', 'contains'],
+    ['en', 'olive oil suitable for bread', 'gluten', 'contains'],
+  ],
+  'product labels': [
+    ['de', 'Sauce (Wasser, Zucker, Aroma, Säuerungsmittel: Citronensäure)', 'celery', 'clear'],
+    ['en', 'sauce (water, sugar, flavouring, citric acid)', 'milk', 'clear'],
+    ['en', 'sauce (water, sugar, spices, citric acid)', 'mustard', 'unknown'],
+    ['en', 'sauce (water, sugar, flavouring)', 'milk', 'unknown'],
+    ['en', 'sauce (water, stock, citric acid)', 'milk', 'unknown'],
+    ['en', 'sauce (water, citric acid, preservative (223))', 'sulphites', 'contains'],
+  ],
+  ellipses: [
+    ['en', 'whole or almond milk', 'milk', 'unknown'],
+    ['en', 'lettuce, tomato, italian', 'mustard', 'unknown'],
+    ['en', 'tomato (italian)', 'mustard', 'clear'],
+  ],
+  codes: [
+    ['en', 'preservative E 220', 'sulphites', 'contains'],
+    ['it', 'pomodoro e 220 g di riso', 'sulphites', 'clear'],
+    ['it', 'pomodoro (1, 7)', 'milk', 'contains'],
+    ['it', 'pomodoro (1, 7)', 'peanuts', 'clear'],
+    ['it', 'pomodoro (1, 27)', 'peanuts', 'unknown'],
+    ['de', 'Tomate (A, C, G)', 'peanuts', 'unknown'],
+    ['it', 'pomodoro (7%)', 'milk', 'clear'],
+    ['ko', '토마토(2.5)', 'milk', 'contains'],
+  ],
+};
+
+describe.each(Object.entries(CASES_BY_RULE))('%s', (_rule, cases) => {
+  it.each(cases)('%s "%s" classifies %s as %s', (language, ingredient, allergen, expected) => {
+    expect(classifyAllergen({ ingredients: [ingredient] }, allergen, language)).toBe(expected);
+  });
+});

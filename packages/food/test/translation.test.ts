@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { LANGUAGE_CODES, type LanguageCode, matchTerms, translateText } from '../src';
+import { PROPERTY_OPTIONS } from './arbitraries';
+import { summariseDish } from './dish-builders';
+
+describe('grammar', () => {
+  it.each([
+    ['it', 'en', 'risotto ai funghi', 'mushroom risotto'],
+    ['it', 'en', 'Rombo al forno con patate', 'Baked turbot with potatoes'],
+    ['es', 'de', 'champiñones empanados', 'panierte Champignons'],
+    ['es', 'en', 'Ensalada de pera y nueces', 'Pear and walnut salad'],
+    ['en', 'de', 'Pumpkin soup with toasted almonds', 'Kürbissuppe mit gerösteten Mandeln'],
+    ['en', 'it', 'smoked aubergines', 'melanzane affumicate'],
+    ['en', 'fr', 'lamb shoulder', "épaule d'agneau"],
+    ['en', 'ru', 'rice with prawns', 'рис с креветками'],
+    ['de', 'en', 'Lachsfilet ohne Dill', 'Salmon fillet without dill'],
+    ['ja', 'en', 'トマトのサラダ', 'Tomato salad'],
+  ])('translates %s to %s: "%s" as "%s"', (from, to, text, expected) => {
+    expect(translateText(text, from, to).text).toBe(expected);
+  });
+});
+
+describe('unknown text', () => {
+  it('keeps an unknown word and marks its range', () => {
+    expect(translateText('riso con Zorblat', 'it', 'en')).toMatchObject({
+      text: 'rice with Zorblat',
+      unknownRanges: [[10, 17]],
+    });
+  });
+
+  it('returns mostly unknown text unchanged, with its recognised foods', () => {
+    const text = 'zorblat quuxle vronk gamberi';
+    expect(translateText(text, 'it', 'en')).toEqual({ text, isOriginal: true, recognisedFoods: ['prawn'] });
+  });
+
+  it('returns text in an unsupported language unchanged', () => {
+    expect(translateText('wali', 'sw', 'en')).toEqual({ text: 'wali', isOriginal: true });
+  });
+});
+
+describe('dish without a name in the target language', () => {
+  it('is romanised when the scripts differ', () => {
+    expect(translateText('もんじゃ焼き', 'ja', 'it').text).toBe('Monjayaki');
+  });
+
+  it('gets a gloss from its graph entry', () => {
+    expect(translateText('もんじゃ焼き', 'ja', 'it').glosses?.[0].description).toContain('cavolo');
+  });
+});
+
+it('aligns each source food with its translation', () => {
+  expect(translateText('zuppa di zucca', 'it', 'en').alignments).toContainEqual([9, 14, 0, 7]);
+});
+
+it('does not join two foods into the name of a third', () => {
+  const { text } = translateText('burro agli anacardi', 'it', 'en');
+  expect(summariseDish({ ingredients: [text] }).contains).toEqual(['tree_nuts', 'milk']);
+});
+
+describe.each(LANGUAGE_CODES)('translation from %s into every language', (from) => {
+  const BASE_FOODS = ['rice', 'carrots', 'chicken', 'potatoes', 'salmon', 'tofu', 'spinach', 'lentils'];
+  const ADDED_FOODS = ['almonds', 'cheese', 'prawns', 'lemon', 'butter', 'garlic', 'squid', 'honey'];
+  const STATEMENTS = [
+    '{base} with {added}',
+    '{base} and {added} without {allergen}',
+    '{base}, {added} (may contain {allergen})',
+  ];
+
+  const sourceTextArbitrary = fc
+    .record({
+      statement: fc.constantFrom(...STATEMENTS),
+      base: fc.constantFrom(...BASE_FOODS),
+      added: fc.constantFrom(...ADDED_FOODS),
+      allergen: fc.constantFrom(
+        'gluten',
+        'peanuts',
+        'hazelnuts',
+        'eggs',
+        'sesame',
+        'celery',
+        'mustard',
+        'lupin',
+        'sulphites',
+      ),
+    })
+    .map((values) => values.statement.replace(/\{(\w+)\}/g, (_, name) => values[name]))
+    .map((englishText) => translateText(englishText, 'en', from).text);
+
+  function assertForEveryTarget(
+    textArbitrary: fc.Arbitrary<string>,
+    extractValue: (text: string, language: LanguageCode) => unknown,
+  ) {
+    const property = fc.property(fc.noBias(textArbitrary), (text) => {
+      for (const to of LANGUAGE_CODES) {
+        const translatedText = translateText(text, from, to).text;
+        expect(extractValue(translatedText, to), `${to}: ${translatedText}`).toEqual(
+          extractValue(text, from),
+        );
+      }
+    });
+    fc.assert(property, { seed: PROPERTY_OPTIONS.seed + LANGUAGE_CODES.indexOf(from), numRuns: 12 });
+  }
+
+  it('keeps the allergens that are named, denied and possible', () => {
+    assertForEveryTarget(sourceTextArbitrary, (text, language) => {
+      const { contains, possible } = summariseDish({ ingredients: [text] }, language);
+      return { contains, possible };
+    });
+  });
+
+  it('keeps the number of foods', () => {
+    assertForEveryTarget(
+      sourceTextArbitrary,
+      (text, language) => matchTerms(text, language).filter(({ foods }) => foods.length > 0).length,
+    );
+  });
+
+  it('keeps every number', () => {
+    const textArbitrary = fc
+      .tuple(fc.nat(99), sourceTextArbitrary, fc.nat(999))
+      .map(([count, text, weight]) => `${count} ${text}, ${weight}g`);
+    assertForEveryTarget(textArbitrary, (text) => text.match(/\d+/g)?.sort());
+  });
+});
