@@ -17,7 +17,5 @@ buildSync({
   ],
   platform: 'node',
   target: 'node20',
-  sourcemap: true,
-  sourcesContent: false,
   logLevel: 'info',
 });

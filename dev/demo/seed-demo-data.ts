@@ -9,7 +9,7 @@ import { seedRestaurant } from './seed-restaurant';
 export const DEMO_RESTAURANTS = [SOLE, TAPAS, SAKURA];
 
 /** Loads the demo restaurants and accounts, unless the database already has a restaurant. */
-export async function seedDemoData(server: LocalServer): Promise<void> {
+export async function seedDemoData(server: Pick<LocalServer, 'context'>): Promise<void> {
   if ((await server.context.database.$count(restaurants)) > 0) return;
   for (const restaurant of DEMO_RESTAURANTS) {
     const restaurantId = await seedRestaurant(server.context, restaurant);

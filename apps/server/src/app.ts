@@ -1,5 +1,4 @@
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyBaseLogger } from 'fastify';
 import {
@@ -17,7 +16,9 @@ import type { ServerContext } from './context';
 import type { AppInstance } from './http/app-instance';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerInputGuard } from './http/input-guard';
+import { registerJsonBodyParser } from './http/json-body';
 import { RequestLogController } from './http/request-log';
+import { registerSecurityHeaders } from './http/security-headers';
 import { registerMenuRoutes } from './menus/routes';
 import { registerOcrRoutes } from './ocr/routes';
 import { registerRequestMetrics } from './operation/metrics';
@@ -51,8 +52,8 @@ export async function buildServer(context: ServerContext, options: ServerOptions
   await options.registerPlugins?.(app);
   registerRequestMetrics(app, context.metrics);
   registerInputGuard(app);
-  // Pages load no subresources, and upgrading would break form posts to an http:// PUBLIC_URL.
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  registerSecurityHeaders(app);
+  registerJsonBodyParser(app);
   await app.register(formBody);
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Allergy Dietary Menu Assistant API', version: '1' } },

@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
 /** The messages of query errors quote parameters and row values, which may be diet data or tokens. */
@@ -22,6 +22,9 @@ function serialiseError(error: unknown): object {
   };
 }
 
-export function createLogger(level: Settings['LOG_LEVEL'], destination?: DestinationStream): Logger {
+export function createLogger(
+  level: Settings['LOG_LEVEL'],
+  destination: DestinationStream = pino.destination({ sync: false }),
+): Logger {
   return pino({ level, serializers: { err: serialiseError } }, destination);
 }

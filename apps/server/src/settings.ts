@@ -20,7 +20,7 @@ const settingsSchema = z.object({
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
-  MENU_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(128),
+  MENU_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(64),
   OCR_PROCESS_COUNT: z.coerce.number().int().min(1).default(1),
   OCR_QUEUE_LENGTH: z.coerce.number().int().min(1).default(8),
   ...appLinkSettingsShape,

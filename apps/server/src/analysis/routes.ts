@@ -12,6 +12,7 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
 import type { AppInstance } from '../http/app-instance';
 import type { RateLimit } from '../rate-limits/rate-limit';
+import { createAnalysisQueue } from './analysis-queue';
 import { describeReason } from './describe-reason';
 import { resolveDietItems } from './resolve-diet-items';
 
@@ -20,6 +21,7 @@ export const ANALYSIS_RATE_LIMIT: RateLimit = { name: 'analysis', maxAttempts: 6
 
 export function registerAnalysisRoutes(app: AppInstance, { models }: ServerContext): void {
   const config = { access: 'public', rateLimit: ANALYSIS_RATE_LIMIT } as const;
+  const enqueueAnalysis = createAnalysisQueue();
 
   app.post(
     '/analyse',
@@ -31,17 +33,18 @@ export function registerAnalysisRoutes(app: AppInstance, { models }: ServerConte
         response: { 200: analyseResponseSchema },
       },
     },
-    ({ body: { dish, language, items } }) => {
-      const facts = models.analyseDish(dish, [language]);
-      const texts = [dish.section, dish.name, dish.description, ...dish.ingredients];
-      const verdict = computeVerdict(facts, resolveDietItems(items, language), { texts });
-      return {
-        status: verdict.status,
-        reasons: [...new Set(verdict.reasons.map((reason) => describeReason(reason, items)))],
-        matched: [...new Set(verdict.matchedItemIds)],
-        facts,
-      };
-    },
+    ({ body: { dish, language, items } }) =>
+      enqueueAnalysis(() => {
+        const facts = models.analyseDish(dish, [language]);
+        const texts = [dish.section, dish.name, dish.description, ...dish.ingredients];
+        const verdict = computeVerdict(facts, resolveDietItems(items, language), { texts });
+        return {
+          status: verdict.status,
+          reasons: [...new Set(verdict.reasons.map((reason) => describeReason(reason, items)))],
+          matched: [...new Set(verdict.matchedItemIds)],
+          facts,
+        };
+      }),
   );
 
   app.post(
@@ -54,17 +57,18 @@ export function registerAnalysisRoutes(app: AppInstance, { models }: ServerConte
         response: { 200: detectLanguageResponseSchema },
       },
     },
-    ({ body: { text, fallbackLanguage } }) => {
-      const language = models.detectLanguage(text, fallbackLanguage);
-      if (language === undefined) {
-        throw new ApiError(
-          422,
-          'language_not_detected',
-          'text is inconclusive and fallbackLanguage is absent',
-        );
-      }
-      return { language };
-    },
+    ({ body: { text, fallbackLanguage } }) =>
+      enqueueAnalysis(() => {
+        const language = models.detectLanguage(text, fallbackLanguage);
+        if (language === undefined) {
+          throw new ApiError(
+            422,
+            'language_not_detected',
+            'text is inconclusive and fallbackLanguage is absent',
+          );
+        }
+        return { language };
+      }),
   );
 
   app.post(
@@ -77,9 +81,10 @@ export function registerAnalysisRoutes(app: AppInstance, { models }: ServerConte
         response: { 200: translateResponseSchema },
       },
     },
-    ({ body: { from, to, ...dish } }) => {
-      const translation = translateDish(dish, (text) => translateText(text, from, to));
-      return { name: translation.name.text, description: translation.description.text, translation };
-    },
+    ({ body: { from, to, ...dish } }) =>
+      enqueueAnalysis(() => {
+        const translation = translateDish(dish, (text) => translateText(text, from, to));
+        return { name: translation.name.text, description: translation.description.text, translation };
+      }),
   );
 }

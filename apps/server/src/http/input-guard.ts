@@ -2,6 +2,8 @@ import { ApiError } from './api-error';
 import type { AppInstance } from './app-instance';
 
 const MAX_NESTING_DEPTH = 16;
+/** Schema validation builds an issue for every invalid value, so their number is limited first. */
+const MAX_VALUE_COUNT = 500_000;
 
 /** PostgreSQL rejects U+0000 in text and jsonb, and unpaired surrogates in jsonb. */
 function assertStorableText(text: string): void {
@@ -10,9 +12,10 @@ function assertStorableText(text: string): void {
   }
 }
 
-function assertStorableValue(value: unknown, depth: number): void {
-  if (typeof value === 'string') return assertStorableText(value);
-  if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return;
+/** Checks `value` and its descendants, and returns their number. */
+function checkValue(value: unknown, depth: number): number {
+  if (typeof value === 'string') assertStorableText(value);
+  if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return 1;
   if (depth > MAX_NESTING_DEPTH) {
     throw new ApiError(
       400,
@@ -21,13 +24,20 @@ function assertStorableValue(value: unknown, depth: number): void {
     );
   }
   if (!Array.isArray(value)) Object.keys(value).forEach(assertStorableText);
-  for (const child of Object.values(value)) assertStorableValue(child, depth + 1);
+  let valueCount = 1;
+  for (const child of Object.values(value)) {
+    valueCount += checkValue(child, depth + 1);
+    if (valueCount > MAX_VALUE_COUNT) {
+      throw new ApiError(413, 'payload_too_large', `JSON must not have more than ${MAX_VALUE_COUNT} values`);
+    }
+  }
+  return valueCount;
 }
 
-/** Rejects, on every route, the input that a route's own schema would pass on to fail in the database. */
+/** Applies, on every route and before its own schema, the limits that all input shares. */
 export function registerInputGuard(app: AppInstance): void {
   app.addHook('preValidation', (request, _reply, done) => {
-    assertStorableValue([request.params, request.query, request.body], 0);
+    checkValue([request.params, request.query, request.body], 0);
     done();
   });
 }

@@ -5,7 +5,13 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import { buildMenuResponse, RESPONSE_FORMAT_VERSION } from './build-menu-response';
-import { findPublishedMenu, findStoredResponse, storeResponse, type MenuMetadata } from './queries';
+import {
+  findPublishedMenu,
+  findStoredResponse,
+  storeResponse,
+  type MenuMetadata,
+  type StoredResponseKey,
+} from './queries';
 
 const MAX_CONCURRENT_BUILDS = 4;
 const ENTRY_OVERHEAD_BYTES = 1024;
@@ -23,6 +29,26 @@ export interface SerialisedMenu {
   /** A hash of the uncompressed body, without quotes. */
   etag: string;
   body: Buffer;
+}
+
+function buildCacheKey(
+  analyserVersion: string,
+  { metadata, language }: Omit<MenuVariant, 'encoding'>,
+): string {
+  const metadataValues = Object.values({ ...metadata, publishedAt: metadata.publishedAt.getTime() });
+  // No stored text contains the separator.
+  return [RESPONSE_FORMAT_VERSION, analyserVersion, language, ...metadataValues].join('\0');
+}
+
+export function buildStoredResponseKey(
+  analyserVersion: string,
+  variant: Omit<MenuVariant, 'encoding'>,
+): StoredResponseKey {
+  return {
+    menuId: variant.metadata.menuId,
+    language: variant.language ?? '',
+    cacheKey: hash('sha256', buildCacheKey(analyserVersion, variant)),
+  };
 }
 
 /**
@@ -45,11 +71,9 @@ export class MenuResponseCache {
 
   /** Resolves to undefined if the menu was deleted after its metadata was read. */
   getResponse(variant: MenuVariant): Promise<SerialisedMenu | undefined> {
-    return this.entries.fetch(variant.encoding + this.buildCacheKey(variant), { context: variant });
-  }
-
-  private buildCacheKey({ metadata, language }: MenuVariant): string {
-    return JSON.stringify([RESPONSE_FORMAT_VERSION, this.context.models.version, language, metadata]);
+    return this.entries.fetch(variant.encoding + buildCacheKey(this.context.models.version, variant), {
+      context: variant,
+    });
   }
 
   private async loadVariant(variant: MenuVariant): Promise<SerialisedMenu | undefined> {
@@ -59,12 +83,8 @@ export class MenuResponseCache {
   }
 
   private async loadCompressedMenu(variant: MenuVariant): Promise<SerialisedMenu | undefined> {
-    const { database, logger } = this.context;
-    const rowKey = {
-      menuId: variant.metadata.menuId,
-      language: variant.language ?? '',
-      cacheKey: hash('sha256', this.buildCacheKey(variant)),
-    };
+    const { database, logger, models } = this.context;
+    const rowKey = buildStoredResponseKey(models.version, variant);
     const storedResponse = await findStoredResponse(database, rowKey);
     if (storedResponse) return { etag: storedResponse.etag, body: storedResponse.gzipBody };
 

@@ -22,6 +22,7 @@ export interface PublishedMenu extends MenuMetadata {
 }
 
 export type StoredMenuResponse = typeof menuResponses.$inferSelect;
+export type StoredResponseKey = Pick<StoredMenuResponse, 'menuId' | 'language' | 'cacheKey'>;
 
 /** Prepared, because it runs for every menu request. Suspended restaurants have no row. */
 export function prepareMenuMetadataQuery(
@@ -69,7 +70,7 @@ export async function findPublishedMenu(
 
 export async function findStoredResponse(
   database: Database,
-  { menuId, language, cacheKey }: Pick<StoredMenuResponse, 'menuId' | 'language' | 'cacheKey'>,
+  { menuId, language, cacheKey }: StoredResponseKey,
 ): Promise<Pick<StoredMenuResponse, 'etag' | 'gzipBody'> | undefined> {
   const [response] = await database
     .select({ etag: menuResponses.etag, gzipBody: menuResponses.gzipBody })

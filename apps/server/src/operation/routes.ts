@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { ApiError } from '../http/api-error';
 import type { AppInstance } from '../http/app-instance';
 
 const probeOptions = {
@@ -12,7 +13,9 @@ export function registerOperationRoutes(app: AppInstance, { database }: ServerCo
   app.get('/health/live', probeOptions, () => ({ status: 'ok' }) as const);
 
   app.get('/health', probeOptions, async () => {
-    await database.execute(sql`SELECT 1`);
+    await database.execute(sql`SELECT 1`).catch((cause: unknown) => {
+      throw new ApiError(503, 'service_unavailable', 'The database is unavailable', { cause });
+    });
     return { status: 'ok' } as const;
   });
 

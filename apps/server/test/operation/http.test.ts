@@ -67,6 +67,13 @@ test('a body past the size limit answers 413 with the limit', async () => {
   });
 });
 
+test('an empty JSON body is validated as an absent body', async () => {
+  const { body } = await sendRequest(server, 'POST', '/translate', {
+    headers: { 'content-type': 'application/json' },
+  });
+  expect(body.message).toContain('expected object');
+});
+
 test('a malformed URL answers 400 with an error code', async () => {
   const response = await sendRequest(server, 'GET', '/menus/by-code/%E0%A4');
   expect(response).toMatchObject({ status: 400, body: { code: 'invalid_request' } });
