@@ -70,7 +70,6 @@ export function DishForm({ dishId, section, onClose, onDirtyChange }: DishFormPr
       />
       <Row gap="md" isWrapping style={styles.fieldRow}>
         <View style={styles.sectionField}>
-          {' '}
           <FormField
             control={control}
             name="section"
@@ -80,7 +79,6 @@ export function DishForm({ dishId, section, onClose, onDirtyChange }: DishFormPr
           />
         </View>
         <View style={styles.priceField}>
-          {' '}
           <FormField
             control={control}
             name="price"
