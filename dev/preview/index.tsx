@@ -19,6 +19,8 @@ const services = createBrowserServices(
 // react-native-web takes the layout direction from a `dir` prop, which React Native's types lack.
 const rootProps = { dir: services.localization.isRightToLeft ? 'rtl' : 'ltr', style: { flex: 1 } };
 
+document.dir = rootProps.dir; // Modals render outside the root view.
+
 function Preview(): ReactElement {
   return (
     <View {...rootProps}>

@@ -52,11 +52,7 @@ export function AppNavigator(): ReactElement {
         <Stack.Screen name="Scanner" component={ScannerScreen} options={{ title: t('home:scanMenu') }} />
         <Stack.Screen name="Menu" component={MenuScreen} options={{ title: t('menu:title') }} />
         <Stack.Screen name="DishDetail" component={DishDetailScreen} options={{ title: '' }} />
-        <Stack.Screen
-          name="StaffQuestion"
-          component={StaffQuestionScreen}
-          options={{ title: t('menu:questions.title') }}
-        />
+        <Stack.Screen name="StaffQuestion" component={StaffQuestionScreen} options={{ title: '' }} />
         <Stack.Screen name="WaiterCard" component={WaiterCardScreen} options={{ title: t('waiter:title') }} />
         <Stack.Screen
           name="EmergencyCard"

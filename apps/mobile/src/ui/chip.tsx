@@ -29,20 +29,29 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 interface ChipProps {
   label: string;
   onPress: PressHandler;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   role?: 'button' | 'checkbox' | 'radio';
   isChecked?: boolean;
   icon?: IconComponent;
 }
 
 /** A compact control. Its outline is smaller than its target. */
-export function Chip({ label, onPress, role = 'button', isChecked, icon }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  role = 'button',
+  isChecked,
+  icon,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isChecked ? 'onPrimary' : 'primary';
   const visibleIcon = isChecked && role === 'checkbox' ? Check : icon;
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isChecked}
       onPress={onPress}
       style={styles.target}

@@ -52,7 +52,7 @@ export function Sheet({ title, isVisible, onClose, children, footer }: SheetProp
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -108,6 +108,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   scrollView: { flexGrow: 0 },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.rule },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm },
   title: { flex: 1, paddingHorizontal: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.page, paddingBottom: SPACING.lg },

@@ -7,6 +7,7 @@ import {
   createJsonResponse,
   createTestDevice,
   launchApp,
+  navigateBack,
   pressButton,
   pressControl,
   renderApp,

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { cleanupAsync, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/app';
-import { listAccessibilityViolations } from './accessibility';
+import { listScreenViolations } from './screen-violations';
 import { setCameraPermission } from './platform-events';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './test-device';
 
@@ -58,13 +58,13 @@ beforeEach(() => {
   });
 });
 
-// Every test also checks that the app contacted no other host, and that its last screen is accessible.
+// Every test also checks that the app contacted no other host, and that its last screen has no violations.
 afterEach(async () => {
-  const accessibilityViolations = isAppRunning ? listAccessibilityViolations() : [];
+  const screenViolations = isAppRunning ? listScreenViolations() : [];
   const requests = [...launchedDevices].flatMap((device) => device.network.requests);
   await closeApp();
   launchedDevices.clear();
   expect(recordGlobalRequest).not.toHaveBeenCalled();
   expect(requests.filter(({ path }) => !path.startsWith('/'))).toEqual([]);
-  expect(accessibilityViolations).toEqual([]);
+  expect(screenViolations).toEqual([]);
 });

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listScreenViolations } from './screen-violations';
 import type { TestDevice } from './test-device';
 
-/** Waits for an enabled control with this role and accessible name, and presses it. */
+/** Waits for an enabled control with this role and accessible name, checks the screen, and presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name, disabled: false });
+  expect(listScreenViolations()).toEqual([]);
   await act(async () => fireEvent.press(control));
 }
 

@@ -47,10 +47,12 @@ export function IngredientList({ dish, reasons, sourceLanguage }: IngredientList
 const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
-    gap: SPACING.lg,
+    flexWrap: 'wrap',
+    columnGap: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  cell: { flex: 1 },
+  // On a narrow screen the original wraps below its translation.
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 }));

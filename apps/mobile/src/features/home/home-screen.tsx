@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
-import { Button, Column, Divider, ListRow, Row, Screen, Text } from '../../ui';
+import { Button, Column, Divider, IconButton, ListRow, Row, Screen, Text } from '../../ui';
 import { ProfileSyncNotice } from '../accounts/entry-points';
 import { PaperMenuButton } from '../paper-menu/entry-points';
 import { PartyChips } from '../profile/party-chips';
@@ -32,8 +32,7 @@ export function HomeScreen(): ReactElement {
           <Text role="heading" variant="display" color="primary" style={styles.title}>
             {t('title')}
           </Text>
-          <Button
-            variant="plain"
+          <IconButton
             icon={CircleUserRound}
             label={t('profile:title')}
             onPress={() => navigation.navigate('Profile')}

@@ -1,5 +1,3 @@
-import Languages from 'lucide-react-native/icons/languages';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -100,7 +98,7 @@ export function MenuHeader({
           {context && (
             <Chip
               role="checkbox"
-              icon={EyeOff}
+
               label={t('hideRed')}
               isChecked={statusFilter === 'notRed'}
               onPress={() =>
@@ -111,7 +109,7 @@ export function MenuHeader({
           {menu.translationLanguage !== null && (
             <Chip
               role="checkbox"
-              icon={Languages}
+
               label={t('originalText')}
               isChecked={isOriginalShown}
               onPress={() => onChangeViewOptions({ isOriginalShown: !isOriginalShown })}

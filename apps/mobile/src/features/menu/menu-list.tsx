@@ -24,8 +24,6 @@ import { SectionPicker } from './section-picker';
 import { WorsenedDishesBanner } from './worsened-dishes-banner';
 
 const NO_FILTERS = { statusFilter: 'all', searchQuery: '' } as const;
-/** Filtering must not scroll the search field out of view. */
-const SCROLL_ANCHORING = { disabled: true };
 
 const getRowKey = (row: MenuRowData): string => row.key;
 const getRowType = (row: MenuRowData): string => row.type;
@@ -60,6 +58,8 @@ export function MenuList({
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<MenuRowData>>(null);
   const [viewOptions, setViewOptions] = useState<ViewOptions>({ ...NO_FILTERS, isOriginalShown: false });
+  // Anchoring corrects estimated row heights after a jump. While filtering, it would scroll the header away.
+  const [isScrollAnchored, setIsScrollAnchored] = useState(false);
   const context = useRatingContext(menu);
   const dishRows = useMemo(
     () =>
@@ -73,8 +73,6 @@ export function MenuList({
   );
   const rows = useVisibleRows(dishRows, viewOptions);
 
-  const changeViewOptions = (changes: Partial<ViewOptions>): void =>
-    setViewOptions((current) => ({ ...current, ...changes }));
   const openDish = useCallback(
     (dishId: string) => navigation.navigate('DishDetail', { menuId: menu.id, dishId }),
     [menu.id, navigation],
@@ -96,10 +94,14 @@ export function MenuList({
     [context, openDish, viewOptions.isOriginalShown],
   );
 
-  async function scrollToRow(index: number): Promise<void> {
-    // The first scroll uses estimated row heights, and the second the measured ones.
-    await listRef.current?.scrollToIndex({ index });
-    await listRef.current?.scrollToIndex({ index });
+  function changeViewOptions(changes: Partial<ViewOptions>): void {
+    setIsScrollAnchored(false);
+    setViewOptions((current) => ({ ...current, ...changes }));
+  }
+
+  function scrollToRow(index: number): void {
+    setIsScrollAnchored(true);
+    void listRef.current?.scrollToIndex({ index });
   }
 
   return (
@@ -108,13 +110,13 @@ export function MenuList({
       footer={
         <>
           {context && <WorsenedDishesBanner dishes={menu.dishes} context={context} />}
-          <Row isWrapping>
-            <SectionPicker rows={rows} onSelect={(index) => void scrollToRow(index)} style={styles.action} />
+          <Row style={styles.actions}>
+            <SectionPicker rows={rows} onSelect={scrollToRow} />
             <Button
               icon={ConciergeBell}
               label={t('waiter:title')}
               onPress={() => navigation.navigate('WaiterCard', { language: menu.restaurant.menuLanguage })}
-              style={styles.action}
+              style={styles.mainAction}
             />
           </Row>
         </>
@@ -126,7 +128,7 @@ export function MenuList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={{ disabled: !isScrollAnchored }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
@@ -157,5 +159,6 @@ export function MenuList({
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.page, paddingTop: SPACING.md },
-  action: { flexGrow: 1, alignSelf: 'stretch' },
+  actions: { flexWrap: 'wrap', alignItems: 'stretch' },
+  mainAction: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,17 +1,15 @@
-import List from 'lucide-react-native/icons/list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Button, ListRow, Sheet } from '../../ui';
 import type { MenuRowData } from './menu-rows';
 
 interface SectionPickerProps {
   rows: readonly MenuRowData[];
   onSelect: (rowIndex: number) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SectionPicker({ rows, onSelect, style }: SectionPickerProps): ReactElement | null {
+export function SectionPicker({ rows, onSelect }: SectionPickerProps): ReactElement | null {
   const { t } = useTranslation('menu');
   const [isOpen, setIsOpen] = useState(false);
   const headings = rows.filter((row) => row.type === 'heading');
@@ -26,10 +24,9 @@ export function SectionPicker({ rows, onSelect, style }: SectionPickerProps): Re
     <>
       <Button
         variant="secondary"
-        icon={List}
+
         label={t('sections')}
         onPress={() => setIsOpen(true)}
-        style={style}
       />
       {isOpen && (
         <Sheet title={t('sections')} isVisible onClose={() => setIsOpen(false)}>

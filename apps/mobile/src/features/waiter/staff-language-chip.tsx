@@ -19,7 +19,8 @@ export function StaffLanguageChip({ language, onChange }: StaffLanguageChipProps
     <>
       <Chip
         icon={ChevronDown}
-        label={`${t('language')}: ${getLanguageName(language)}`}
+        label={getLanguageName(language)}
+        accessibilityLabel={`${t('language')}: ${getLanguageName(language)}`}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

@@ -22,8 +22,18 @@ function listControlViolations({ type, props }) {
 }
 
 /** Lists the visible controls that lack a role, a label or a 44 pt target. */
-export function listAccessibilityViolations() {
+function listAccessibilityViolations() {
   return screen.UNSAFE_root.findAll(isControl)
     .filter((element) => !isHiddenFromAccessibility(element))
     .flatMap(listControlViolations);
+}
+
+/** Text outside a `Text` is an error on a phone, but not in the test renderer or the preview. */
+function listRawTextViolations(node) {
+  if (typeof node === 'string') return [`"${node}" is outside a Text`];
+  return node?.type === 'Text' ? [] : (node?.children ?? []).flatMap(listRawTextViolations);
+}
+
+export function listScreenViolations() {
+  return [...listAccessibilityViolations(), ...[screen.toJSON()].flat().flatMap(listRawTextViolations)];
 }
