@@ -6,7 +6,7 @@ const OUTPUT_DIRECTORY = 'dist';
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['src/main.ts', 'src/ocr-worker.ts', 'src/commands/*.ts'],
+  entryPoints: ['src/main.ts', 'src/*-worker.ts', 'src/commands/*.ts'],
   outbase: 'src',
   outdir: OUTPUT_DIRECTORY,
   // Workspace packages are TypeScript source and so are bundled. Installed packages load from node_modules.

@@ -9,14 +9,17 @@ import {
 } from '../../apps/server/src/context';
 import type { AppInstance } from '../../apps/server/src/http/app-instance';
 import { parseSettings, type Environment } from '../../apps/server/src/settings';
+import type { WorkerScript } from '../../apps/server/src/worker-process';
 import { startWorkers } from '../../apps/server/src/workers';
 import { startAccountStandIns, type AccountStandIns } from '../accounts/stand-ins';
 
-/** Runs the OCR process from its TypeScript source, so that no build is needed. */
-const SOURCE_OCR_WORKER = {
-  path: path.join(__dirname, '../../apps/server/src/ocr-worker.ts'),
-  nodeArguments: ['--require', require.resolve('tsx/cjs')],
-};
+/** Runs a worker from its TypeScript source, so that no build is needed. */
+function locateSourceWorker(name: string): WorkerScript {
+  return {
+    path: path.join(__dirname, `../../apps/server/src/${name}.ts`),
+    nodeArguments: ['--require', require.resolve('tsx/cjs')],
+  };
+}
 
 export interface LocalServerOptions extends ServerOptions {
   /** A migrated database. */
@@ -50,7 +53,11 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     PORT: port,
     DATABASE_URL: options.databaseUrl,
   });
-  const context = await createContext(settings, { ocrWorkerScript: SOURCE_OCR_WORKER, ...options.overrides });
+  const context = await createContext(settings, {
+    ocrWorkerScript: locateSourceWorker('ocr-worker'),
+    importWorkerScript: locateSourceWorker('import-worker'),
+    ...options.overrides,
+  });
   const workers = await startWorkers(context);
   const app = await buildServer(context, options);
 

@@ -48,6 +48,10 @@ export async function buildServer(context: ServerContext, options: ServerOptions
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
+  // Otherwise a connection that is busy when the server closes stays open for the whole keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
   await options.registerPlugins?.(app);
   registerRequestMetrics(app, context.metrics);

@@ -5,9 +5,9 @@ import { createAccountDependencies, type AccountDependencies } from './accounts/
 import { systemClock, type Clock } from './clock';
 import { createDatabase, type Database } from './database/database';
 import { createLogger } from './logger';
-import { BUNDLED_OCR_WORKER, type OcrWorkerScript } from './ocr/ocr-pool';
 import { createMetricsRegistry } from './operation/metrics';
 import type { Settings } from './settings';
+import { locateBundledWorker, type WorkerScript } from './worker-process';
 
 export interface CoreDependencies {
   settings: Settings;
@@ -16,7 +16,8 @@ export interface CoreDependencies {
   database: Database;
   metrics: Registry;
   models: Models;
-  ocrWorkerScript: OcrWorkerScript;
+  ocrWorkerScript: WorkerScript;
+  importWorkerScript: WorkerScript;
 }
 
 export type ServerContext = CoreDependencies & AccountDependencies;
@@ -36,7 +37,8 @@ export async function createContext(
     database,
     metrics: createMetricsRegistry(database),
     models: overrides.models ?? (await loadModels()),
-    ocrWorkerScript: BUNDLED_OCR_WORKER,
+    ocrWorkerScript: locateBundledWorker('ocr-worker'),
+    importWorkerScript: locateBundledWorker('import-worker'),
   };
   return { ...core, ...(await createAccountDependencies(core)), ...overrides };
 }

@@ -1,4 +1,4 @@
-import { constants, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import type { OcrLanguage } from '@menu/contract';
 import sharp from 'sharp';
 import workerpool from 'workerpool';
@@ -6,8 +6,12 @@ import type { OcrOutcome } from './ocr/ocr-pool';
 import { PhotoError } from './ocr/photo-error';
 import { recognisePhoto } from './ocr/recognise-photo';
 
-// The entry point of an OCR process. The lowest priority leaves the CPU to the API whenever it has work.
-setPriority(constants.priority.PRIORITY_LOW);
+// The entry point of an OCR process.
+
+/** Below the API's priority, but not the lowest, at which photos time out on a busy machine. */
+const NICE_VALUE = 5;
+
+setPriority(Math.max(getPriority(), NICE_VALUE));
 sharp.concurrency(1);
 // The cache would retain decoded photos.
 sharp.cache(false);

@@ -5,6 +5,8 @@ import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Bounds the wait for an unreachable database, and the time for which a stalled replica can hold a lock. */
+const STALL_TIMEOUT_MS = 60_000;
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -19,6 +21,8 @@ export function createDatabase(
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: STALL_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: STALL_TIMEOUT_MS,
     keepAlive: true,
   });
   // An 'error' event without a listener ends the process. A lost connection emits one on its client, and,

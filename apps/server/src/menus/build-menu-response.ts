@@ -1,13 +1,14 @@
 import { translateDish, type MenuDish, type MenuResponse } from '@menu/contract';
 import type { Models } from '@menu/models';
 import { mapInTimeSlices } from '../analysis/map-in-time-slices';
+import { translateReward } from '../restaurants/translate-reward';
 import { createDishAnalyser } from './analyse-published-dish';
 import { detectMenuLanguage } from './detect-menu-language';
 import { createMenuTranslator } from './menu-translator';
 import type { PublishedMenu } from './queries';
 
 /** Part of the cache key. Increase it when the same menu and models must produce a different response. */
-export const RESPONSE_FORMAT_VERSION = 1;
+export const RESPONSE_FORMAT_VERSION = 2;
 
 export async function buildMenuResponse(
   models: Models,
@@ -50,7 +51,8 @@ export async function buildMenuResponse(
       menuLanguage,
       stampsForReward: menu.stampsForReward,
       rewardText: menu.rewardText,
-      rewardTranslation: translateField?.(menu.rewardText),
+      rewardTranslation:
+        language === undefined ? undefined : translateReward(menu.rewardText, menuLanguage, language),
     },
     dishes,
   };

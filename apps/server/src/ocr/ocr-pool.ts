@@ -1,26 +1,15 @@
-import path from 'node:path';
 import type { OcrLanguage, OcrLine } from '@menu/contract';
 import pLimit, { type LimitFunction } from 'p-limit';
-import workerpool, { type Pool } from 'workerpool';
+import type { Pool } from 'workerpool';
 import { ApiError } from '../http/api-error';
 import type { Settings } from '../settings';
+import { createProcessPool, type WorkerScript } from '../worker-process';
 import type { PhotoErrorCode } from './photo-error';
 
 const PHOTO_TIMEOUT_MS = 60_000;
 const RETRY_AFTER_SECONDS = 5;
 
 export type OcrOutcome = { lines: OcrLine[] } | { errorCode: PhotoErrorCode; message: string };
-
-export interface OcrWorkerScript {
-  path: string;
-  nodeArguments: string[];
-}
-
-/** `npm run build` writes the worker's bundle beside the server's. */
-export const BUNDLED_OCR_WORKER: OcrWorkerScript = {
-  path: path.join(__dirname, 'ocr-worker.js'),
-  nodeArguments: [],
-};
 
 function createUnavailableError(message: string, cause?: unknown): ApiError {
   return new ApiError(503, 'ocr_unavailable', message, { retryAfterSeconds: RETRY_AFTER_SECONDS, cause });
@@ -33,15 +22,10 @@ export class OcrPool {
 
   constructor(
     private readonly settings: Pick<Settings, 'OCR_PROCESS_COUNT' | 'OCR_QUEUE_LENGTH'>,
-    script: OcrWorkerScript,
+    script: WorkerScript,
   ) {
     this.enqueueTask = pLimit(settings.OCR_PROCESS_COUNT);
-    this.processes = workerpool.pool(script.path, {
-      workerType: 'process',
-      maxWorkers: settings.OCR_PROCESS_COUNT,
-      // A process that decodes untrusted images does not inherit the server's secrets.
-      forkOpts: { execArgv: script.nodeArguments, serialization: 'advanced', env: {} },
-    });
+    this.processes = createProcessPool(script, settings.OCR_PROCESS_COUNT);
   }
 
   /**
