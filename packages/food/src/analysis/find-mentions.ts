@@ -123,7 +123,7 @@ function collectPhraseMentions(phrases: readonly Phrase[], isOnLabel: boolean, c
     }
     collectFoodMentions(phrase, isOnLabel, context);
     if (phrase.children.length > 0)
-      collectPhraseMentions(phrase.children, isOnLabel || hasProductLabel(phrase), context);
+      collectPhraseMentions(phrase.children, isOnLabel || hasProductLabel(phrase, context.text), context);
   });
 }
 

@@ -14,9 +14,12 @@ export function hasAdditive(foodIds: readonly string[]): boolean {
   return foodIds.some((foodId) => isKindOf(foodId, 'additive') && !getComposition(foodId).isComposite);
 }
 
-/** Whether the phrase's brackets hold a manufacturer's ingredient list. */
-export function hasProductLabel(phrase: Phrase): boolean {
-  return phrase.children.length > 0 && hasAdditive(findBreakdownIds(phrase) ?? []);
+/** Whether the phrase's brackets hold a manufacturer's ingredient list: one with an additive or a percentage. */
+export function hasProductLabel(phrase: Phrase, text: string): boolean {
+  const breakdownIds = findBreakdownIds(phrase);
+  const hasPercentage = ({ terms }: Phrase): boolean =>
+    terms.some(({ term }) => /[%％]/.test(text.charAt(term.end - 1)));
+  return breakdownIds !== undefined && (hasAdditive(breakdownIds) || phrase.children.some(hasPercentage));
 }
 
 /** A class name ("flavouring", "starch", "extract") or a single ingredient, as opposed to a recipe ("stock"). */
@@ -35,12 +38,20 @@ export function applyLabellingLaw(
   composition: Composition,
   language: LanguageCode,
 ): Composition {
-  if (!composition.unverified || !isLabelTerm(foodId)) return composition;
+  const { unverified, unspecified, isComposite } = composition;
+  if (!unverified || !isLabelTerm(foodId)) return composition;
   // English, Spanish and Portuguese labels are also written outside Europe.
   const isEuropean = getGrammar(language).allergenNumbers === 'eu' && !['en', 'es', 'pt'].includes(language);
   const mayBeUnstated = (id: string): boolean =>
     !isAllergenCode(id) || (!isEuropean && EU_ONLY_ALLERGENS.includes(id));
-  return createComposition({ ...composition, unverified: composition.unverified.filter(mayBeUnstated) });
+  // "Vegetables" on a label excludes celery, but still leaves every untracked vegetable unverified.
+  const isGeneralWord = unverified.some((id) => isKindOf(id, foodId));
+  return createComposition({
+    ...composition,
+    unverified: unverified.filter(mayBeUnstated),
+    unspecified: isGeneralWord ? unspecified?.filter((id) => id !== foodId) : unspecified,
+    isComposite: isComposite || isGeneralWord,
+  });
 }
 
 /** Outside Europe a label writes "preservative (223)" for E223. */

@@ -1,11 +1,12 @@
 import { type Composition, getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
-import { getFoodEntry } from '../graph/food-graph';
+import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import { subtractIds } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchSubterms } from '../lexicon/match-terms';
 import { findBracketRelation, findBreakdownIds, hasSubstitute, listMissingAllergens } from './breakdown';
 import type { Phrase } from './parse-phrases';
+import { hasAdditive } from './product-label';
 import {
   applyClaim,
   type Claim,
@@ -14,6 +15,8 @@ import {
   getSourcedComposition,
 } from './refine-composition';
 import { hasSourceModifier } from './source-modifier';
+
+const MIN_FULL_LABEL_LENGTH = 7;
 
 /** A food as one text spells it. */
 export interface FoodOccurrence {
@@ -39,9 +42,14 @@ export function applyBreakdown(
   ingredientIds: readonly string[],
 ): Composition | undefined {
   const { removable = [] } = getFoodEntry(food.foodId);
+  // A long manufacturer's list omits no allergen, but a list that lacks its flour is of a filling only.
+  const isFullLabel = ingredientIds.length >= MIN_FULL_LABEL_LENGTH && hasAdditive(ingredientIds);
+  const mayBeAbsent = (allergen: string): boolean =>
+    removable.includes(allergen) ||
+    hasSubstitute(allergen, ingredientIds) ||
+    (isFullLabel && allergen !== 'gluten');
   const isReplaced = (allergen: string): boolean =>
-    (removable.includes(allergen) || hasSubstitute(allergen, ingredientIds)) &&
-    !listSpelledAllergens(food).includes(allergen);
+    mayBeAbsent(allergen) && !listSpelledAllergens(food).includes(allergen);
   if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
   const { isComposite } = getComposition(food.foodId);
   return isComposite ? getIdentityComposition(food.foodId) : getCertainComposition(food.foodId);
@@ -55,19 +63,34 @@ function isRawMaterialOfParent(foodId: string, { parent }: Phrase): boolean {
   );
 }
 
+/** In "salsa pesto" and "emulsifier E471" the next word says which kind of the general word is meant. */
+function isNextToOwnKind(foodId: string, { terms }: Phrase, index: number): boolean {
+  const classId = getFoodEntry(foodId).sources?.includes('additive') ? 'additive' : foodId;
+  const namesKind = (neighbourIndex: number): boolean =>
+    terms[neighbourIndex]?.scope === 'named' &&
+    terms[neighbourIndex].term.foods.some(
+      (sense) => sense.foodId !== foodId && isKindOf(sense.foodId, classId),
+    );
+  return terms.length > 1 && (namesKind(index - 1) || namesKind(index + 1));
+}
+
+function applyBrackets(food: FoodOccurrence, phrase: Phrase): Composition | undefined {
+  const bracketRelation = findBracketRelation(food.foodId, phrase);
+  if (bracketRelation === 'source') return getSourcedComposition(food.foodId);
+  if (bracketRelation === 'kind') return getCertainComposition(food.foodId);
+  const breakdownIds = findBreakdownIds(phrase);
+  return breakdownIds && applyBreakdown(food, breakdownIds);
+}
+
 function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: number): Composition {
   const { foodId, language } = food;
   if (getFoodEntry(foodId).sources && hasSourceModifier(foodId, phrase.terms, index, getGrammar(language))) {
     return getSourcedComposition(foodId);
   }
-  if (isRawMaterialOfParent(foodId, phrase)) return getCertainComposition(foodId);
-  if (phrase.children.length === 0) return getComposition(foodId);
-
-  const bracketRelation = findBracketRelation(foodId, phrase);
-  if (bracketRelation === 'source') return getSourcedComposition(foodId);
-  if (bracketRelation === 'kind') return getCertainComposition(foodId);
-  const breakdownIds = findBreakdownIds(phrase);
-  return (breakdownIds && applyBreakdown(food, breakdownIds)) ?? getComposition(foodId);
+  const bracketComposition = phrase.children.length > 0 ? applyBrackets(food, phrase) : undefined;
+  if (bracketComposition) return bracketComposition;
+  const isKindKnown = isRawMaterialOfParent(foodId, phrase) || isNextToOwnKind(foodId, phrase, index);
+  return isKindKnown ? getCertainComposition(foodId) : getComposition(foodId);
 }
 
 /** The composition of the food at `phrase.terms[index]`, refined by its modifiers, brackets and claims. */

@@ -1,4 +1,5 @@
 import type { MarkerId } from '../data/data-schemas';
+import { getComposition } from '../graph/composition';
 import { getFoodEntry } from '../graph/food-graph';
 import { isSingleLetter } from './allergen-codes';
 import { findBreakdownIds } from './breakdown';
@@ -16,10 +17,22 @@ function countStopWords({ terms }: Phrase): number {
   return terms.filter(({ term }) => term.type === 'known' && !term.marker && term.foods.length === 0).length;
 }
 
+/** In "carrot (steam-peeled carrot)" the bracket describes a single ingredient again and adds none. */
+function isRestatement({ foodIds, connective }: Phrase, parent: Phrase): boolean {
+  const isSimpleParentFood = (id: string): boolean =>
+    parent.foodIds.includes(id) && !getComposition(id).unverified;
+  return !connective && foodIds.length > 0 && foodIds.every(isSimpleParentFood);
+}
+
 /** In brackets, "Acme: rice, salt" names a supplier, and prose after the list's full stop is a note. */
 function isSupplierOrNote(phrase: Phrase, isInStatement: boolean): boolean {
   if (!phrase.parent || isInStatement) return false;
-  if (phrase.isLabelNote || (phrase.hasColon && phrase.children.some(hasFood))) return true;
+  if (
+    phrase.isLabelNote ||
+    (phrase.hasColon && phrase.children.some((child) => hasFood(child) || child.isLabelNote))
+  )
+    return true;
+  if (isRestatement(phrase, phrase.parent)) return true;
   return phrase.sentenceIndex > 0 && countStopWords(phrase) >= MIN_NOTE_STOP_WORD_COUNT;
 }
 

@@ -14,6 +14,9 @@ export interface Lemma {
 
 const MAX_ENDING_LENGTH = 10;
 
+/** A shorter stop word plus an ending too easily spells an unknown food. */
+const MIN_INFLECTED_STOP_WORD_LENGTH = 4;
+
 /** In syllabic and logographic scripts one character can be a whole stem. */
 const SYLLABIC_SCRIPTS = ['Japanese', 'Han', 'Hangul'];
 
@@ -83,7 +86,10 @@ function applyRule({ foodId, isPlural, isModifier, isSynonym }: FoodSense, rule:
 }
 
 /** Uninflected matches exclude inflected ones. Among the rest every sense is kept, so none can hide an allergen. */
-export function mergeMeanings(lemmas: readonly Lemma[], { meanings }: Dictionary): Meaning | undefined {
+export function mergeMeanings(
+  lemmas: readonly Lemma[],
+  { meanings, grammar }: Dictionary,
+): Meaning | undefined {
   let exactMeaning: Meaning | undefined;
   let inflectedMeaning: Meaning | undefined;
   lemmas.forEach(({ key, rule }) => {
@@ -93,7 +99,10 @@ export function mergeMeanings(lemmas: readonly Lemma[], { meanings }: Dictionary
 
     // Function words do not inflect, unless they are part of a phrase.
     const marker = key.includes(' ') ? meaning.marker : undefined;
-    if (meaning.marker && !marker && meaning.foods.length === 0) return;
+    const isUninflectable =
+      meaning.marker !== undefined ||
+      (key.length < MIN_INFLECTED_STOP_WORD_LENGTH && !SYLLABIC_SCRIPTS.includes(grammar.script));
+    if (isUninflectable && !marker && meaning.foods.length === 0) return;
     const foods = meaning.foods.map((sense) => applyRule(sense, rule));
     inflectedMeaning = combineMeanings(inflectedMeaning, { foods, marker });
   });

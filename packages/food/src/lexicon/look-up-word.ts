@@ -20,7 +20,7 @@ export interface WordLookup {
 const MIN_ALTERED_LOAN_LENGTH = 5;
 const MIN_LOAN_LENGTH = 3;
 
-const E_NUMBER_PATTERN = /^(?:[eеε]|ins)[\s-]*(\d{3,4})([a-f]?)/;
+const E_NUMBER_PATTERN = /^(?:[eеε]|ins)[\s-]*(\d{3,4})\(?([a-f]?)/;
 
 function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): Lemma[] {
   const [, digits, letter] = E_NUMBER_PATTERN.exec(word) ?? [];

@@ -16,7 +16,7 @@ export interface Token {
  * character other than a space, an apostrophe or a hyphen, which only divide words.
  */
 const TOKEN_PATTERN =
-  /((?:[eEеЕεΕ]|[iI][nN][sS])[ \t-]*\d{3,4}(?!\d|\s*(?:gr?|GR?|[mc]l|[MC]L)(?![a-zA-Z]))[a-fA-F]?[ivIV]{0,3}|[bdkBDK]\d\d?(?!\d)|[\p{L}\p{M}][\p{L}\p{M}\p{Cf}]*|[&+])|(\p{Nd}+(?:[.,xX×⁄]\p{Nd}+)*(?:[ \t]*(?:%|(?:[kmKM]?[gG][rR]?|[mcdMCD]?[lL]|[mcMC][mM]|[oO][zZ])(?![\p{L}'’])))?)|(?<=\s)-(?=\s)|[^\s'’‘`׳״‐־\p{Cf}-]|\n/gu;
+  /((?:[eEеЕεΕ]|[iI][nN][sS])[ \t-]*\d{3,4}(?!\d|\s*(?:gr?|GR?|[mc]l|[MC]L)(?![a-zA-Z]))[a-fA-F]?(?:\([a-fivA-FIV]{1,3}\)|[ivIV]{0,3})|[bdkBDK]\d\d?(?!\d)|[\p{L}\p{M}][\p{L}\p{M}\p{Cf}]*|[&+])|(\p{Nd}+(?:[.,xX×⁄]\p{Nd}+)*(?:[ \t]*(?:%|(?:[kmKM]?[gG][rR]?|[mcdMCD]?[lL]|[mcMC][mM]|[oO][zZ])(?![\p{L}'’])))?)|(?<=\s)-(?=\s)|[^\s'’‘`׳״‐־\p{Cf}-]|\n/gu;
 
 // prettier-ignore
 const PUNCTUATION_CHARACTERS: [PunctuationType, string][] = [
