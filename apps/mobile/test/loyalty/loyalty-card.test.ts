@@ -43,6 +43,17 @@ test('a card shows how many stamps are to go', async () => {
   expect(screen.getByText('3 / 10, 7 to go')).toBeVisible();
 });
 
+test("a card shows its reward in the diner's language", async () => {
+  await renderLoyaltyCard([3]);
+  expect(screen.getByText(/^Dessert.*free/)).toBeVisible();
+});
+
+test("a card's history also shows the reward in the restaurant's words", async () => {
+  await renderLoyaltyCard([3]);
+  await pressButton(/3 \/ 10/);
+  expect(await screen.findByText('Un dolce gratis')).toBeVisible();
+});
+
 test('a stamp appears after one polling interval of a second', async () => {
   const fixture = await renderLoyaltyCard([3]);
   await addStampsOnServer(fixture, 2);

@@ -1,8 +1,10 @@
 import type { StampCard, StampEventPage } from '@menu/contract';
+import type { LanguageCode } from '@menu/food';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
 import { definePreparedQuery } from '../database/prepared-query';
 import { restaurants } from '../restaurants/schema';
+import { translateReward } from '../restaurants/translate-reward';
 import { stampCards, stampEvents } from './schema';
 
 const MAX_SEQUENCE_NUMBER = 2 ** 31 - 1;
@@ -14,6 +16,7 @@ const getCardsQuery = definePreparedQuery((database) =>
       restaurantId: stampCards.restaurantId,
       restaurantName: restaurants.name,
       rewardText: restaurants.rewardText,
+      menuLanguage: restaurants.menuLanguage,
       stamps: stampCards.stamps,
       stampsForReward: stampCards.stampsForReward,
       rewardsReady: stampCards.rewardsReady,
@@ -38,10 +41,19 @@ const getEventsQuery = definePreparedQuery((database) => {
     .prepare('list_card_events');
 });
 
-/** Most recently visited first. */
-export async function listStampCards(database: Database, userId: string): Promise<StampCard[]> {
+/** Most recently visited first. Rewards are translated into `language`, if given. */
+export async function listStampCards(
+  database: Database,
+  userId: string,
+  language?: LanguageCode,
+): Promise<StampCard[]> {
   const rows = await getCardsQuery(database).execute({ userId });
-  return rows.map((row) => ({ ...row, lastVisitAt: row.lastVisitAt?.toISOString() ?? null }));
+  return rows.map(({ menuLanguage, ...row }) => ({
+    ...row,
+    rewardTranslation:
+      language === undefined ? undefined : translateReward(row.rewardText, menuLanguage, language),
+    lastVisitAt: row.lastVisitAt?.toISOString() ?? null,
+  }));
 }
 
 /** Newest first. `cursor` is an exclusive upper bound on `sequenceNumber`. */

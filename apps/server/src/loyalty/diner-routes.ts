@@ -1,5 +1,6 @@
 import {
   loyaltyTokenSchema,
+  menuQuerySchema,
   stampCardsSchema,
   stampEventPageSchema,
   stampEventsQuerySchema,
@@ -32,8 +33,10 @@ export function registerDinerLoyaltyRoutes(app: AppInstance, context: ServerCont
     },
   );
 
-  app.get('/me/cards', { config, schema: { response: { 200: stampCardsSchema } } }, (request) =>
-    listStampCards(database, getSignedInUser(request).id),
+  app.get(
+    '/me/cards',
+    { config, schema: { querystring: menuQuerySchema, response: { 200: stampCardsSchema } } },
+    (request) => listStampCards(database, getSignedInUser(request).id, request.query.language),
   );
 
   app.get(

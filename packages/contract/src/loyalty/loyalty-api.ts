@@ -1,3 +1,4 @@
+import { translationSchema } from '@menu/food';
 import { z } from 'zod';
 import { MAX_STAMP_DELTA, MIN_STAMP_DELTA, STAMP_EVENT_TYPES } from './stamp-arithmetic';
 
@@ -30,6 +31,8 @@ export const stampCardSchema = cardBalanceSchema.extend({
   restaurantId: z.string(),
   restaurantName: z.string(),
   rewardText: z.string(),
+  /** In the requested language. Absent if that is the original's, or if a word is not understood. */
+  rewardTranslation: translationSchema.optional(),
   lastVisitAt: z.iso.datetime().nullable(),
   /** Increases with every event, so that a client can tell that the card has changed. */
   eventCount: z.int(),

@@ -40,7 +40,11 @@ function StampCardButton({ card }: { card: StampCard }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Touchable
-      aria-label={[card.restaurantName, describeBalance(card, t), card.rewardText].join(', ')}
+      aria-label={[
+        card.restaurantName,
+        describeBalance(card, t),
+        card.rewardTranslation?.text ?? card.rewardText,
+      ].join(', ')}
       onPress={() => navigation.navigate('StampCard', { cardId: card.id })}
       style={styles.card}
     >

@@ -38,7 +38,7 @@ function CardHistory({ userId, card }: { userId: string; card: StampCard }): Rea
       onEndReached={loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={<StampCardView title={card.restaurantName} card={card} />}
+      ListHeaderComponent={<StampCardView title={card.restaurantName} card={card} hasOriginalText />}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={
         <>

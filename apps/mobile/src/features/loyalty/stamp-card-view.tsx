@@ -1,4 +1,4 @@
-import type { CardBalance } from '@menu/contract';
+import type { CardBalance, StampCard } from '@menu/contract';
 import type { TFunction } from 'i18next';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement, ReactNode } from 'react';
@@ -22,8 +22,10 @@ export function describeBalance(balance: CardBalance, t: TFunction<'loyalty'>): 
 interface StampCardViewProps {
   title: string;
   subtitle?: string;
-  card: CardBalance & { rewardText: string };
+  card: CardBalance & Pick<StampCard, 'rewardText' | 'rewardTranslation'>;
   pendingStamps?: number;
+  /** Also shows a translated reward in the restaurant's own words, for staff to read. */
+  hasOriginalText?: boolean;
   /** Shown after the title. */
   trailing?: ReactNode;
 }
@@ -33,6 +35,7 @@ export function StampCardView({
   subtitle,
   card,
   pendingStamps,
+  hasOriginalText,
   trailing,
 }: StampCardViewProps): ReactElement {
   const { t } = useTranslation('loyalty');
@@ -62,9 +65,14 @@ export function StampCardView({
         <Row isWrapping style={styles.summary}>
           <Text variant="label">{describeProgress(card, t)}</Text>
           <Text variant="caption" color="muted">
-            {card.rewardText}
+            {card.rewardTranslation?.text ?? card.rewardText}
           </Text>
         </Row>
+        {hasOriginalText && card.rewardTranslation && (
+          <Text variant="caption" color="muted" style={styles.originalText}>
+            {card.rewardText}
+          </Text>
+        )}
       </View>
       {card.rewardsReady > 0 && (
         <Row style={styles.rewards}>
@@ -83,5 +91,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
   content: { gap: SPACING.md, padding: SPACING.lg },
   titles: { flex: 1 },
   summary: { justifyContent: 'space-between' },
+  originalText: { alignSelf: 'flex-end', marginTop: -SPACING.md },
   rewards: { justifyContent: 'center', padding: SPACING.md, backgroundColor: tones.info.background },
 }));

@@ -2,6 +2,7 @@ import { stampCardsSchema, type StampCard } from '@menu/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { z } from 'zod';
+import { useLanguage } from '../../i18n/language-provider';
 import { useIsOnline } from '../../services/use-is-online';
 import { useIsScreenActive } from '../../services/use-is-screen-active';
 import { useStorage } from '../../storage/app-storage';
@@ -27,6 +28,7 @@ export function useStampCards(userId: string): StampCardsState {
   const client = useAuthenticatedClient();
   const { keyValueStore } = useStorage();
   const isScreenActive = useIsScreenActive();
+  const language = useLanguage();
   const isOnline = useIsOnline();
 
   const { data: cachedCards } = useQuery({
@@ -42,8 +44,9 @@ export function useStampCards(userId: string): StampCardsState {
     error,
     refetch,
   } = useQuery({
-    queryKey: [userId, 'stamp-cards'],
-    queryFn: ({ signal }) => client.requestJson({ path: '/me/cards', schema: stampCardsSchema, signal }),
+    queryKey: [userId, 'stamp-cards', language],
+    queryFn: ({ signal }) =>
+      client.requestJson({ path: `/me/cards?language=${language}`, schema: stampCardsSchema, signal }),
     enabled: isScreenActive && isOnline,
     refetchInterval: ({ state }) => (state.status === 'error' ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS),
   });
