@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   createDraftDish,
-  getNameKey,
   getRecipeKey,
   groupDishesBySection,
   normaliseDeclaration,
@@ -12,18 +11,21 @@ import {
   type ImportSummary,
   type MenuComponent,
 } from '@menu/contract';
-import { groupBy, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { computeConfirmationChecksum } from './confirmation-checksum';
 import { assertDishCount } from './import-error';
+import { matchDishes } from './match-dishes';
+import { retainStatedAllergens } from './retain-allergens';
 
 /**
  * Adds the imported dishes to `menu`, updating those that it already has. An import never deletes a dish,
- * empties a field, or removes or lowers a declared allergen: an outdated file must not be able to cause a green.
+ * empties a field, or removes or lowers an allergen: an outdated file must not be able to cause a green.
  * @throws ImportError when the result would exceed the dish limit.
  */
 export function mergeImportedDishes(
   menu: DraftMenu,
   importedDishes: ImportedDish[],
+  sourceLanguages: readonly string[],
 ): { menu: DraftMenu; summary: ImportSummary } {
   const matches = matchDishes(menu.dishes, importedDishes);
   assertDishCount(menu.dishes.length + importedDishes.length - matches.size);
@@ -32,12 +34,17 @@ export function mergeImportedDishes(
   const summary = { addedCount: 0, updatedCount: 0, unchangedCount: 0, retainedDeclarationCount: 0 };
   for (const imported of importedDishes) {
     const existing = matches.get(imported);
-    const dish = updateDish(existing ?? createDraftDish({ id: randomUUID() }), imported, menu.components);
+    const updated = updateDish(existing ?? createDraftDish({ id: randomUUID() }), imported);
+    const recipe = existing
+      ? retainStatedAllergens(existing, updated, menu.components, sourceLanguages)
+      : updated;
+    const dish = { ...recipe, isConfirmed: isRecipeConfirmed(recipe, existing, imported, menu.components) };
     dishesById.set(dish.id, dish);
     if (!existing) summary.addedCount++;
     else if (isEqual(existing, dish)) summary.unchangedCount++;
     else summary.updatedCount++;
     if (
+      dish.ingredients.length > updated.ingredients.length ||
       dish.contains.length > imported.contains.length ||
       dish.mayContain.length > imported.mayContain.length
     ) {
@@ -47,12 +54,12 @@ export function mergeImportedDishes(
   return { menu: replaceDishes(menu, groupDishesBySection([...dishesById.values()])), summary };
 }
 
-function updateDish(existing: DraftDish, imported: ImportedDish, components: MenuComponent[]): DraftDish {
-  const dish: DraftDish = {
+function updateDish(existing: DraftDish, imported: ImportedDish): DraftDish {
+  return {
     ...existing,
     section: imported.section ?? existing.section,
     name: imported.name,
-    description: imported.description ?? existing.description,
+    description: appendNote(imported.description ?? existing.description, imported.note),
     ingredients: imported.ingredients ?? existing.ingredients,
     price: imported.price ?? existing.price,
     isSoldOut: imported.isSoldOut ?? existing.isSoldOut,
@@ -61,39 +68,20 @@ function updateDish(existing: DraftDish, imported: ImportedDish, components: Men
       [...existing.mayContain, ...imported.mayContain],
     ),
   };
-  const isStillConfirmed =
-    existing.isConfirmed && getRecipeKey(existing, components) === getRecipeKey(dish, components);
-  const isConfirmedByFile =
-    imported.confirmation !== undefined &&
-    imported.confirmation === computeConfirmationChecksum(dish, components);
-  return { ...dish, isConfirmed: isStillConfirmed || isConfirmedByFile };
 }
 
-/**
- * Pairs dishes by section and name, duplicates in order. A name alone is enough only where one side has no
- * section and the name is unique on both: "Salmon" under Maki is not "Salmon" under Mains.
- */
-function matchDishes(
-  existingDishes: DraftDish[],
-  importedDishes: ImportedDish[],
-): Map<ImportedDish, DraftDish> {
-  const getFullKey = ({ section = '', name }: ImportedDish): string =>
-    JSON.stringify([section, name].map(getNameKey));
-  const getNameOnlyKey = ({ name }: ImportedDish): string => JSON.stringify(getNameKey(name));
-  const unmatchedByFullKey = groupBy(existingDishes, getFullKey);
-  const existingByName = groupBy(existingDishes, getNameOnlyKey);
-  const importedByName = groupBy(importedDishes, getNameOnlyKey);
+export function appendNote(description: string, note = ''): string {
+  return description.includes(note) ? description : `${description}\n${note}`.trim();
+}
 
-  function findByUniqueName(imported: ImportedDish): DraftDish | undefined {
-    const key = getNameOnlyKey(imported);
-    if (existingByName[key]?.length !== 1 || importedByName[key]?.length !== 1) return undefined;
-    return existingByName[key].find((existing) => !imported.section || existing.section === '');
-  }
-
-  const matches = new Map<ImportedDish, DraftDish>();
-  for (const imported of importedDishes) {
-    const existing = unmatchedByFullKey[getFullKey(imported)]?.shift() ?? findByUniqueName(imported);
-    if (existing) matches.set(imported, existing);
-  }
-  return matches;
+/** Whether the kitchen confirmed exactly this recipe, in the draft or before it was exported. */
+function isRecipeConfirmed(
+  recipe: DraftDish,
+  existing: DraftDish | undefined,
+  { confirmation }: ImportedDish,
+  components: MenuComponent[],
+): boolean {
+  if (existing?.isConfirmed && getRecipeKey(existing, components) === getRecipeKey(recipe, components))
+    return true;
+  return confirmation !== undefined && confirmation === computeConfirmationChecksum(recipe, components);
 }

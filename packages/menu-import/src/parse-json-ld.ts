@@ -35,7 +35,7 @@ export function parseJsonLd(text: string, language = 'en'): ParsedMenu {
     return {
       section: section || undefined,
       name: readText(node.name),
-      description: readText(node.description) || undefined,
+      description: readDescription(node.description) || undefined,
       ingredients: ingredients.length > 0 ? ingredients : undefined,
       price: typeof offer.price === 'number' ? offer.price : parsePrice(readText(offer.price)),
       isSoldOut: availability === '' ? undefined : /(SoldOut|OutOfStock)$/.test(availability),
@@ -99,6 +99,16 @@ function getFirstNode(value: unknown): JsonNode {
 function getOffer(item: JsonNode): JsonNode {
   const offer = getFirstNode(item.offers);
   return { ...getFirstNode(offer.priceSpecification), ...offer };
+}
+
+/** Joins every value in the language of the first one, since any of them can name an allergen. */
+function readDescription(value: unknown): string {
+  const language = getFirstNode(value)['@language'];
+  return [value]
+    .flat()
+    .filter((element) => getFirstNode(element)['@language'] === language)
+    .map(readText)
+    .join('\n');
 }
 
 function readText(value: unknown): string {

@@ -15,6 +15,8 @@ export interface ParseOptions {
 }
 
 const JSON_START_PATTERN = /^\s*(\[\s*)?\{\s*"/;
+/** JSON-LD copied from a web page is inside a script element. */
+const SCRIPT_TAG_PATTERN = /^<script[^>]*>|<\/script>$/gi;
 
 /**
  * Parses CSV, TSV, XLSX or schema.org JSON-LD. The format is recognised by content, not by file name.
@@ -39,8 +41,9 @@ export function parseMenuText(text: string, options: ParseOptions = {}): ParsedM
     );
   }
   assertSeparatorCount(text);
-  return JSON_START_PATTERN.test(text)
-    ? parseJsonLd(text, options.language)
+  const json = text.trim().replace(SCRIPT_TAG_PATTERN, '');
+  return JSON_START_PATTERN.test(json)
+    ? parseJsonLd(json, options.language)
     : parseSheets([readDelimitedText(text)], options);
 }
 

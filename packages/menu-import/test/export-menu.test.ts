@@ -52,7 +52,8 @@ const dishesArbitrary = fc.array(dishArbitrary, { minLength: 1, maxLength: 5 }).
 const exportDishes = (dishes) => exportMenuCsv({ ...EMPTY_DRAFT_MENU, dishes }, 'EUR');
 
 async function importIntoEmptyMenu(csv) {
-  return mergeImportedDishes(EMPTY_DRAFT_MENU, (await parseMenuFile(Buffer.from(csv))).dishes).menu.dishes;
+  return mergeImportedDishes(EMPTY_DRAFT_MENU, (await parseMenuFile(Buffer.from(csv))).dishes, ['en']).menu
+    .dishes;
 }
 
 it('imports back unchanged', async () => {

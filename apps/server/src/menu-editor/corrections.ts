@@ -1,30 +1,16 @@
-import type { AllergenDifference } from '@menu/contract';
-import {
-  ALLERGEN_CODES,
-  analyseDish,
-  computeVerdict,
-  createAllergyItem,
-  type AllergenCode,
-  type DishFacts,
-  type Evidence,
-  type ReasonCode,
-} from '@menu/food';
+import { listStatedAllergens, type AllergenDifference, type DeclaredAllergens } from '@menu/contract';
+import { ALLERGEN_CODES, analyseDish, type AllergenCode, type DishFacts, type Evidence } from '@menu/food';
 import type { TranslationCorrection } from '../menus/menu-content';
 
 const ALLERGEN_LEVELS = { unstated: 0, possible: 1, certain: 2 };
-
-/** What the text itself leaves open, as opposed to what a recipe often contains. */
-const STATED_POSSIBILITY_CODES: ReasonCode[] = ['may_contain', 'general_term', 'serving_suggestion'];
 
 function analyseText(text: string, languages: readonly string[]): DishFacts {
   return analyseDish({ name: '', ingredients: [text] }, languages);
 }
 
-function getAllergenLevel(facts: DishFacts, allergenCode: AllergenCode): number {
-  const { status, reasons } = computeVerdict(facts, [createAllergyItem(allergenCode)]);
-  if (status === 'red') return ALLERGEN_LEVELS.certain;
-  const isPossible = reasons.some(({ code }) => STATED_POSSIBILITY_CODES.includes(code));
-  return isPossible ? ALLERGEN_LEVELS.possible : ALLERGEN_LEVELS.unstated;
+function getAllergenLevel({ contains, mayContain }: DeclaredAllergens, allergenCode: AllergenCode): number {
+  if (contains.includes(allergenCode)) return ALLERGEN_LEVELS.certain;
+  return mayContain.includes(allergenCode) ? ALLERGEN_LEVELS.possible : ALLERGEN_LEVELS.unstated;
 }
 
 /** The allergens that the corrected text states more strongly, and less strongly, than its source text. */
@@ -32,10 +18,10 @@ export function compareCorrectionAllergens(
   { language, sourceText, text }: TranslationCorrection,
   sourceLanguages: readonly string[],
 ): AllergenDifference {
-  const sourceFacts = analyseText(sourceText, sourceLanguages);
-  const correctedFacts = analyseText(text, [language]);
+  const sourceAllergens = listStatedAllergens(analyseText(sourceText, sourceLanguages));
+  const correctedAllergens = listStatedAllergens(analyseText(text, [language]));
   const getLevelChange = (code: AllergenCode): number =>
-    getAllergenLevel(correctedFacts, code) - getAllergenLevel(sourceFacts, code);
+    getAllergenLevel(correctedAllergens, code) - getAllergenLevel(sourceAllergens, code);
   return {
     added: ALLERGEN_CODES.filter((code) => getLevelChange(code) > 0),
     dropped: ALLERGEN_CODES.filter((code) => getLevelChange(code) < 0),

@@ -25,6 +25,21 @@ function assertDraftLimit(quantity: string, value: number, limit: number): void 
   }
 }
 
+/** Merging two valid versions can exceed a limit, and the response schema would then reject the whole draft. */
+function assertRecipeLimits({ dishes, components }: DraftMenu): void {
+  for (const { ingredients } of [...dishes, ...components]) {
+    assertDraftLimit('ingredients per recipe', ingredients.length, DRAFT_LIMITS.ingredientCount);
+    assertDraftLimit(
+      'characters per ingredient list',
+      ingredients.join('').length,
+      DRAFT_LIMITS.ingredientListLength,
+    );
+  }
+  for (const { description } of dishes) {
+    assertDraftLimit('characters per description', description.length, DRAFT_LIMITS.descriptionLength);
+  }
+}
+
 export async function storeDraft(
   { transaction, restaurant }: OwnerScope,
   menu: DraftMenu,
@@ -32,6 +47,7 @@ export async function storeDraft(
   assertDraftLimit('dishes', menu.dishes.length, DRAFT_LIMITS.dishCount);
   assertDraftLimit('components', menu.components.length, DRAFT_LIMITS.componentCount);
   assertDraftLimit('corrections', menu.corrections.length, DRAFT_LIMITS.correctionCount);
+  assertRecipeLimits(menu);
   assertDraftLimit('bytes as JSON', Buffer.byteLength(JSON.stringify(menu)), DRAFT_LIMITS.menuBytes);
   const rows = await transaction
     .insert(menuDrafts)

@@ -8,13 +8,7 @@ import {
   menuExportSchema,
   type ImportErrorCode,
 } from '@menu/contract';
-import {
-  exportMenuCsv,
-  ImportError,
-  mergeImportedDishes,
-  parseMenuFile,
-  parseMenuText,
-} from '@menu/menu-import';
+import type { ImportError } from '@menu/menu-import';
 import { getRestaurantId } from '../accounts/access-control';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
@@ -23,6 +17,8 @@ import { enforceRateLimit, type RateLimit } from '../rate-limits/rate-limit';
 import { OWNER_ACCESS, runOwnerTransaction } from '../restaurants/owner-transaction';
 import { getRestaurant } from '../restaurants/queries';
 import { getDraft, storeDraft } from './drafts';
+import { ImportPool } from './import-pool';
+import { listSourceLanguages } from './source-languages';
 
 const LAYOUT_BYTES = 16 * 1024;
 /** Base64 takes four characters for three bytes. */
@@ -40,15 +36,20 @@ const STATUS_CODES: Record<ImportErrorCode, number> = {
   no_dishes: 422,
 };
 
+/** An error from the worker process has lost its class. */
+function isImportError(error: unknown): error is ImportError {
+  return error instanceof Error && 'code' in error && String(error.code) in STATUS_CODES;
+}
+
 /** Register in an encapsulated plugin: it sets an error handler. */
 export function registerImportRoutes(app: AppInstance, context: ServerContext): void {
-  const { database } = context;
+  const { database, models } = context;
   const config = OWNER_ACCESS;
+  const pool = new ImportPool(context.importWorkerScript);
+  app.addHook('onClose', () => pool.close());
 
   app.setErrorHandler((error) => {
-    throw error instanceof ImportError
-      ? new ApiError(STATUS_CODES[error.code], error.code, error.message)
-      : error;
+    throw isImportError(error) ? new ApiError(STATUS_CODES[error.code], error.code, error.message) : error;
   });
 
   app.post(
@@ -63,12 +64,14 @@ export function registerImportRoutes(app: AppInstance, context: ServerContext): 
       const restaurant = await getRestaurant(database, getRestaurantId(request));
       await enforceRateLimit(context, PREVIEW_LIMIT_PER_RESTAURANT, restaurant.id);
       const options = { language: restaurant.menuLanguage, currency: restaurant.currency, layout };
-      const parsedMenu =
-        'fileBase64' in source
-          ? await parseMenuFile(Buffer.from(source.fileBase64, 'base64'), options)
-          : parseMenuText(source.pastedText, options);
       const { menu } = await getDraft(database, restaurant.id);
-      return { ...parsedMenu, summary: mergeImportedDishes(menu, parsedMenu.dishes).summary };
+      return pool.runTask(
+        'previewImport',
+        menu,
+        source,
+        listSourceLanguages(models, menu, restaurant),
+        options,
+      );
     },
   );
 
@@ -82,7 +85,12 @@ export function registerImportRoutes(app: AppInstance, context: ServerContext): 
     (request) =>
       runOwnerTransaction(context, request, async (scope) => {
         const draft = await getDraft(scope.transaction, scope.restaurant.id);
-        const { menu, summary } = mergeImportedDishes(draft.menu, request.body.dishes);
+        const { menu, summary } = await pool.runTask(
+          'mergeImportedDishes',
+          draft.menu,
+          request.body.dishes,
+          listSourceLanguages(models, draft.menu, scope.restaurant),
+        );
         await storeDraft(scope, menu);
         return summary;
       }),
@@ -94,7 +102,7 @@ export function registerImportRoutes(app: AppInstance, context: ServerContext): 
     async (request) => {
       const restaurant = await getRestaurant(database, getRestaurantId(request));
       const { menu } = await getDraft(database, restaurant.id);
-      return { csv: exportMenuCsv(menu, restaurant.currency) };
+      return { csv: await pool.runTask('exportMenuCsv', menu, restaurant.currency) };
     },
   );
 }

@@ -18,6 +18,9 @@ const previewFile = (content) =>
     source: { fileBase64: Buffer.from(content).toString('base64') },
   });
 
+const createLargeCsv = (dishCount) =>
+  `Name,Description\n${'Rice,Steamed and served with a wedge of lime\n'.repeat(dishCount)}`;
+
 async function importAndPublish(content) {
   const { dishes } = (await previewFile(content)).body;
   await owner.sendRequest('POST', '/owner/menu/import', { dishes });
@@ -33,6 +36,23 @@ describe('import', () => {
   it('publishes a declared allergen as red and an empty cell as yellow', async () => {
     await importAndPublish(CSV);
     expect(await listPublishedStatuses(owner, 'milk')).toEqual(['red', 'yellow']);
+  });
+
+  it('publishes an allergen from a notes column as red', async () => {
+    await importAndPublish('Name,Ingredients,Notes\nRice,"rice, salt",topped with peanuts');
+    expect(await listPublishedStatuses(owner, 'peanuts')).toEqual(['red']);
+  });
+
+  it('imports a menu that is large enough for the worker process', async () => {
+    const { dishes } = (await previewFile(createLargeCsv(3000))).body;
+    expect((await owner.sendRequest('POST', '/owner/menu/import', { dishes })).body.addedCount).toBe(3000);
+  });
+
+  it('reports an import error from the worker process by its code', async () => {
+    expect(await previewFile(createLargeCsv(5001))).toMatchObject({
+      status: 413,
+      body: { code: 'too_many_dishes' },
+    });
   });
 
   it('reads its own export as unchanged', async () => {

@@ -230,3 +230,20 @@ describe('translation corrections', () => {
     expect(computeVerdict(facts, [garlicAllergy]).status).toBe('red');
   });
 });
+
+it('refuses a merge of two valid edits that exceeds the ingredient limit', async () => {
+  const saveIngredients = (prefix) =>
+    owner.sendEdit({
+      type: 'save_component',
+      base: null,
+      component: {
+        name: 'stock',
+        ingredients: Array.from({ length: 150 }, (_, index) => `${prefix} ${index}`),
+      },
+    });
+  await saveIngredients('herb');
+  expect(await saveIngredients('spice')).toMatchObject({
+    status: 413,
+    body: { code: 'draft_limit_exceeded' },
+  });
+});

@@ -1,4 +1,4 @@
-import { ALLERGEN_CODES } from '@menu/food';
+import { ALLERGEN_CODES, listUsedComponents, type DishText } from '@menu/food';
 import isEqual from 'fast-deep-equal';
 import { getRecipeKey } from './declaration';
 import {
@@ -55,12 +55,25 @@ export function replaceDishes(menu: DraftMenu, dishes: DraftDish[]): DraftMenu {
   return { ...menu, dishes, corrections: menu.corrections.filter(({ sourceText }) => texts.has(sourceText)) };
 }
 
-/** Sets the components, and clears the confirmation of each dish whose recipe they change. */
-function replaceComponents(menu: DraftMenu, components: MenuComponent[]): DraftMenu {
+function usesAnyComponent(dish: DishText, components: MenuComponent[]): boolean {
+  return listUsedComponents(dish, components).length > 0;
+}
+
+/** `changed`, and those of `unchanged` that are made from one of them, directly or not. */
+function listAffectedComponents(changed: MenuComponent[], unchanged: MenuComponent[]): MenuComponent[] {
+  if (changed.length === 0) return [];
+  const dependants = unchanged.filter(({ ingredients }) =>
+    usesAnyComponent({ name: '', ingredients }, changed),
+  );
+  const others = unchanged.filter((component) => !dependants.includes(component));
+  return [...changed, ...listAffectedComponents(dependants, others)];
+}
+
+/** Sets the components, and clears the confirmation of each dish that is made from `changed`. */
+function replaceComponents(menu: DraftMenu, components: MenuComponent[], changed: MenuComponent): DraftMenu {
+  const affectedComponents = listAffectedComponents([changed], components);
   const dishes = menu.dishes.map((dish) =>
-    dish.isConfirmed && getRecipeKey(dish, menu.components) !== getRecipeKey(dish, components)
-      ? { ...dish, isConfirmed: false }
-      : dish,
+    dish.isConfirmed && usesAnyComponent(dish, affectedComponents) ? { ...dish, isConfirmed: false } : dish,
   );
   return { ...menu, dishes, components };
 }
@@ -102,7 +115,7 @@ function setSoldOut(menu: DraftMenu, { dishId, isSoldOut }: MenuEditOf<'set_sold
 
 function saveComponent(menu: DraftMenu, { base, component }: MenuEditOf<'save_component'>): DraftMenu {
   const current = findComponent(menu.components, component.name);
-  if (!current) return replaceComponents(menu, [...menu.components, component]);
+  if (!current) return replaceComponents(menu, [...menu.components, component], component);
   const ingredients = mergeLists({
     base: base?.ingredients ?? [],
     edited: component.ingredients,
@@ -110,20 +123,24 @@ function saveComponent(menu: DraftMenu, { base, component }: MenuEditOf<'save_co
   });
   if (ingredients.length === 0)
     throw new EditConflictError(`component "${current.name}" changed concurrently`);
+  if (isEqual(ingredients, current.ingredients)) return menu;
   return replaceComponents(
     menu,
     menu.components.map((candidate) => (candidate === current ? { ...current, ingredients } : candidate)),
+    current,
   );
 }
 
 function deleteComponent(menu: DraftMenu, { base }: MenuEditOf<'delete_component'>): DraftMenu {
   const current = findComponent(menu.components, base.name);
-  if (current && !isEqual(current.ingredients, base.ingredients)) {
+  if (!current) return menu;
+  if (!isEqual(current.ingredients, base.ingredients)) {
     throw new EditConflictError(`component "${base.name}" changed concurrently`);
   }
   return replaceComponents(
     menu,
     menu.components.filter((component) => component !== current),
+    current,
   );
 }
 

@@ -32,6 +32,8 @@ export const importedDishSchema = draftDishSchema
   .omit({ id: true, isConfirmed: true })
   .partial({ section: true, description: true, ingredients: true, price: true, isSoldOut: true })
   .extend({
+    /** Allergy information from outside the description column. It is appended to the description. */
+    note: draftDishSchema.shape.description.optional(),
     /** From an exported file: the checksum of the recipe that the kitchen confirmed. */
     confirmation: z.string().max(64).optional(),
   });
@@ -100,5 +102,5 @@ export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 /** Several columns can share these roles: dropping one would drop allergen information. */
 export function isRepeatableRole(role: ColumnRole): boolean {
-  return ['ingredients', 'contains', 'may_contain'].includes(role) || isAllergenCode(role);
+  return ['description', 'ingredients', 'contains', 'may_contain'].includes(role) || isAllergenCode(role);
 }

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
-import { findComponent, type DraftDish, type DraftMenu } from './draft-menu';
+import { getNameKey, type MenuComponent, type DraftDish, type DraftMenu } from './draft-menu';
 
 // prettier-ignore
 const COMPARED_DISH_FIELDS = [
@@ -58,9 +58,15 @@ function compareDish(before: DraftDish | undefined, after: DraftDish): MenuChang
   return fields.length > 0 ? [{ type: 'dish_changed', name: after.name, fields }] : [];
 }
 
+function indexComponents({ components }: DraftMenu): Map<string, MenuComponent> {
+  return new Map(components.map((component) => [getNameKey(component.name), component]));
+}
+
 function listComponentChanges(before: DraftMenu, after: DraftMenu): MenuChange[] {
+  const beforeByName = indexComponents(before);
+  const afterByName = indexComponents(after);
   const names = new Set([...before.components, ...after.components].map(({ name }) => name));
   return [...names]
-    .filter((name) => !isEqual(findComponent(before.components, name), findComponent(after.components, name)))
+    .filter((name) => !isEqual(beforeByName.get(getNameKey(name)), afterByName.get(getNameKey(name))))
     .map((name) => ({ type: 'component_changed', name }));
 }

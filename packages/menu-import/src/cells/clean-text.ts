@@ -4,6 +4,10 @@ const MAX_HTML_LENGTH = 20_000;
 const HTML_PATTERN =
   /<\/?(p|br|div|span|b|i|u|em|strong|ul|ol|li|h\d|a|font)(\s[^<>]*)?\/?>|&(#x?[\da-f]+|[a-z]+);/i;
 
+/** An angle bracket that starts no known tag, as in "<contains peanuts>", is text. */
+const LITERAL_BRACKET_PATTERN =
+  /<(?!!--|\/?(p|br|hr|div|span|b|i|u|s|em|strong|small|su[bp]|ul|ol|li|h\d|a|font|img|table|tbody|t[rdh]|style|script|meta)[\s/>])/gi;
+
 const convertHtmlToText = compile({
   wordwrap: false,
   limits: { maxDepth: 100 },
@@ -20,7 +24,7 @@ const convertHtmlToText = compile({
 /** Converts the HTML of a point-of-sale export to plain text, and collapses spaces and empty lines. */
 export function cleanText(text: string): string {
   const isHtml = text.length <= MAX_HTML_LENGTH && HTML_PATTERN.test(text);
-  return (isHtml ? convertHtmlToText(text) : text)
+  return (isHtml ? convertHtmlToText(text.replace(LITERAL_BRACKET_PATTERN, '&lt;')) : text)
     .normalize('NFC')
     .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
     .trim();

@@ -6,7 +6,7 @@ import { isNegativeCell } from './parse-marks';
 
 const MAX_CELL_LENGTH = 1000;
 const CLAUSE_END_PATTERN = /[;.)\]\n]/;
-const SEPARATOR_PATTERN = /[,:/|+&([、・،]|\s(?:and|et|und|y|e|en|og|och|i|и)\s/i;
+const SEPARATOR_PATTERN = /[,:/|+&([、・،]|\s(?:and|et|und|y|e|en|og|och|i|и)\s|(?<=\p{L})\s[-–]\s/iu;
 /** A spreadsheet stores the list "7,10" as the number 7.1, which is also how it stores "7,1". */
 const TRUNCATED_NUMBER_PATTERN = /^\d+\.1$/;
 
@@ -15,6 +15,10 @@ export function combineDeclarations(declarations: DeclaredAllergens[]): Declared
     declarations.flatMap(({ contains }) => contains),
     declarations.flatMap(({ mayContain }) => mayContain),
   );
+}
+
+export function hasAllergens({ contains, mayContain }: DeclaredAllergens): boolean {
+  return contains.length > 0 || mayContain.length > 0;
 }
 
 export function lowerToMayContain({ contains, mayContain }: DeclaredAllergens): DeclaredAllergens {
@@ -35,7 +39,11 @@ export function parseAllergenList(cell: string, resolveName: AllergenNameResolve
 
 /** "N" is the Austrian code for sesame, and "Ei" is both the Finnish for "no" and the German for "egg". */
 function isEmptyList(cell: string): boolean {
-  return isNegativeCell(cell) && !/^(n|ei)$/i.test(cell);
+  // "No allergens" and "none known" mean "no" and "none".
+  const answer = cell.replace(/ (\p{L}+)$/u, (suffix, word: string) =>
+    /^known$/i.test(word) || matchHeader(word)?.role === 'contains' ? '' : suffix,
+  );
+  return isNegativeCell(answer) && !/^(n|ei)$/i.test(answer);
 }
 
 function parseClause(clause: string, resolveName: AllergenNameResolver): DeclaredAllergens {
@@ -66,6 +74,6 @@ function resolveEntry(entry: string, resolveName: AllergenNameResolver): Declare
     if (!declaration) throw new RowError('unknown_allergen', entry);
     return declaration;
   };
-  const separator = /^\d+(-\d+){2,}$/.test(entry) ? '-' : /\s+/;
+  const separator = /^\d+( ?- ?\d+){2,}$/.test(entry) ? / ?- ?/ : /\s+/;
   return resolveName(entry) ?? combineDeclarations(entry.split(separator).map(resolveWord));
 }

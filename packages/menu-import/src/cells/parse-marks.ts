@@ -24,6 +24,20 @@ export function isAffirmativeCell(cell: string): boolean {
   return TICK_PATTERN.test(cell) || CROSS_PATTERN.test(cell) || AFFIRMATIVE_LABELS.has(normaliseLabel(cell));
 }
 
+/** Whether a matrix cell is a symbol or keyword, as opposed to text such as "wheat, rye". */
+export function isMarkCell(cell: string): boolean {
+  const role = matchHeader(cell)?.role;
+  const isKeyword = role === 'contains' || role === 'may_contain';
+  return isKeyword || MAY_CONTAIN_PATTERN.test(cell) || isNegativeCell(cell) || isAffirmativeCell(cell);
+}
+
+/** Returns "(wheat, rye)" for "Yes (wheat, rye)". */
+export function removeAffirmativePrefix(cell: string): string {
+  return cell.replace(/^([^\s(:,-]+)[\s:,-]*/, (prefix, word: string) =>
+    isAffirmativeCell(word) ? '' : prefix,
+  );
+}
+
 export function parseBooleanCell(cell: string): boolean {
   if (isNegativeCell(cell)) return false;
   if (isAffirmativeCell(cell)) return true;

@@ -20,6 +20,8 @@ const CURRENCY_PATTERN = new RegExp(
   `(?:${CURRENCY_WORDS}|${CURRENCY_CODES.join('|')})(?!\\p{L})\\.?|[a-z]{0,2}\\p{Sc}`,
   'giu',
 );
+/** Suffixes that do not change what one portion costs. */
+const PRICE_QUALIFIER_PATTERN = /\(?(each|ea\.?|cad\.?|c\/u|税込み?)\)?$/i;
 const NO_PRICE_LABELS = createLabelSet(
   '; n/a; na; null; variable; varies; market price; mp; poa; tbd; s.q.; sq; s/m; según mercado; selon arrivage; prix du jour; tagespreis; 時価; 时价',
 );
@@ -32,6 +34,8 @@ const AMBIGUOUS_AMOUNT_PATTERN = /^\d{1,3}(?<separator>[.,])\d{3}$/;
 function extractAmount(cell: string): string {
   return cell
     .normalize('NFKC')
+    .replace(PRICE_QUALIFIER_PATTERN, '')
+    .replace(/^(\d+)k$/i, (_, thousands: string) => `${thousands}000`)
     .replace(/(?<=\d)€(?=\d)/, ',')
     .replace(CURRENCY_PATTERN, ' ')
     .replace(/[\s'’](?=\d{3}(\D|$))/g, '')

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { IMPORT_LIMITS, type ImportProblem, type ParsedMenu } from '@menu/contract';
 import { assertFileLimit } from '../import-error';
+import { appendNote } from '../merge-import';
 import { parseMenuFile } from '../parse-menu';
 
 const USAGE = 'Usage: npm run -s menu:check -- FILE [--language CODE] [--currency CODE]';
@@ -29,7 +30,7 @@ function formatMenu(menu: ParsedMenu, defaultCurrency: string | undefined): stri
     id: `d_${index + 1}`,
     section: dish.section ?? '',
     name: dish.name,
-    description: dish.description ?? '',
+    description: appendNote(dish.description ?? '', dish.note),
     ingredients: dish.ingredients ?? [],
     price: dish.price ?? null,
     currency: menu.currency ?? defaultCurrency ?? null,

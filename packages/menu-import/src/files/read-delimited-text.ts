@@ -11,13 +11,19 @@ const MAX_ROW_COUNT = 100_000;
 
 export function readDelimitedText(rawText: string): Sheet {
   const text = rawText.replace(/\r\n?/g, '\n').replace(EXCEL_DELIMITER_HINT_PATTERN, '');
-  const { data: rows, errors } = Papa.parse<string[]>(text, {
-    delimiter: selectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH)),
+  const delimiter = selectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH));
+  const { data: rows, errors } = Papa.parse<string[]>(delimiter === '\t' ? quoteClipboardCells(text) : text, {
+    delimiter,
     newline: '\n',
     preview: MAX_ROW_COUNT + 1,
   });
   assertFileLimit('rows', rows.length, MAX_ROW_COUNT);
   return { name: '', rows, malformedRowIndex: errors[0]?.row };
+}
+
+/** A spreadsheet's clipboard does not escape a cell such as `"Big" burger`, which would parse as malformed. */
+function quoteClipboardCells(text: string): string {
+  return text.replace(/(?<=^|\t)"[^"\t\n]+"[^"\t\n]+(?=\t|$)/gm, (cell) => `"${cell.replaceAll('"', '""')}"`);
 }
 
 /**

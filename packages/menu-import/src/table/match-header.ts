@@ -35,6 +35,11 @@ export function matchHeader(header: string): HeaderMatch | undefined {
   return match && { role: match.role, rank: QUALIFIED_HEADER_RANK + match.rank };
 }
 
+export function isHeaderInLanguage(header: string, language: string): boolean {
+  const names = Object.values(NAMES_BY_LANGUAGE[language] ?? {});
+  return createLabelSet(names.join(';')).has(normaliseLabel(header));
+}
+
 /** Matches the longest known header at the start of `header`, and returns the words after it. */
 export function matchHeaderPrefix(header: string): (HeaderMatch & { suffix: string }) | undefined {
   const words = header

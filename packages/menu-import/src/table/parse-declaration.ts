@@ -1,8 +1,9 @@
 import type { DeclaredAllergens } from '@menu/contract';
 import { isAllergenCode } from '@menu/food';
-import { memoize } from 'es-toolkit';
+import { attempt, memoize } from 'es-toolkit';
 import { combineDeclarations, lowerToMayContain, parseAllergenList } from '../cells/parse-allergen-list';
-import { createMarkParser } from '../cells/parse-marks';
+import { createMarkParser, isMarkCell, removeAffirmativePrefix } from '../cells/parse-marks';
+import { RowError } from '../import-error';
 import { matchHeaderPrefix } from './match-header';
 import type { Column, TableContext, TableRow } from './table-row';
 
@@ -29,14 +30,28 @@ export function createDeclarationParser(
       language,
     ),
   );
+  const isMark = memoize(isMarkCell);
   const parseList = memoize((cell: string) => parseAllergenList(cell.trim(), resolveAllergenName));
+
+  /** Charts ask for the kind of cereal or nut in place of a tick. It must belong to the column's allergen. */
+  function parseFoodNames(cell: string, columnDeclaration: DeclaredAllergens): DeclaredAllergens {
+    const [, named] = attempt(() => parseList(removeAffirmativePrefix(cell)));
+    const columnCodes = lowerToMayContain(columnDeclaration).mayContain;
+    if (!named || !lowerToMayContain(named).mayContain.some((code) => columnCodes.includes(code))) {
+      throw new RowError('unknown_mark', cell);
+    }
+    return named;
+  }
 
   return (row) =>
     combineDeclarations([
+      context.menuDeclaration,
       ...row.listCells('contains').map((cell) => parseList(cell)),
       ...row.listCells('may_contain').map((cell) => lowerToMayContain(parseList(cell))),
       ...matrixColumns.flatMap(({ declaration, getCell }) => {
-        const mark = parseMark(getCell(row));
+        const cell = getCell(row);
+        if (!isMark(cell)) return parseFoodNames(cell, declaration);
+        const mark = parseMark(cell);
         if (mark === 'undeclared') return [];
         return mark === 'contains' ? declaration : lowerToMayContain(declaration);
       }),

@@ -8,6 +8,7 @@ import { collectDishes } from '../collect-dishes';
 import { isBlank } from '../files/sheet';
 import { assertDishCount, RowError } from '../import-error';
 import { createDeclarationParser } from './parse-declaration';
+import { createDescriptionParser } from './parse-description';
 import { createDishRow, resolveRowContext, type DishRow } from './resolve-row-context';
 import type { TableContext, TableRow } from './table-row';
 
@@ -59,6 +60,7 @@ function createDishRowParser(rows: TableRow[], context: TableContext): (dishRow:
     currency,
   );
   const parseDeclaration = createDeclarationParser(rows, context);
+  const parseDescription = createDescriptionParser(rows, context, readText);
   const hasCategoryList = columns.some(
     ({ role, header }) => role === 'section' && normaliseLabel(header) === 'categories',
   );
@@ -71,7 +73,7 @@ function createDishRowParser(rows: TableRow[], context: TableContext): (dishRow:
     return {
       section: readText(hasCategoryList ? getFirstCategory(section) : section) || undefined,
       name: readText(name),
-      description: readText(row.getText('description')) || undefined,
+      ...parseDescription(row),
       ingredients: ingredients.length > 0 ? ingredients : undefined,
       price: parsePrice(row.getText('price')),
       isSoldOut: soldOutCell === '' ? undefined : parseBooleanCell(soldOutCell),

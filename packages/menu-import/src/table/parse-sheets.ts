@@ -8,6 +8,7 @@ import type { ParseOptions } from '../parse-menu';
 import { assignRolesByContent, assignRolesByHeader, listColumnValues } from './assign-column-roles';
 import { findHeaderRow, hasAllergenHeaders } from './find-header-row';
 import { matchHeader } from './match-header';
+import { extractMenuNotices } from './menu-notices';
 import { parseRows } from './parse-rows';
 import { TableRow } from './table-row';
 
@@ -24,7 +25,8 @@ export function parseSheets(sheets: Sheet[], { language, currency, layout = {} }
   if (!sheet || sheets.every((candidate) => scoreSheet(candidate) === 0)) {
     throw new ImportError('no_dishes', 'The file has no filled cells');
   }
-  const { headers, dataRows } = splitHeader(sheet, layout.hasHeader);
+  const notices = extractMenuNotices(sheet.rows, language);
+  const { headers, dataRows } = splitHeader(notices.rows, layout.hasHeader);
   const sampleRows = dataRows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => cells);
   const columnCount = headers?.length ?? Math.max(0, ...sampleRows.map((cells) => cells.length));
   assertFileLimit('columns', columnCount, IMPORT_LIMITS.columnCount);
@@ -35,6 +37,7 @@ export function parseSheets(sheets: Sheet[], { language, currency, layout = {} }
         headers,
         dataRows.map(({ cells }) => cells),
         resolveAllergenName,
+        language,
       )
     : assignRolesByContent(sampleRows, columnCount);
   const columns = detectedRoles.map((detectedRole, columnIndex) => ({
@@ -51,7 +54,13 @@ export function parseSheets(sheets: Sheet[], { language, currency, layout = {} }
       hasHeader: headers !== undefined,
       columns,
     },
-    ...parseRows(rows, { columns, language, currency, resolveAllergenName }),
+    ...parseRows(rows, {
+      columns,
+      language,
+      currency,
+      resolveAllergenName,
+      menuDeclaration: notices.declaration,
+    }),
   };
   if (sheet.malformedRowIndex === undefined) return menu;
   const rowNumber = sheet.malformedRowIndex + 1;
@@ -68,7 +77,7 @@ function scoreSheet({ rows }: Sheet): number {
   return (findHeaderRow(rows)?.score ?? 0) * IMPORT_LIMITS.cellCount + filledRowCount;
 }
 
-function splitHeader({ rows }: Sheet, hasHeader: boolean | undefined): SheetContent {
+function splitHeader(rows: string[][], hasHeader: boolean | undefined): SheetContent {
   const filledRows = rows
     .map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells }))
     .filter(({ cells }) => countFilledCells(cells) > 0);

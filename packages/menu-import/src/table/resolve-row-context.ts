@@ -35,13 +35,26 @@ function hasOnly(row: TableRow, role: 'name' | 'section'): boolean {
   return countFilledCells(row.cells) === 1 && row.getText(role) !== '';
 }
 
-/** A name alone can be a dish without a price, so names are headings only if the table starts with one and repeats it. */
+function hasUpperCaseName(row: TableRow): boolean {
+  const name = row.getText('name');
+  return name === name.toUpperCase() && name !== name.toLowerCase();
+}
+
+/**
+ * A name alone can be a dish without a price. Names are headings only if the table starts with one, and either
+ * repeats that layout or sets them apart in capitals.
+ */
 function listNameHeadings(rows: TableRow[]): TableRow[] {
   if (rows.some((row) => row.getText('section') !== '')) return [];
   const headings = rows.filter(
     (row, index) => hasOnly(row, 'name') && Boolean(rows[index + 1]?.getText('price')),
   );
-  return headings.length >= 2 && headings[0] === rows[0] ? headings : [];
+  if (headings.length >= 2 && headings[0] === rows[0]) return headings;
+  const upperCaseHeadings = rows.filter((row, index) => {
+    const nextRow = rows[index + 1];
+    return hasOnly(row, 'name') && hasUpperCaseName(row) && nextRow && !hasUpperCaseName(nextRow);
+  });
+  return upperCaseHeadings[0] === rows[0] ? upperCaseHeadings : [];
 }
 
 /** Merged cells are exported as one value followed by empty cells, so no value occurs twice. */

@@ -1,4 +1,4 @@
-import type { ColumnRole } from '@menu/contract';
+import type { ColumnRole, DeclaredAllergens } from '@menu/contract';
 import type { AllergenNameResolver } from '../cells/allergen-names';
 
 export interface Column {
@@ -11,6 +11,8 @@ export interface TableContext {
   language: string | undefined;
   currency: string | undefined;
   resolveAllergenName: AllergenNameResolver;
+  /** What the sheet declares for every dish. */
+  menuDeclaration: DeclaredAllergens;
 }
 
 /** A row whose cells are addressed by the role of their column. */

@@ -13,7 +13,7 @@ export function ImportedDishRow({ dish }: { dish: ImportedDish }): ReactElement 
   const listAllergenNames = useAllergenNames();
   const fields = [
     [t('fields.section'), dish.section],
-    [t('fields.description'), dish.description],
+    [t('fields.description'), [dish.description, dish.note].filter(Boolean).join(' · ')],
     [t('fields.ingredients'), dish.ingredients?.join(', ')],
     [t('fields.contains'), listAllergenNames(dish.contains)],
     [t('fields.mayContain'), listAllergenNames(dish.mayContain)],

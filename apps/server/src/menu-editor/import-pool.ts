@@ -1,0 +1,30 @@
+import type { Pool } from 'workerpool';
+import { createProcessPool, type WorkerScript } from '../worker-process';
+import { IMPORT_TASKS } from './import-tasks';
+
+/** Shorter input is processed in less time than a worker takes to start. */
+const MAX_INLINE_INPUT_LENGTH = 100_000;
+
+type ImportTasks = typeof IMPORT_TASKS;
+
+/** Runs the tasks of large menus in a child process, so that they do not block diners' requests. */
+export class ImportPool {
+  private readonly processes: Pool;
+
+  constructor(script: WorkerScript) {
+    this.processes = createProcessPool(script, 1);
+  }
+
+  async runTask<Name extends keyof ImportTasks>(
+    name: Name,
+    ...parameters: Parameters<ImportTasks[Name]>
+  ): Promise<Awaited<ReturnType<ImportTasks[Name]>>> {
+    return JSON.stringify(parameters).length <= MAX_INLINE_INPUT_LENGTH
+      ? Reflect.apply(IMPORT_TASKS[name], undefined, parameters)
+      : await this.processes.exec(name, parameters);
+  }
+
+  async close(): Promise<void> {
+    await this.processes.terminate(true);
+  }
+}
