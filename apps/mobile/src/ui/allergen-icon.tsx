@@ -1,5 +1,5 @@
 import type { AllergenCode } from '@menu/food';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ICON_STROKE_WIDTH } from './icon';
@@ -74,7 +74,11 @@ export function getAllergenIconPath(code: AllergenCode): string {
   return PATHS_BY_ALLERGEN[code].join('');
 }
 
-export function AllergenIcon({ code, size = 24, color = 'primary' }: AllergenIconProps): ReactElement {
+export const AllergenIcon = memo(function AllergenIcon({
+  code,
+  size = 24,
+  color = 'primary',
+}: AllergenIconProps): ReactElement {
   const theme = useTheme();
   return (
     <View aria-hidden>
@@ -90,4 +94,4 @@ export function AllergenIcon({ code, size = 24, color = 'primary' }: AllergenIco
       </Svg>
     </View>
   );
-}
+});

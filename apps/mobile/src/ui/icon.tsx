@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDirection } from './direction';
 import { getColor, useTheme, type ColorName } from './theme';
@@ -18,7 +18,12 @@ interface IconProps {
 export const ICON_STROKE_WIDTH = 1.75;
 
 /** Decorative: the adjacent text or the enclosing control carries the accessible name. */
-export function Icon({ icon: Glyph, size = 22, color = 'primary', isDirectional }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 22,
+  color = 'primary',
+  isDirectional,
+}: IconProps): ReactElement {
   const theme = useTheme();
   const isMirrored = useDirection() === 'rtl' && isDirectional;
   return (
@@ -26,4 +31,4 @@ export function Icon({ icon: Glyph, size = 22, color = 'primary', isDirectional 
       <Glyph size={size} color={getColor(theme, color)} strokeWidth={size < 20 ? 2.25 : ICON_STROKE_WIDTH} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from './text';
@@ -30,7 +30,7 @@ export function Divider({ isDouble }: { isDouble?: boolean }): ReactElement {
 }
 
 /** The dotted line between a name and its price. It fills the free width of a row. */
-export function DotLeader(): ReactElement {
+export const DotLeader = memo(function DotLeader(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -49,7 +49,7 @@ export function DotLeader(): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 interface SectionProps {
   title: string;
