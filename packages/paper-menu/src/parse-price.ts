@@ -23,13 +23,14 @@ const CURRENCIES: Record<string, string | Record<string, string>> = {
 const SYMBOL = `(?:${Object.keys(CURRENCIES).join('|').replace(/\$/g, '\\$')})`;
 const AMOUNT = '(?:\\d{1,3}(?:[.,\\u00a0\\u202f]\\d{3})+|\\d{1,7})(?:[.,]\\d{1,2})?';
 /** Up to three letters after an amount with cents: an unlisted or misread currency, unless they are a unit. */
-const UNKNOWN_SYMBOL = '(?<=[.,]\\d\\d ?)(?!(?:[cdm]?l|lt|k?g|oz|cm)\\.?$)[a-z\\u00e0-\\u017f]{1,3}';
+const UNKNOWN_SYMBOL =
+  '(?<=[.,]\\d\\d ?)(?!(?:[cdm]?l|lt|k?g|oz|cm|м?л|кг)\\.?$)[a-z\\u00e0-\\u017f\\u0430-\\u045f]{1,3}';
 /** Groups: a symbol before the amount, the amount, and a symbol or ",-" after it. */
 const TRAILING_PRICE_PATTERN = new RegExp(
   `(?:(?<![a-z])(${SYMBOL})\\.? ?|(?<![\\da-z]|\\d[.,] ?|\\d-))(${AMOUNT})(?: ?(${SYMBOL}|${UNKNOWN_SYMBOL})\\.?|([.,:][-–]))?(?: ?[(（]税[込抜別][)）])?$`,
   'i',
 );
-const MISREAD_PRICE_PATTERN = /[¥€£] ?[^\s\p{Ll}\p{Lo}]{0,8}$/u;
+const MISREAD_PRICE_PATTERN = /[¥€£₩] ?(?:[^\p{L}(（]|\p{Lu}(?!\p{L})){0,10}$/u;
 /** No price is longer, so only this much of a line is matched. */
 const MAX_PRICE_LENGTH = 40;
 const MAX_PRICES_PER_LINE = 4;

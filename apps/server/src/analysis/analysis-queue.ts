@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { ApiError } from '../http/api-error';
 
@@ -21,6 +21,8 @@ export function createAnalysisQueue(): AnalysisQueue {
     return enqueueTask(async () => {
       if (uninterruptedWorkMs > MAX_UNINTERRUPTED_WORK_MS) {
         uninterruptedWorkMs = 0;
+        // The pause starts after the previous response has been serialised.
+        await setImmediate();
         await setTimeout(PAUSE_MS);
       }
       const startTime = performance.now();

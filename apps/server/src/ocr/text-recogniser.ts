@@ -9,8 +9,9 @@ const THREADS_PER_MODEL = 2;
 /** A language without a model of its own uses the installed one with the closest alphabet. */
 // prettier-ignore
 const MODEL_NAMES: Record<OcrLanguage, string> = {
-  en: 'eng', fr: 'fra', de: 'deu', es: 'spa', it: 'ita', ja: 'jpn', zh: 'chi_sim', 'zh-Hant': 'chi_tra',
-  id: 'eng', nl: 'fra', ro: 'fra', tr: 'fra', pt: 'spa', cs: 'spa', pl: 'spa', hr: 'spa', hu: 'spa',
+  en: 'eng', fr: 'fra', de: 'deu', es: 'spa', it: 'ita', cs: 'ces', uk: 'ukr',
+  ja: 'jpn', zh: 'chi_sim', 'zh-Hant': 'chi_tra', ko: 'kor',
+  id: 'eng', nl: 'fra', ro: 'fra', tr: 'fra', pt: 'spa', hu: 'spa', pl: 'ces', hr: 'ces',
   sv: 'deu', fi: 'deu', da: 'deu', nb: 'deu',
 };
 
@@ -37,6 +38,8 @@ export async function createEngine(language: OcrLanguage): Promise<Worker> {
     tessedit_pageseg_mode: PSM.SINGLE_LINE,
     user_defined_dpi: '300',
     tessedit_do_invert: '0',
+    // Without this, Korean has a space after every syllable.
+    preserve_interword_spaces: '1',
   });
   return engine;
 }

@@ -1,11 +1,11 @@
 import type { LanguageCode } from '@menu/food';
 import { z } from 'zod';
 
-/** The supported languages that are written in Latin, Japanese or Chinese script. */
+/** The languages whose alphabet one of the server's OCR models covers. */
 // prettier-ignore
 export const OCR_LANGUAGES = [
   'en', 'fr', 'de', 'es', 'it', 'pt', 'nl', 'pl', 'cs', 'sv', 'da', 'fi', 'nb', 'tr', 'ro', 'hu', 'hr', 'id',
-  'ja', 'zh', 'zh-Hant',
+  'uk', 'ja', 'zh', 'zh-Hant', 'ko',
 ] as const satisfies readonly LanguageCode[];
 
 export type OcrLanguage = (typeof OCR_LANGUAGES)[number];

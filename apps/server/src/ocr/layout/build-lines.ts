@@ -17,7 +17,7 @@ const X_HEIGHT = 0.53;
 const DESCENDER_DEPTH = 0.21;
 const COMMA_DEPTH = 0.14;
 const CAPITAL_ACCENT_HEIGHT = 0.92;
-const IDEOGRAPH_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
+const FULL_HEIGHT_SCRIPT_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/u;
 
 interface TypeMetrics {
   fontSize: number;
@@ -26,11 +26,11 @@ interface TypeMetrics {
 
 function getAscent(text: string): number {
   if (/\p{Lu}\p{M}/u.test(text.normalize('NFD'))) return CAPITAL_ACCENT_HEIGHT;
-  return /^[acegmnopqrsuvwxyz\s.,-]+$/.test(text) ? X_HEIGHT : ASCENDER_HEIGHT;
+  return /^[acegmnopqrsuvwxyzав-ик-ух-яє\s.,-]+$/.test(text) ? X_HEIGHT : ASCENDER_HEIGHT;
 }
 
 function getDescent(text: string): number {
-  if (/[gjpqyçQ()]/.test(text) || IDEOGRAPH_PATTERN.test(text)) return DESCENDER_DEPTH;
+  if (/[gjpqyçQдруфцщ()]/.test(text) || FULL_HEIGHT_SCRIPT_PATTERN.test(text)) return DESCENDER_DEPTH;
   return text.includes(',') ? COMMA_DEPTH : 0;
 }
 
