@@ -83,6 +83,47 @@ describe('name, description and section', () => {
   });
 });
 
+describe('a short ingredient list', () => {
+  it.each([
+    ['Pancakes', ['banana', 'maple syrup', 'salt'], 'gluten'],
+    ['Beef pie', ['beef', 'onion', 'carrot', 'leek', 'thyme', 'water', 'salt'], 'gluten'],
+    ['Chicken curry', ['chicken', 'rice', 'salt'], 'peanuts'],
+    ['Seafood rice', ['rice', 'cod', 'salt'], 'molluscs'],
+    ['Chicken zorblat', ['chicken', 'rice', 'onion'], 'peanuts'],
+  ])('for "%s", %j, does not clear %s', (name, ingredients, allergen) => {
+    expect(classifyAllergen({ name, ingredients }, allergen)).not.toBe('clear');
+  });
+
+  it('does not clear what the dish in the heading often contains', () => {
+    expect(classifyAllergen({ section: 'Satay', ingredients: ['chicken'] }, 'peanuts')).toBe('unknown');
+  });
+
+  it('describes a name that implies no recipe', () => {
+    expect(classifyAllergen({ name: 'Dish of the day', ingredients: ['tomato'] }, 'peanuts')).toBe('clear');
+  });
+});
+
+describe('menu codes in the name', () => {
+  it.each([
+    ['Rice (1 & 7)', 'contains'],
+    ['Rice (7*)', 'contains'],
+    ['Rice⁷', 'contains'],
+    ['Rice ①⑦', 'contains'],
+    ['Rice 1,3,7 €12', 'contains'],
+    ['Rice. Allergens: 1, 3 and 7', 'contains'],
+    ['Rice 1,7', 'possible'],
+    ['Rice 7', 'unknown'],
+    ['Rice (Mk)', 'unknown'],
+    ['Rice G', 'unknown'],
+    ['Rice 🥛', 'unknown'],
+    ['Rice (7 pieces)', 'clear'],
+    ['Rice 7,50 €', 'clear'],
+    ['1/2 chicken', 'clear'],
+  ])('"%s" classifies milk as %s', (name, expected) => {
+    expect(classifyAllergen({ name, ingredients: ['rice'] }, 'milk')).toBe(expected);
+  });
+});
+
 describe('languages', () => {
   it.each([[['sw']], [['en', 'sw']], [[]]])('clears no allergen for the languages %j', (languages) => {
     expect(summariseAllergens(analyseDish(createDish({ ingredients: ['tomato'] }), languages)).clear).toEqual(
@@ -144,6 +185,11 @@ describe('components', () => {
   it('does not explain a longer phrase that includes the name of a component', () => {
     const components = [{ name: 'sauce', ingredients: ['tomato'] }];
     expect(classifyAllergen({ ingredients: ['kohlrabi sauce'], components }, 'milk')).toBe('unknown');
+  });
+
+  it.each(['roast potato', 'Roast-Potatoes'])('finds a component that the dish spells "%s"', (ingredient) => {
+    const components = [{ name: 'roast potatoes', ingredients: ['potato', 'butter'] }];
+    expect(classifyAllergen({ ingredients: [ingredient], components }, 'milk')).toBe('contains');
   });
 
   it('does not explain components that list each other', () => {

@@ -49,6 +49,25 @@ describe('dish without a name in the target language', () => {
   });
 });
 
+describe('statements', () => {
+  it.each(['ja', 'tr', 'ko'])('does not extend a negation past its comma in %s', (to) => {
+    const { text } = translateText('rice, no onion, cheese', 'en', to);
+    expect(summariseDish({ ingredients: [text] }, to).contains).toEqual(['milk']);
+  });
+
+  it.each([
+    ['de', 'Kann Spuren von Sesam enthalten', 'May contain sesame'],
+    ['ja', '卵・乳不使用', 'Without egg, without milk'],
+    ['it', 'conservante: E220', 'preservative: E220'],
+  ])('translates %s "%s" as "%s"', (from, text, expected) => {
+    expect(translateText(text, from, 'en').text).toBe(expected);
+  });
+
+  it('keeps the number in the name of a dish', () => {
+    expect(translateText('Pizza 4 formaggi', 'it', 'de').text).toContain('4');
+  });
+});
+
 it('aligns each source food with its translation', () => {
   expect(translateText('zuppa di zucca', 'it', 'en').alignments).toContainEqual([9, 14, 0, 7]);
 });

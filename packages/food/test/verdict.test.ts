@@ -56,7 +56,7 @@ describe('diets', () => {
     ['vegan', 'vegan sausage', 'yellow'],
     ['vegetarian', 'egg', 'green'],
     ['vegetarian', 'dashi', 'red'],
-    ['vegetarian', 'gelatine', 'yellow'],
+    ['vegetarian', 'gelatine', 'red'],
     ['pescatarian', 'salmon', 'green'],
     ['pescatarian', 'bacon', 'red'],
     ['coeliac', 'soy sauce', 'red'],

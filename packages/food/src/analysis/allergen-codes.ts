@@ -1,22 +1,46 @@
 import type { Grammar } from '../data/data-schemas';
 import { getOwnValue } from '../data/get-own-value';
+import { isKindOf } from '../graph/food-graph';
 import type { Term } from '../lexicon/match-terms';
 import { EU_ALLERGEN_ORDER } from '../restrictions';
+import { hasSense, isClaimTerm, isWord, listClauseIndices } from './clause-terms';
 
 /** A run of menu numbers or letters, such as "(1, 7)" or "A,C,G". */
 export interface CodeList {
   start: number;
   end: number;
   foodIds: string[];
-  /** False when the run could also be a quantity or a price, or follows "may contain". */
+  /** False when the run could also be a count or a price, or follows "may contain". */
   isCertain: boolean;
   hasUnknownCode: boolean;
 }
 
-const CODE_RUN_PATTERN = /^(?:\d{1,2}|[a-z]\d?)(?:[\s,.;/·・、-]+(?:\d{1,2}|[a-z]\d?))*$/;
+/** The terms from `firstIndex` to `lastIndex` have the shape of codes. */
+interface CodeRun {
+  text: string;
+  terms: readonly Term[];
+  firstIndex: number;
+  lastIndex: number;
+}
+
+const NUMBER_CODE_PATTERN = /^\d\d?(?:[.,]\d\d?)*$/;
+const RAISED_OR_CIRCLED_DIGIT_PATTERN = /[¹²³⁰-⁹①-⑳]/;
+const CURRENCY_PATTERN = /[$£¥\u20a0-\u20bf]/;
+
+/** "Oysters (6)" is more likely a count than soy. */
+const COMMON_COUNTS = ['6', '12'];
+
+/** Circled numbers are written without separators, and would normalise into one number. */
+function normaliseCodes(text: string): string {
+  return text
+    .replace(/([①-⑳])(?=[①-⑳])/g, '$1,')
+    .normalize('NFKC')
+    .toLowerCase();
+}
 
 function findCodeFoodId(code: string, { allergenNumbers }: Grammar): string | undefined {
-  if (allergenNumbers === 'eu') return /^[1-9]/.test(code) ? EU_ALLERGEN_ORDER[Number(code) - 1] : undefined;
+  if (allergenNumbers === 'eu')
+    return /^[1-9]/.test(code) ? EU_ALLERGEN_ORDER[parseInt(code, 10) - 1] : undefined;
   return allergenNumbers && getOwnValue(allergenNumbers, code);
 }
 
@@ -24,67 +48,105 @@ export function isSingleLetter({ start, end }: Term, text: string): boolean {
   return end - start === 1 && /[a-zａ-ｚ]/i.test(text.charAt(start));
 }
 
-function isCodeTerm(term: Term | undefined, text: string): boolean {
-  if (!term || term.type === 'separator') return false;
-  return term.type === 'number' || isSingleLetter(term, text);
+function hasCodeShape(term: Term | undefined, text: string): boolean {
+  if (term?.type === 'number')
+    return NUMBER_CODE_PATTERN.test(normaliseCodes(text.slice(term.start, term.end)));
+  if (term?.type === 'unknown') return /^[a-zａ-ｚ]{1,3}$/i.test(text.slice(term.start, term.end));
+  if (term?.type !== 'known' || !isSingleLetter(term, text) || /['’-]/.test(text.charAt(term.start - 1)))
+    return false;
+  // A one-letter word ("a", "e") is a code only where no word follows it, or directly after a comma.
+  return /^(?:[,)，）]|\s*$)/.test(text.slice(term.end)) || text.charAt(term.start - 1) === ',';
 }
 
-function isCodeSeparator(term: Term | undefined): boolean {
-  return term?.type === 'separator' || term?.type === 'sentence_end';
+function isCodeSeparator(term: Term | undefined, text: string): boolean {
+  if (term?.type === 'symbol') return !CURRENCY_PATTERN.test(text.charAt(term.start));
+  return (
+    term?.type === 'separator' ||
+    term?.type === 'sentence_end' ||
+    term?.type === 'clause_end' ||
+    term?.marker === 'and'
+  );
 }
 
-function isAllergenLabel(term: Term | undefined): boolean {
-  if (term?.marker === 'contains' || term?.marker === 'may_contain') return true;
-  return term?.foods.some(({ foodId }) => foodId === 'allergen') ?? false;
+function findLabelTerm({ terms, firstIndex }: CodeRun): Term | undefined {
+  const term = terms[firstIndex - (terms[firstIndex - 1]?.type === 'colon' ? 2 : 1)];
+  return term?.marker === 'contains' || term?.marker === 'may_contain' || hasSense(term, ['allergen'])
+    ? term
+    : undefined;
 }
 
-function parseCodeRun(
-  text: string,
-  terms: readonly Term[],
-  [firstIndex, lastIndex]: [number, number],
-  grammar: Grammar,
-): CodeList | undefined {
-  const nextTerm = terms[lastIndex + (terms[lastIndex + 1]?.type === 'sentence_end' ? 2 : 1)];
-  const labelTerm = terms[firstIndex - (terms[firstIndex - 1]?.type === 'colon' ? 2 : 1)];
-  const isBracketed = terms[firstIndex - 1]?.type === 'open_bracket' && nextTerm?.type === 'close_bracket';
-  const isMarked = isBracketed || isAllergenLabel(labelTerm) || (firstIndex === 0 && !nextTerm);
-  const isLastInClause =
-    !nextTerm || nextTerm.type === 'close_bracket' || isCodeSeparator(terms[lastIndex + 1]);
-  if (isMarked ? !isLastInClause : nextTerm) return undefined;
+/** A number before a noun or next to a currency sign, or a letter after a vitamin. */
+function isQuantity({ text, terms, firstIndex, lastIndex }: CodeRun): boolean {
+  const [previousTerm, nextTerm] = [terms[firstIndex - 1], terms[lastIndex + 1]];
+  const isCurrency = (term: Term | undefined): boolean =>
+    term !== undefined && CURRENCY_PATTERN.test(text.charAt(term.start));
+  if (isCurrency(previousTerm) || (isCurrency(nextTerm) && terms[lastIndex + 2]?.type !== 'number'))
+    return true;
+  if (isWord(nextTerm) && (!nextTerm?.marker || nextTerm.marker === 'of')) return true;
+  const nearbyTerms = [
+    ...terms.slice(Math.max(0, firstIndex - 2), firstIndex),
+    ...terms.slice(lastIndex + 1, lastIndex + 3),
+  ];
+  return nearbyTerms.some(({ foods }) => foods.some(({ foodId }) => isKindOf(foodId, 'vitamin')));
+}
 
+/** In brackets that hold no food or unit, after an allergen label, raised, starred, or the whole text. */
+function isMarkedAsCodes(run: CodeRun): boolean {
+  const { text, terms, firstIndex, lastIndex } = run;
   const start = terms[firstIndex]?.start ?? 0;
-  const end = terms[lastIndex]?.end ?? 0;
-  // Circled numbers are written without separators, and would normalise into one number.
-  const run = text.slice(start, end).replace(/[①-⑳]/g, '$& ').normalize('NFKC').toLowerCase().trim();
-  if (!CODE_RUN_PATTERN.test(run)) return undefined;
+  if (findLabelTerm(run) || lastIndex - firstIndex + 1 === terms.length) return true;
+  if (
+    RAISED_OR_CIRCLED_DIGIT_PATTERN.test(text.charAt(start)) ||
+    /^\*\d/.test(text.slice(Math.max(0, start - 1), start + 1))
+  )
+    return true;
 
-  const codes = run.split(/[^a-z\d]+/);
+  const precedingIndices = listClauseIndices(terms, firstIndex, -1);
+  const followingIndices = listClauseIndices(terms, lastIndex, 1);
+  if (
+    terms[lastIndex + followingIndices.length + 1]?.type !== 'close_bracket' &&
+    terms[firstIndex - 1]?.type !== 'open_bracket'
+  )
+    return false;
+  return [...precedingIndices, ...followingIndices].every(
+    (index) => terms[index]?.foods.length === 0 || isClaimTerm(terms[index]),
+  );
+}
+
+function parseCodeRun(run: CodeRun, grammar: Grammar): CodeList | undefined {
+  const start = run.terms[run.firstIndex]?.start ?? 0;
+  const end = run.terms[run.lastIndex]?.end ?? 0;
+  const isRaised = RAISED_OR_CIRCLED_DIGIT_PATTERN.test(run.text.charAt(start));
+  if (!isRaised && isQuantity(run)) return undefined;
+
+  const codes = run.terms
+    .slice(run.firstIndex, run.lastIndex + 1)
+    .filter((term) => hasCodeShape(term, run.text))
+    .flatMap((term) => normaliseCodes(run.text.slice(term.start, term.end)).split(/[.,]/));
   const foodIds = codes.flatMap((code) => findCodeFoodId(code, grammar) ?? []);
   const hasUnknownCode = foodIds.length < codes.length;
-  const couldBeQuantity = !isMarked && codes.length <= 2 && /\d/.test(run);
-  if (!isMarked && (codes.length === 1 || (couldBeQuantity && hasUnknownCode))) return undefined;
-  return {
-    start,
-    end,
-    foodIds,
-    hasUnknownCode,
-    isCertain: !couldBeQuantity && labelTerm?.marker !== 'may_contain',
-  };
+
+  if (isMarkedAsCodes(run) || codes.length >= 3) {
+    const isCount = codes.length === 1 && COMMON_COUNTS.includes(codes.join());
+    const isCertain = !isCount && !hasUnknownCode && findLabelTerm(run)?.marker !== 'may_contain';
+    return { start, end, foodIds, hasUnknownCode, isCertain };
+  }
+  // Unmarked, "1,50" is a price, "1,7" may be one, and a lone "7" or "G" at the end is merely not understood.
+  if (codes.length === 2 && !hasUnknownCode) return { start, end, foodIds, hasUnknownCode, isCertain: false };
+  const couldBeCodes = !hasUnknownCode || codes.every((code) => /^[a-z]$/.test(code));
+  const isLast = run.lastIndex === run.terms.length - 1;
+  return couldBeCodes && (codes.length === 2 || isLast)
+    ? { start, end, foodIds: [], hasUnknownCode: true, isCertain: false }
+    : undefined;
 }
 
-/** Finds the code lists in brackets, after an allergen label, or at the end of the text. */
 export function findCodeLists(text: string, terms: readonly Term[], grammar: Grammar): CodeList[] {
   const codeLists: CodeList[] = [];
   for (let index = 0; index < terms.length; index++) {
-    if (!isCodeTerm(terms[index], text)) continue;
+    if (!hasCodeShape(terms[index], text)) continue;
     const firstIndex = index;
-    while (
-      isCodeTerm(terms[index + 1], text) ||
-      (isCodeSeparator(terms[index + 1]) && isCodeTerm(terms[index + 2], text))
-    ) {
-      index++;
-    }
-    const codeList = parseCodeRun(text, terms, [firstIndex, index], grammar);
+    while (hasCodeShape(terms[index + (isCodeSeparator(terms[index + 1], text) ? 2 : 1)], text)) index++;
+    const codeList = parseCodeRun({ text, terms, firstIndex, lastIndex: index }, grammar);
     if (codeList) codeLists.push(codeList);
   }
   return codeLists;

@@ -1,116 +1,101 @@
 import type { MarkerId } from '../data/data-schemas';
-import { getCertainAllergens, getComposition } from '../graph/composition';
-import { isMenuWord } from '../graph/food-graph';
 import type { Term } from '../lexicon/match-terms';
-import { isAllergenCode } from '../restrictions';
+import {
+  type Direction,
+  hasSense,
+  isAllergenicIngredient,
+  isClaimTerm,
+  isConjunction,
+  isFoodTerm,
+  listClauseIndices,
+  takeWhile,
+} from './clause-terms';
+import {
+  findNegatedIndex,
+  hasAdjacentProse,
+  hasHostFood,
+  isContradicted,
+  listCoordinatedAllergens,
+} from './negation';
 
 /** What the surrounding function words say about a term. */
-export type Scope = 'named' | 'declared' | 'may_contain' | 'serving_suggestion' | 'negated';
+export type Scope =
+  'named' | 'declared' | 'may_contain' | 'serving_suggestion' | 'negated' | 'possibly_negated';
 
-/** 1 scans towards the end of the text, -1 towards its start. */
-type Direction = 1 | -1;
-
-const LIST_MARKERS: readonly (MarkerId | undefined)[] = [
-  undefined,
-  'and',
-  'or',
-  'article',
-  'of',
-  'of_suffix',
-];
-const QUALIFYING_MARKERS: readonly (MarkerId | undefined)[] = ['not', 'suggestion', 'suggestion_suffix'];
-
-/** Bounds the work per marker, so that the analysis stays linear in the length of the text. */
-const MAX_SCOPE_TERM_COUNT = 120;
-
-/** The indices from `index`, exclusive, to the end of its sentence or of its enclosing bracket. */
-function listClauseIndices(terms: readonly Term[], index: number, direction: Direction): number[] {
-  const indices: number[] = [];
-  let bracketDepth = 0;
-  for (let next = index + direction; indices.length < MAX_SCOPE_TERM_COUNT; next += direction) {
-    const type = terms[next]?.type;
-    if (type === 'open_bracket') bracketDepth += direction;
-    if (type === 'close_bracket') bracketDepth -= direction;
-    if (!type || bracketDepth < 0 || (bracketDepth === 0 && type === 'sentence_end')) break;
-    indices.push(next);
-  }
-  return indices;
+interface ScopeContext {
+  text: string;
+  terms: readonly Term[];
+  scopes: Scope[];
 }
 
-function takeWhile(indices: readonly number[], isIncluded: (index: number) => boolean): number[] {
-  const excludedPosition = indices.findIndex((index) => !isIncluded(index));
-  return indices.slice(0, excludedPosition === -1 ? undefined : excludedPosition);
+/** These claims have no "free" to share. */
+const DIET_CLAIM_IDS = ['vegan', 'vegetarian', 'plant_based'];
+
+// prettier-ignore
+const LIST_MARKERS: readonly (MarkerId | undefined)[] = [undefined, 'and', 'or', 'article', 'of', 'of_suffix'];
+
+/** The indices of a statement's list: any foods up to a conjunction that completes it, and otherwise only allergens. */
+function listStatementIndices(terms: readonly Term[], index: number, direction: Direction): number[] {
+  const clauseIndices = listClauseIndices(terms, index, direction);
+  const firstFoodPosition = clauseIndices.findIndex((next) => isFoodTerm(terms[next]));
+  if (firstFoodPosition === -1) return clauseIndices;
+
+  const listIndices = takeWhile(
+    clauseIndices.slice(firstFoodPosition + 1),
+    (next) => LIST_MARKERS.includes(terms[next]?.marker) && terms[next]?.type !== 'colon',
+  );
+  const conjunctionIndex =
+    direction === 1 ? listIndices.find((next) => isConjunction(terms[next])) : undefined;
+  const isListed = (next: number): boolean =>
+    !isFoodTerm(terms[next]) ||
+    isAllergenicIngredient(terms[next]) ||
+    (next < (conjunctionIndex ?? 0) && isAllergenicIngredient(terms[(conjunctionIndex ?? 0) + 1]));
+  return [...clauseIndices.slice(0, firstFoodPosition + 1), ...takeWhile(listIndices, isListed)];
 }
 
-function isFoodTerm(term: Term | undefined): boolean {
-  return term?.foods.some(({ foodId }) => !isMenuWord(foodId)) ?? false;
-}
-
-/** A word that an allergen statement would list ("milk", "shellfish"), not a recipe that has an allergen. */
-function isAllergenName(term: Term | undefined): boolean {
-  return (term?.foods ?? []).some(({ foodId }) => {
-    const { often = [], always = [], isComposite } = getComposition(foodId);
-    const hasAllergen = getCertainAllergens(foodId).length > 0 || often.some(isAllergenCode);
-    return hasAllergen && (!isComposite || always.length === 0);
-  });
-}
-
-/** The indices of the list of allergens that starts next to `index`. */
-function listAllergenIndices(terms: readonly Term[], index: number, direction: Direction): number[] {
-  let foodCount = 0;
-  return takeWhile(listClauseIndices(terms, index, direction), (next) => {
-    const term = terms[next];
-    if (isFoodTerm(term)) return foodCount++ === 0 || isAllergenName(term);
-    return foodCount === 0 || LIST_MARKERS.includes(term?.marker);
-  });
-}
-
-/** "Not nut-free", "gluten-free on request" and "with or without cheese" negate nothing for certain. */
-export function isQualified(terms: readonly Term[], index: number): boolean {
-  if (terms[index - 1]?.marker === 'or' || terms[index - 2]?.marker === 'with') {
-    if (terms[index]?.marker === 'without' && !isFoodTerm(terms[index - 1])) return true;
-  }
-  const sentenceIndices = [...listClauseIndices(terms, index, -1), ...listClauseIndices(terms, index, 1)];
-  return sentenceIndices.some((next) => QUALIFYING_MARKERS.includes(terms[next]?.marker));
-}
-
-/** In text without spaces an unknown run can span several words, and a negation reaches only one. */
-function isNegatable(term: Term | undefined, markerTerm: Term | undefined): boolean {
-  if (term?.type !== 'unknown') return term?.type === 'known';
-  return term.start !== markerTerm?.end && term.end !== markerTerm?.start;
-}
-
-/** The adjacent term is negated, as are those that "or" joins to it. Those that "and" joins are ambiguous. */
-function assignNegation(scopes: Scope[], terms: readonly Term[], index: number, direction: Direction): void {
-  const skipArticles = (start: number): number => {
-    const marker = terms[start]?.marker;
-    return marker === 'article' || marker === 'of' ? skipArticles(start + direction) : start;
-  };
-  let objectIndex = skipArticles(index + direction);
-  // "Bread free with every order" is not a claim: a suffix negates simple foods only.
-  const isComposite = terms[objectIndex]?.foods.some(({ foodId }) => getComposition(foodId).isComposite);
-  if (direction === -1 && isComposite && !isAllergenName(terms[objectIndex])) return;
-
-  let scope: Scope = isQualified(terms, index) ? 'may_contain' : 'negated';
-  while (isNegatable(terms[objectIndex], terms[index])) {
-    scopes[objectIndex] = scope;
-    const conjunction = terms[objectIndex + direction]?.marker;
-    if (conjunction !== 'and' && conjunction !== 'or') return;
-    objectIndex = skipArticles(objectIndex + 2 * direction);
-    if (!isAllergenName(terms[objectIndex])) return;
-    if (conjunction === 'and' || direction === -1) scope = 'may_contain';
-  }
-}
-
-function isAllergyWord(term: Term | undefined): boolean {
-  return term?.foods.some(({ foodId }) => foodId === 'allergy' || foodId === 'intolerance') ?? false;
-}
-
-function assignScope(scopes: Scope[], indices: readonly number[], scope: Scope): void {
+function assignScope({ scopes }: ScopeContext, indices: readonly number[], scope: Scope): void {
   for (const index of indices) scopes[index] = scope;
 }
 
-function assignMarkerScope(scopes: Scope[], terms: readonly Term[], index: number, marker: MarkerId): void {
+/** Only the adjacent term is negated for certain: "without salt and milk" has two readings. */
+function assignNegation(context: ScopeContext, index: number, direction: Direction): void {
+  const { text, terms } = context;
+  const objectIndex = findNegatedIndex(terms, index, direction);
+  if (objectIndex === undefined) return;
+
+  let coordinatedIndices = listCoordinatedAllergens(text, terms, objectIndex, direction);
+  if (hasHostFood(terms, index, direction) && !isConjunction(terms[objectIndex + direction]))
+    coordinatedIndices = [];
+  if (isContradicted(terms, index))
+    return assignScope(context, [objectIndex, ...coordinatedIndices], 'may_contain');
+
+  const hasProse =
+    hasAdjacentProse(terms, Math.min(index, objectIndex), -1) ||
+    hasAdjacentProse(terms, Math.max(index, objectIndex), 1);
+  assignScope(
+    context,
+    [objectIndex],
+    hasProse && isFoodTerm(terms[objectIndex]) ? 'possibly_negated' : 'negated',
+  );
+  assignScope(context, coordinatedIndices, 'possibly_negated');
+}
+
+/** A claim can share its "free" with other allergens: "egg- and dairy-free", "senza uova né latte". */
+function assignSharedClaim(context: ScopeContext, index: number): void {
+  const { text, terms } = context;
+  for (const direction of [1, -1] as const) {
+    const indices = listCoordinatedAllergens(text, terms, index, direction);
+    const hasSuspendedHyphen = (next: number): boolean => text.charAt(terms[next]?.end ?? 0) === '-';
+    assignScope(
+      context,
+      hasHostFood(terms, index, direction) ? indices.filter(hasSuspendedHyphen) : indices,
+      'possibly_negated',
+    );
+  }
+}
+
+function assignMarkerScope(context: ScopeContext, index: number, marker: MarkerId): void {
+  const { terms, scopes } = context;
   // Where word order is free, "may contain" can also end its sentence.
   const isSentenceFinal =
     marker === 'may_contain' &&
@@ -120,42 +105,48 @@ function assignMarkerScope(scopes: Scope[], terms: readonly Term[], index: numbe
   switch (marker) {
     case 'without':
     case 'without_suffix':
-      return assignNegation(scopes, terms, index, direction);
+      return assignNegation(context, index, direction);
     case 'contains':
-      return assignScope(scopes, listAllergenIndices(terms, index, direction), 'declared');
+      return assignScope(context, listStatementIndices(terms, index, direction), 'declared');
     case 'contains_suffix': {
       // The verb also closes "kann Spuren von Ei enthalten", whose scope is already assigned.
-      const indices = listAllergenIndices(terms, index, direction).filter((next) => scopes[next] === 'named');
-      return assignScope(scopes, indices, 'declared');
+      const indices = listStatementIndices(terms, index, direction).filter(
+        (next) => scopes[next] === 'named',
+      );
+      return assignScope(context, indices, 'declared');
     }
     case 'may_contain':
     case 'may_contain_suffix':
-      return assignScope(scopes, listAllergenIndices(terms, index, direction), 'may_contain');
+      return assignScope(context, listStatementIndices(terms, index, direction), 'may_contain');
     case 'suggestion':
-      return assignScope(scopes, listClauseIndices(terms, index, direction), 'serving_suggestion');
+      return assignScope(context, listClauseIndices(terms, index, direction), 'serving_suggestion');
     case 'suggestion_suffix': {
       const clauseIndices = listClauseIndices(terms, index, direction);
       const indices = takeWhile(
         clauseIndices,
         (next) => terms[next]?.type === 'known' && !terms[next].marker,
       );
-      return assignScope(scopes, indices, 'serving_suggestion');
+      return assignScope(context, indices, 'serving_suggestion');
     }
     case 'suitable_for':
     case 'suitable_for_suffix': {
       // "Suitable for dipping bread" names a food; only a sentence about an allergy does not.
-      if (!listClauseIndices(terms, index, direction).some((next) => isAllergyWord(terms[next]))) return;
-      const scope = isQualified(terms, index) ? 'may_contain' : 'negated';
-      return assignScope(scopes, listAllergenIndices(terms, index, direction), scope);
+      const isAboutAllergy = listClauseIndices(terms, index, direction).some((next) =>
+        hasSense(terms[next], ['allergy', 'intolerance']),
+      );
+      const scope = isContradicted(terms, index) ? 'may_contain' : 'negated';
+      return assignScope(context, isAboutAllergy ? listStatementIndices(terms, index, direction) : [], scope);
     }
   }
 }
 
 /** Assigns each term the scope of the marker that reaches it. A later marker overrides an earlier one. */
-export function assignScopes(terms: readonly Term[]): Scope[] {
-  const scopes = terms.map((): Scope => 'named');
-  terms.forEach(({ marker }, index) => {
-    if (marker) assignMarkerScope(scopes, terms, index, marker);
+export function assignScopes(text: string, terms: readonly Term[]): Scope[] {
+  const context = { text, terms, scopes: terms.map((): Scope => 'named') };
+  terms.forEach((term, index) => {
+    if (term.marker) assignMarkerScope(context, index, term.marker);
+    else if (terms.length > 2 && isClaimTerm(term) && !hasSense(term, DIET_CLAIM_IDS))
+      assignSharedClaim(context, index);
   });
-  return scopes;
+  return context.scopes;
 }

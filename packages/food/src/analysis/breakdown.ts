@@ -2,12 +2,14 @@ import { getCertainAllergens, getCertainIds, getComposition } from '../graph/com
 import { getFoodEntry, getIdentityIds, isKindOf } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import { memoise } from '../memoise';
-import type { Phrase } from './parse-phrases';
+import { hasSense, isClaimTerm } from './clause-terms';
+import { hasFood, type Phrase } from './parse-phrases';
 
 /** A summary lists the main ingredients; only a full list includes these. */
 const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar'];
 
-const MIN_BREAKDOWN_LENGTH = 2;
+/** One entry fewer is enough where a percentage shows that the list is exact. */
+const MIN_BREAKDOWN_LENGTH = 3;
 
 /** A list in brackets of this length is full even without a minor ingredient. */
 const MIN_LONG_BREAKDOWN_LENGTH = 7;
@@ -16,7 +18,7 @@ const isMinorIngredient = memoise((foodId: string): boolean =>
   hasCommonId(getIdentityIds(foodId), MINOR_INGREDIENT_IDS),
 );
 
-export function isFullList(foodIds: readonly string[]): boolean {
+export function hasMinorIngredient(foodIds: readonly string[]): boolean {
   return foodIds.some(isMinorIngredient);
 }
 
@@ -46,23 +48,53 @@ export function listMissingAllergens(foodId: string, ingredientIds: readonly str
   );
 }
 
+/** An oil counts only as an oil: soybean oil does not replace egg as soy protein can. */
 export function hasSubstitute(allergen: string, ingredientIds: readonly string[]): boolean {
-  return ingredientIds.some((id) => hasCommonId(getCertainIds(id), getFoodEntry(allergen).substitutes ?? []));
+  const { substitutes = [] } = getFoodEntry(allergen);
+  return ingredientIds.some((id) =>
+    hasCommonId(isKindOf(id, 'oil') ? getIdentityIds(id) : getCertainIds(id), substitutes),
+  );
+}
+
+export function hasPercentage({ children }: Phrase): boolean {
+  return (
+    children.some(({ terms }) => terms.some(({ term }) => term.type === 'percentage')) ||
+    children.some(hasPercentage)
+  );
+}
+
+export function listBracketFoodIds({ children }: Phrase): string[] {
+  return ([] as string[]).concat(...collectFoodLists(children, []));
+}
+
+/** "(or rice flour)", "(with corn)" and "(vegan option: …)" offer something else instead of describing the food. */
+function hasAlternativeInBrackets({ children: [firstChild] }: Phrase): boolean {
+  if (!firstChild) return false;
+  const isClaimLabel =
+    firstChild.hasColon && !hasFood(firstChild) && firstChild.terms.some(({ term }) => isClaimTerm(term));
+  return (
+    firstChild.connective !== undefined ||
+    isClaimLabel ||
+    firstChild.terms.some(({ term }) => hasSense(term, ['option']))
+  );
 }
 
 /** The foods in the phrase's brackets when those read as a full ingredient list, otherwise undefined. */
 export function findBreakdownIds(phrase: Phrase): string[] | undefined {
-  const foodLists = collectFoodLists(phrase.children, []);
-  if (foodLists.length < MIN_BREAKDOWN_LENGTH) return undefined;
-  const foodIds = ([] as string[]).concat(...foodLists);
-  return isFullList(foodIds) || foodLists.length >= MIN_LONG_BREAKDOWN_LENGTH ? foodIds : undefined;
+  const entryCount = collectFoodLists(phrase.children, []).length;
+  if (entryCount + Number(hasPercentage(phrase)) < MIN_BREAKDOWN_LENGTH || hasAlternativeInBrackets(phrase))
+    return undefined;
+  const foodIds = listBracketFoodIds(phrase);
+  // German menus must print a sausage's additives, and list nothing else of it.
+  if (foodIds.every(isMinorIngredient)) return undefined;
+  return hasMinorIngredient(foodIds) || entryCount >= MIN_LONG_BREAKDOWN_LENGTH ? foodIds : undefined;
 }
 
 /** Whether the brackets state the kind or the source of a general word: "nuts (almonds)", "oil (rapeseed)". */
 export function findBracketRelation(foodId: string, phrase: Phrase): 'kind' | 'source' | undefined {
   const children = phrase.hasColon ? phrase.children.slice(0, 1) : phrase.children;
   const foodLists = children.map(({ foodIds }) => foodIds).filter((foodIds) => foodIds.length > 0);
-  if (foodLists.length === 0) return undefined;
+  if (foodLists.length === 0 || hasAlternativeInBrackets(phrase)) return undefined;
 
   const isStatedByAll = (isMatch: (childId: string) => boolean): boolean =>
     foodLists.every((childIds) => childIds.some((childId) => childId !== foodId && isMatch(childId)));

@@ -1,11 +1,17 @@
 import type { Evidence, EvidenceKind } from '../facts/dish-facts';
 import { type Composition, createComposition, isFried } from '../graph/composition';
+import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { DishInput } from './dish-input';
 import type { FoodMention, Mention, UnknownMention } from './mention';
 import { listNamedFoods, parseDishTexts, type ParsedText } from './parse-dish-texts';
 import { createPredictedComposition, findEnclosingWord, type WordPredictor } from './predicted-evidence';
-import { reconcileHeading, reconcileWithList } from './reconcile-with-list';
+import {
+  type IngredientList,
+  reconcileHeading,
+  reconcileWithList,
+  summariseIngredientList,
+} from './reconcile-with-list';
 
 export interface TextEvidence {
   evidence: Evidence[];
@@ -57,43 +63,41 @@ function isInformative(
   return !mention.isMenuWord || (always ?? often ?? claimedFree ?? unverified) !== undefined;
 }
 
-function appendFoodEvidence(
-  evidence: Evidence[],
-  source: ParsedText,
-  listedFoods: readonly FoodMention[],
-): void {
+function appendFoodEvidence(evidence: Evidence[], source: ParsedText, list: IngredientList): void {
   for (const mention of source.foods) {
     let kind: EvidenceKind = mention.kind;
     let { composition } = mention;
     if (!isInformative(mention, composition)) continue;
     if (kind === 'named' && source.field === 'section') {
       kind = 'in_heading';
-      composition = reconcileHeading(mention, listedFoods);
+      composition = reconcileHeading(mention, list);
     } else if (kind === 'named' && source.field !== 'ingredients') {
-      composition = reconcileWithList(mention, source, listedFoods);
+      composition = reconcileWithList(mention, source, list);
     }
     if (isInformative(mention, composition))
       evidence.push(createEvidence(kind, mention, source, composition, mention.foodId));
   }
 }
 
-/** Names and descriptions are full of invented words, so there an unknown word counts only as an ingredient. */
-function blocksGreen(
-  { isExplained, isIngredient, isInStatement }: UnknownMention,
-  { field }: ParsedText,
-): boolean {
-  if (field === 'section') return isInStatement;
-  return !isExplained && (isIngredient || field === 'ingredients');
+/** Names and descriptions are full of invented words, so there an unknown word counts only as an ingredient or a dish. */
+function blocksGreen(mention: UnknownMention, { field }: ParsedText, list: IngredientList): boolean {
+  if (field === 'section') return mention.isInStatement;
+  if (mention.isExplained) return false;
+  return (
+    field === 'ingredients' ||
+    mention.isIngredient ||
+    (field === 'name' && mention.mayNameDish === true && !list.isRecipeExport)
+  );
 }
 
-function appendUnrecognisedEvidence(evidence: Evidence[], source: ParsedText): void {
+function appendUnrecognisedEvidence(evidence: Evidence[], source: ParsedText, list: IngredientList): void {
   for (const mention of source.ellipses) {
     if (source.field === 'ingredients' || (source.field === 'name' && mention.isFollowedByWith)) {
       evidence.push(createEvidence('unrecognised_text', mention, source, UNKNOWN_COMPOSITION));
     }
   }
   for (const mention of source.unknowns) {
-    if (blocksGreen(mention, source))
+    if (blocksGreen(mention, source, list))
       evidence.push(createEvidence('unrecognised_text', mention, source, UNKNOWN_COMPOSITION));
   }
 }
@@ -113,9 +117,13 @@ function appendPredictedEvidence(
   }
 }
 
+function isFryingOil(foodId: string): boolean {
+  return isKindOf(foodId, 'oil') && !isKindOf(foodId, 'olive_oil') && foodId !== 'sesame_oil';
+}
+
 function suggestsFrying({ field, foods, unknowns }: ParsedText): boolean {
   const hasUnknownWord = field !== 'section' && unknowns.some(({ isExplained }) => !isExplained);
-  return hasUnknownWord || foods.some(({ foodId }) => isFried(foodId));
+  return hasUnknownWord || foods.some(({ foodId }) => isFryingOil(foodId) || isFried(foodId));
 }
 
 /** Blank entries, claims and "may contain" notes are not ingredients, nor is a component that only the name uses. */
@@ -133,12 +141,12 @@ export function collectEvidence(
 ): TextEvidence {
   const parsedTexts = parseDishTexts(dish, language);
   const ingredientTexts = parsedTexts.filter(({ field }) => field === 'ingredients');
-  const listedFoods = listNamedFoods(ingredientTexts);
+  const list = summariseIngredientList(listNamedFoods(ingredientTexts));
 
   const evidence: Evidence[] = [];
   for (const source of parsedTexts) {
-    appendFoodEvidence(evidence, source, listedFoods);
-    appendUnrecognisedEvidence(evidence, source);
+    appendFoodEvidence(evidence, source, list);
+    appendUnrecognisedEvidence(evidence, source, list);
     if (predictor && source.field !== 'section')
       appendPredictedEvidence(evidence, source, language, predictor);
   }

@@ -1,30 +1,44 @@
+import type { LanguageCode } from '../languages';
 import { foldPhrase } from '../lexicon/fold-text';
+import { matchTerms, type Term } from '../lexicon/match-terms';
 import { memoise } from '../memoise';
 import type { Component, DishText } from './dish-input';
 
 const MAX_CACHED_NAME_COUNT = 5000;
+const MIN_STEM_LENGTH = 4;
+const MAX_ENDING_LENGTH = 2;
 
-const foldComponentName = memoise(foldPhrase, MAX_CACHED_NAME_COUNT);
+/** Each word of the name without its last letters, so that "potatoes" is found in "potato". */
+const listNameStems = memoise(
+  (name: string): string[] =>
+    (foldPhrase(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
+      word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH)),
+    ),
+  MAX_CACHED_NAME_COUNT,
+);
 
-/** The components whose name occurs in the dish's text, or in the ingredients of another such component. */
+function mayNameComponent(foldedText: string, { name }: Component): boolean {
+  const stems = listNameStems(name);
+  return stems.length > 0 && stems.every((stem) => foldedText.includes(stem));
+}
+
+/** The components whose name occurs, in any inflection, in the dish's text or in another such component. */
 export function listUsedComponents<Item extends Component>(
   dish: DishText,
   components: readonly Item[],
 ): Item[] {
   if (components.length === 0) return [];
-  const unusedNames = new Map(components.map((component) => [component, foldComponentName(component.name)]));
-  const usedComponents: Item[] = [];
+  const usedComponents = new Set<Item>();
   const pendingTexts = [dish.name, dish.description ?? '', ...dish.ingredients];
   for (let text = pendingTexts.pop(); text !== undefined; text = pendingTexts.pop()) {
     const foldedText = foldPhrase(text);
-    for (const [component, foldedName] of unusedNames) {
-      if (foldedName === '' || !foldedText.includes(foldedName)) continue;
-      unusedNames.delete(component);
-      usedComponents.push(component);
+    for (const component of components) {
+      if (!mayNameComponent(foldedText, component) || usedComponents.has(component)) continue;
+      usedComponents.add(component);
       pendingTexts.push(...component.ingredients);
     }
   }
-  return components.filter((component) => usedComponents.includes(component));
+  return components.filter((component) => usedComponents.has(component));
 }
 
 export interface ComponentReference {
@@ -33,23 +47,31 @@ export interface ComponentReference {
   end: number;
 }
 
-/** Finds each component's name in `text`, starting and ending on term boundaries. */
+/** A known term is compared by its foods, which ignores inflection, and any other term by its spelling. */
+function listTermKeys(text: string, terms: readonly Term[]): string[] {
+  return terms.map(({ foods, start, end }) => foods[0]?.foodId ?? foldPhrase(text.slice(start, end)));
+}
+
 export function findComponentReferences(
   text: string,
-  terms: readonly { start: number; end: number }[],
+  language: LanguageCode,
   components: readonly Component[],
 ): ComponentReference[] {
-  return components.flatMap((component) => {
-    const foldedName = foldComponentName(component.name);
-    if (!foldPhrase(text).includes(foldedName)) return [];
-    return terms.flatMap(({ start }, startIndex) => {
-      for (let index = startIndex; index < terms.length; index++) {
-        const end = terms[index]?.end ?? start;
-        const foldedRange = foldPhrase(text.slice(start, end));
-        if (foldedRange === foldedName) return [{ component, start, end }];
-        if (!foldedName.startsWith(foldedRange)) break;
-      }
-      return [];
+  const foldedText = foldPhrase(text);
+  return components
+    .filter((component) => mayNameComponent(foldedText, component))
+    .flatMap((component) => {
+      // "Roast potatoes" is one term and "roast potato" two, but two matching stems are no coincidence.
+      const stemCount = listNameStems(component.name).length;
+      if (stemCount > 1 && foldedText.split(' ').length === stemCount)
+        return [{ component, start: 0, end: text.length }];
+
+      const terms = matchTerms(text, language);
+      const textKeys = listTermKeys(text, terms);
+      const nameKeys = listTermKeys(component.name, matchTerms(component.name, language));
+      return terms.flatMap(({ start }, index) => {
+        const isMatch = nameKeys.every((key, offset) => textKeys[index + offset] === key);
+        return isMatch ? [{ component, start, end: terms[index + nameKeys.length - 1]?.end ?? start }] : [];
+      });
     });
-  });
 }

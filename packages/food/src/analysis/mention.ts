@@ -21,6 +21,8 @@ export interface UnknownMention extends Mention {
   readonly isExplained: boolean;
   /** The text presents the word as something that the dish contains. */
   readonly isIngredient: boolean;
+  /** The word follows or precedes a plain ingredient as the name of a recipe would: "chicken mafeh". */
+  readonly mayNameDish?: boolean;
   /** The word is a menu code, or is in a "contains" or "may contain" statement. */
   readonly isInStatement: boolean;
 }

@@ -1,6 +1,5 @@
 import type { TextSpan } from '../facts/dish-facts';
 import type { LanguageCode } from '../languages';
-import { matchTerms } from '../lexicon/match-terms';
 import { type ComponentReference, findComponentReferences, listUsedComponents } from './components';
 import type { Component, DishInput } from './dish-input';
 import { findMentions } from './find-mentions';
@@ -74,7 +73,7 @@ function parseText(
   context.parsedTexts.push(parsedText);
   if (components.length === 0) return parsedText;
 
-  for (const reference of findComponentReferences(text, matchTerms(text, language), components)) {
+  for (const reference of findComponentReferences(text, language, components)) {
     const { component, start, end } = reference;
     let ingredientIds = ingredientIdsByComponent.get(component);
     if (!ingredientIds) {

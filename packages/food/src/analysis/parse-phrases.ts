@@ -24,10 +24,13 @@ export interface Phrase {
   isLabelNote: boolean;
   /** The connective that introduces this phrase or the list that it belongs to. */
   connective: MarkerId | undefined;
+  /** The phrase follows "or". */
+  isAlternative: boolean;
   sentenceIndex: number;
 }
 
 interface PhraseList {
+  expectsAlternative: boolean;
   phrases: Phrase[];
   openPhrase: Phrase | undefined;
   connective: MarkerId | undefined;
@@ -45,7 +48,7 @@ const MAX_PHRASE_TERM_COUNT = 24;
 
 // prettier-ignore
 const PHRASE_INTERNAL_MARKERS = new Set<MarkerId | undefined>([
-  undefined, 'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix',
+  undefined, 'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix', 'et_cetera',
 ]);
 
 function createPhraseList(phrases: Phrase[], isColonList: boolean, enclosingList?: PhraseList): PhraseList {
@@ -54,6 +57,7 @@ function createPhraseList(phrases: Phrase[], isColonList: boolean, enclosingList
     phrases,
     openPhrase: undefined,
     connective: undefined,
+    expectsAlternative: false,
     sentenceIndex: 0,
     isColonList,
     depth,
@@ -71,9 +75,11 @@ function getOpenPhrase(list: PhraseList): Phrase {
       hasColon: false,
       isLabelNote: false,
       connective: list.connective,
+      isAlternative: list.expectsAlternative,
       sentenceIndex: list.sentenceIndex,
     };
     list.phrases.push(list.openPhrase);
+    list.expectsAlternative = false;
   }
   return list.openPhrase;
 }
@@ -82,7 +88,8 @@ function appendTerm(list: PhraseList, scopedTerm: ScopedTerm): void {
   const { marker, foods } = scopedTerm.term;
   if (!PHRASE_INTERNAL_MARKERS.has(marker)) {
     list.openPhrase = undefined;
-    if (marker !== 'and' && marker !== 'or') list.connective = marker;
+    list.expectsAlternative = marker === 'or';
+    if ((marker !== 'and' && marker !== 'or') || list.phrases.length === 0) list.connective = marker;
     if (foods.length === 0) return;
   }
   // A word after a closed bracket starts a new phrase, so the bracket cannot become its breakdown.
@@ -143,6 +150,7 @@ function readTerm(list: PhraseList, scopedTerm: ScopedTerm): PhraseList {
     case 'sentence_end':
       return startSentence(closeColonList(list));
     case 'separator':
+    case 'clause_end':
       list.openPhrase = undefined;
       return list;
     case 'symbol':
@@ -154,8 +162,8 @@ function readTerm(list: PhraseList, scopedTerm: ScopedTerm): PhraseList {
 }
 
 /** Builds the tree of phrases. Unbalanced brackets lose no term. */
-export function parsePhrases(terms: readonly Term[]): Phrase[] {
-  const scopes = assignScopes(terms);
+export function parsePhrases(text: string, terms: readonly Term[]): Phrase[] {
+  const scopes = assignScopes(text, terms);
   const phrases: Phrase[] = [];
   let list = createPhraseList(phrases, false);
   terms.forEach((term, termIndex) => {

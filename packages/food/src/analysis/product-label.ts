@@ -6,20 +6,27 @@ import { getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
 import { memoise } from '../memoise';
 import { isAllergenCode } from '../restrictions';
-import { findBreakdownIds } from './breakdown';
+import { hasPercentage, listBracketFoodIds } from './breakdown';
 import type { Phrase } from './parse-phrases';
 
-/** Cooks do not list additives; manufacturers do. */
+const MIN_LABEL_LENGTH = 3;
+
+// prettier-ignore
+const KITCHEN_ADDITIVE_IDS = [
+  'baking_soda', 'cream_of_tartar', 'monosodium_glutamate', 'agar', 'pectin', 'xanthan_gum', 'vanillin',
+];
+
+/** Whether the list has an additive that only a manufacturer would use. */
 export function hasAdditive(foodIds: readonly string[]): boolean {
-  return foodIds.some((foodId) => isKindOf(foodId, 'additive') && !getComposition(foodId).isComposite);
+  return foodIds.some(
+    (id) => isKindOf(id, 'additive') && !getComposition(id).isComposite && !KITCHEN_ADDITIVE_IDS.includes(id),
+  );
 }
 
 /** Whether the phrase's brackets hold a manufacturer's ingredient list: one with an additive or a percentage. */
-export function hasProductLabel(phrase: Phrase, text: string): boolean {
-  const breakdownIds = findBreakdownIds(phrase);
-  const hasPercentage = ({ terms }: Phrase): boolean =>
-    terms.some(({ term }) => /[%％]/.test(text.charAt(term.end - 1)));
-  return breakdownIds !== undefined && (hasAdditive(breakdownIds) || phrase.children.some(hasPercentage));
+export function hasProductLabel(phrase: Phrase): boolean {
+  const foodIds = listBracketFoodIds(phrase);
+  return foodIds.length >= MIN_LABEL_LENGTH && (hasAdditive(foodIds) || hasPercentage(phrase));
 }
 
 /** A class name ("flavouring", "starch", "extract") or a single ingredient, as opposed to a recipe ("stock"). */
@@ -29,19 +36,20 @@ const isLabelTerm = memoise((foodId: string): boolean => {
   return (sources !== undefined && !always) || !getComposition(foodId).isComposite;
 });
 
-/** Annex II of EU 1169/2011 lists these; the laws of the US and of most Asian countries do not. */
+/** Annex II of EU 1169/2011 lists these; American laws do not. */
 const EU_ONLY_ALLERGENS = ['celery', 'mustard', 'lupin', 'molluscs'];
 
-/** Labelling law requires a class name to state any allergen that it covers, so on a label it hides none. */
+/** European law requires a class name to state any allergen that it covers, so on a label it hides none. */
 export function applyLabellingLaw(
   foodId: string,
   composition: Composition,
   language: LanguageCode,
 ): Composition {
   const { unverified, unspecified, isComposite } = composition;
-  if (!unverified || !isLabelTerm(foodId)) return composition;
+  if (!unverified || !isLabelTerm(foodId) || getGrammar(language).allergenNumbers !== 'eu')
+    return composition;
   // English, Spanish and Portuguese labels are also written outside Europe.
-  const isEuropean = getGrammar(language).allergenNumbers === 'eu' && !['en', 'es', 'pt'].includes(language);
+  const isEuropean = !['en', 'es', 'pt'].includes(language);
   const mayBeUnstated = (id: string): boolean =>
     !isAllergenCode(id) || (!isEuropean && EU_ONLY_ALLERGENS.includes(id));
   // "Vegetables" on a label excludes celery, but still leaves every untracked vegetable unverified.

@@ -3,22 +3,40 @@ import {
   createComposition,
   getCertainAllergens,
   getComposition,
+  listDefiningIds,
 } from '../graph/composition';
-import { getFoodEntry, isKindOf } from '../graph/food-graph';
+import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import { removeDuplicates } from '../graph/id-lists';
+import { memoise } from '../memoise';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
-import { isFullList } from './breakdown';
+import { hasMinorIngredient } from './breakdown';
 import type { FoodMention } from './mention';
 import type { ParsedText } from './parse-dish-texts';
 import { hasAdditive } from './product-label';
 
 const MIN_RECIPE_LENGTH = 3;
 
-/** A list of this many different foods, with minor ones among them, is taken to omit nothing. */
-const MIN_EXHAUSTIVE_LENGTH = 10;
+/** A list of this many different foods, with minor ones among them, fully describes a general kind of dish. */
+const MIN_DETAILED_LIST_LENGTH = 7;
 
 /** A list this long, with additives, is generated from product labels, and lists a sauce by its ingredients. */
 const MIN_RECIPE_EXPORT_LENGTH = 15;
+
+export interface IngredientList {
+  foods: readonly FoodMention[];
+  /** Without duplicates. */
+  foodIds: readonly string[];
+  isRecipeExport: boolean;
+}
+
+export function summariseIngredientList(foods: readonly FoodMention[]): IngredientList {
+  const foodIds = removeDuplicates(foods.map(({ foodId }) => foodId));
+  return {
+    foods,
+    foodIds,
+    isRecipeExport: foodIds.length >= MIN_RECIPE_EXPORT_LENGTH && hasAdditive(foodIds),
+  };
+}
 
 const GENERAL_KIND_PARENT_IDS = ['dish', 'sauce'];
 
@@ -39,12 +57,19 @@ function isCertainInList(foodId: string, listedFoods: readonly FoodMention[]): b
   );
 }
 
+/** "Seafood" spans several allergens, so one listed species does not account for it. */
+const isAllergenGroup = memoise((foodId: string): boolean =>
+  (getComposition(foodId).often ?? []).some((id) => isAllergenCode(id) && isKindOf(id, foodId)),
+);
+
 /** Soy sauce in the list does not account for "mango sauce" in the name. */
 function isListed(foodId: string, listedFoods: readonly FoodMention[]): boolean {
   return listedFoods.some(
     (listedFood) =>
       listedFood.foodId === foodId ||
-      (listedFood.composition.is?.includes(foodId) && (hasBreakdown(listedFood) || !isGeneralKind(foodId))),
+      (listedFood.composition.is?.includes(foodId) &&
+        !isAllergenGroup(foodId) &&
+        (hasBreakdown(listedFood) || !isGeneralKind(foodId))),
   );
 }
 
@@ -59,25 +84,44 @@ function hasListedAncestor(foodId: string, listedFoods: readonly FoodMention[]):
 }
 
 /** Whether the mention is the dish itself, or a way of cooking it, rather than one of its parts. */
-function isWholeDish({ foodId, isMenuWord, phrase }: FoodMention, source: ParsedText): boolean {
-  if (isMenuWord || isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink')) return true;
+function isWholeDish({ foodId, phrase }: FoodMention, source: ParsedText): boolean {
+  if (isMenuWord(foodId) || isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink')) return true;
   const isOnlyPhraseOfName =
     source.field === 'name' && source.foods.every((other) => other.phrase === phrase);
   return isOnlyPhraseOfName && isGeneralKind(foodId);
 }
 
-/** The more complete the list and the less specific the dish, the less remains of what the dish often contains. */
+/** A curry's list must have a spice. "Plate" and "dish" imply no recipe, so any list describes them. */
+function isPlausibleRecipe({ foodId, composition }: FoodMention, list: IngredientList): boolean {
+  if (foodId === 'dish' || getFoodEntry(foodId).wordClass === 'part') return list.foodIds.length > 0;
+  const requiredIds = listDefiningIds(foodId).filter(
+    (id) => composition.always?.includes(id) && !isMenuWord(id) && !getFoodEntry(id).always,
+  );
+  return (
+    list.foodIds.length >= MIN_RECIPE_LENGTH && requiredIds.every((id) => isCertainInList(id, list.foods))
+  );
+}
+
+function selectTrackedIds(foodIds: readonly string[] = []): string[] {
+  return foodIds.filter((id) => TRACKED_FOOD_IDS.includes(id));
+}
+
+/** The more detailed the list and the less specific the dish, the less remains of what the dish often contains. */
 function applyListAsBreakdown(
   { foodId, composition }: FoodMention,
-  listedIds: readonly string[],
+  { foodIds }: IngredientList,
 ): Composition {
   const { is, always, often, claimedFree, unspecified } = composition;
-  const isFull = isFullList(listedIds);
   const isGeneral = isGeneralKind(foodId);
-  if (!isFull && !isGeneral) return createComposition({ is, always, often, claimedFree, unspecified });
-  if (isFull && (isGeneral || listedIds.length >= MIN_EXHAUSTIVE_LENGTH))
-    return createComposition({ is, always });
-  return createComposition({ is, always, unverified: often?.filter((id) => TRACKED_FOOD_IDS.includes(id)) });
+  if (!isGeneral && !hasMinorIngredient(foodIds))
+    return createComposition({ is, always, often, claimedFree, unspecified });
+  // Even a detailed list of a pie or a wrap can omit the dough.
+  const isDetailed = isGeneral && hasMinorIngredient(foodIds) && foodIds.length >= MIN_DETAILED_LIST_LENGTH;
+  return createComposition({
+    is,
+    always,
+    unverified: selectTrackedIds(often).filter((id) => !isDetailed || id === 'gluten'),
+  });
 }
 
 /**
@@ -89,29 +133,27 @@ function applyListAsBreakdown(
 export function reconcileWithList(
   mention: FoodMention,
   source: ParsedText,
-  listedFoods: readonly FoodMention[],
+  list: IngredientList,
 ): Composition {
   const { foodId, composition } = mention;
   const { is, always = [] } = composition;
-  const isConfirmed = (id: string): boolean => isCertainInList(id, listedFoods);
-  if (isListed(foodId, listedFoods))
+  const isConfirmed = (id: string): boolean => isCertainInList(id, list.foods);
+  if (isListed(foodId, list.foods))
     return createComposition({ is: is?.filter(isConfirmed), always: always.filter(isConfirmed) });
-  if (!composition.isComposite && !mention.isMenuWord) return composition;
+  if ((!composition.isComposite && !mention.isMenuWord) || isAllergenGroup(foodId)) return composition;
   if (always.some((id) => isAllergenCode(id) && !isConfirmed(id))) return composition;
-  if (hasListedAncestor(foodId, listedFoods)) return createComposition({ is, always });
-
-  const listedIds = removeDuplicates(listedFoods.map((listedFood) => listedFood.foodId));
-  const isRecipeExport = listedIds.length >= MIN_RECIPE_EXPORT_LENGTH && hasAdditive(listedIds);
-  const isBreakdown =
-    listedIds.length >= MIN_RECIPE_LENGTH && (isRecipeExport || isWholeDish(mention, source));
-  return isBreakdown ? applyListAsBreakdown(mention, listedIds) : composition;
+  if (list.isRecipeExport || hasListedAncestor(foodId, list.foods)) return createComposition({ is, always });
+  const isBreakdown = isWholeDish(mention, source) && isPlausibleRecipe(mention, list);
+  return isBreakdown ? applyListAsBreakdown(mention, list) : composition;
 }
 
-/** A heading suggests its own food. What that often contains matters only where the dish lists nothing. */
-export function reconcileHeading(
-  { composition }: FoodMention,
-  listedFoods: readonly FoodMention[],
-): Composition {
+/** These headings group unlike dishes, whereas every dish under "Wraps" is a wrap. */
+const COURSE_IDS = ['dish', 'dessert', 'soup', 'salad', 'snack', 'drink', 'sauce'];
+
+/** A heading suggests its own food. Beside an ingredient list, what that often contains is only unverified. */
+export function reconcileHeading({ foodId, composition }: FoodMention, list: IngredientList): Composition {
   const { is, always, often, unspecified } = composition;
-  return createComposition(listedFoods.length > 0 ? { is, always } : { is, always, often, unspecified });
+  if (list.foods.length === 0) return createComposition({ is, always, often, unspecified });
+  const describesDish = !COURSE_IDS.includes(foodId) && !list.isRecipeExport;
+  return createComposition({ is, always, unverified: describesDish ? selectTrackedIds(often) : undefined });
 }

@@ -12,12 +12,7 @@ import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
 import { memoise } from '../memoise';
 import { TRACKED_FOOD_IDS } from '../restrictions';
-
-/** What a phrase says that its food is free from. */
-export interface Claim {
-  freeFromIds: readonly string[];
-  isImitation: boolean;
-}
+import type { Claim } from './claims';
 
 /** The food without its recipe, for when the text states what it is made of. */
 export const getIdentityComposition = memoise((foodId: string): Composition => ({
@@ -75,7 +70,7 @@ export function applyClaim(foodId: string, composition: Composition, claim: Clai
   };
   const isImitated = claim.isImitation && !isAllowed(foodId);
   const allowedAlways = selectAllowed(always, listConstituentIds(foodId));
-  const isRecipeReplaced = unspecified.length === 0;
+  const isRecipeReplaced = getComposition(foodId).isComposite === true && !composition.isComposite;
   return createComposition({
     is: isImitated ? [] : is,
     always: allowedAlways,

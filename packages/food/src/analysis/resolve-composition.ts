@@ -1,15 +1,21 @@
-import { type Composition, getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
+import {
+  type Composition,
+  createComposition,
+  getCertainAllergens,
+  getCertainIds,
+  getComposition,
+} from '../graph/composition';
 import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import { subtractIds } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchSubterms } from '../lexicon/match-terms';
 import { findBracketRelation, findBreakdownIds, hasSubstitute, listMissingAllergens } from './breakdown';
+import type { Claim } from './claims';
 import type { Phrase } from './parse-phrases';
 import { hasAdditive } from './product-label';
 import {
   applyClaim,
-  type Claim,
   getCertainComposition,
   getIdentityComposition,
   getSourcedComposition,
@@ -51,8 +57,13 @@ export function applyBreakdown(
   const isReplaced = (allergen: string): boolean =>
     mayBeAbsent(allergen) && !listSpelledAllergens(food).includes(allergen);
   if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
-  const { isComposite } = getComposition(food.foodId);
-  return isComposite ? getIdentityComposition(food.foodId) : getCertainComposition(food.foodId);
+  const { is, often, isComposite } = getComposition(food.foodId);
+  if (!isComposite) return getCertainComposition(food.foodId);
+  // "Dumplings (pork, cabbage, salt)" lists the filling and omits the wrapper.
+  const mayOmitDough = often?.includes('gluten') && !isFullLabel && !hasSubstitute('gluten', ingredientIds);
+  return mayOmitDough
+    ? createComposition({ is, unverified: ['gluten'] })
+    : getIdentityComposition(food.foodId);
 }
 
 /** In "rapeseed oil (seed from France)" the general word refers back to the food, so its kind is known. */

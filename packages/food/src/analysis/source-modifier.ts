@@ -1,6 +1,8 @@
 import type { Grammar } from '../data/data-schemas';
 import { getFoodEntry, isMenuWord } from '../graph/food-graph';
+import { needsPreposition } from '../lexicon/word-order';
 import { isSourceOf } from './breakdown';
+import type { Direction } from './clause-terms';
 import type { ScopedTerm } from './parse-phrases';
 
 /** A word such as "juice" or "protein", which implies no food of its own. */
@@ -9,23 +11,39 @@ function isBareProductWord(foodId: string): boolean {
   return sources !== undefined && !is && !always;
 }
 
-/** `neighbours` is ordered outwards from the product word. Only the nearest food can be its source. */
+/** A longer run of bare foods is a list without commas. */
+const MAX_COMPOUND_FOOD_COUNT = 2;
+
+/** Scans outwards from the product word. Only the nearest food can be its source. */
 function isNearestFoodSource(
   productId: string,
-  neighbours: readonly ScopedTerm[],
-  isModifierSide: boolean,
+  terms: readonly ScopedTerm[],
+  index: number,
+  direction: Direction,
+  grammar: Grammar,
 ): boolean {
-  let canModify = isModifierSide;
-  for (const { term, scope } of neighbours) {
-    if (term.type === 'unknown' || scope === 'negated' || term.marker === 'flavoured') return false;
-    if (term.marker === 'of' || term.marker === 'of_suffix') canModify = true;
-    const foods = term.foods.filter(({ foodId }) => !isMenuWord(foodId));
+  const foodCount = terms.filter(({ term }) =>
+    term.foods.some(({ foodId }) => !isMenuWord(foodId) && !isBareProductWord(foodId)),
+  ).length;
+  const isModifierSide = (grammar.modifierPosition === 'before') === (direction === -1);
+  const acceptsBareNoun =
+    isModifierSide && foodCount <= MAX_COMPOUND_FOOD_COUNT && !needsPreposition(grammar);
+  let hasPreposition = false;
+  for (let next = index + direction; terms[next]; next += direction) {
+    const { term, scope, termIndex } = terms[next] as ScopedTerm;
+    const isAfterSymbol = termIndex - direction !== terms[next - direction]?.termIndex;
+    if (term.type !== 'known' || isAfterSymbol || scope === 'negated' || term.marker === 'flavoured')
+      return false;
+    hasPreposition ||= term.marker === 'of' || term.marker === 'of_suffix';
+
     // In "carrot juice concentrate" both product words have the same source.
-    if (foods.some(({ foodId }) => !isBareProductWord(foodId))) {
-      return foods.some(
-        ({ foodId, isModifier }) => (canModify || isModifier) && isSourceOf(foodId, productId),
-      );
-    }
+    const senses = term.foods.filter(({ foodId }) => !isMenuWord(foodId) && !isBareProductWord(foodId));
+    if (senses.length === 0) continue;
+    return senses.some(({ foodId, isModifier, isPlural }) => {
+      const isBareModifier =
+        acceptsBareNoun && !(isPlural && direction === -1 && term.end !== terms[next + 1]?.term.start);
+      return (hasPreposition || isModifier || isBareModifier) && isSourceOf(foodId, productId);
+    });
   }
   return false;
 }
@@ -35,10 +53,10 @@ export function hasSourceModifier(
   productId: string,
   terms: readonly ScopedTerm[],
   index: number,
-  { modifierPosition }: Grammar,
+  grammar: Grammar,
 ): boolean {
   return (
-    isNearestFoodSource(productId, terms.slice(0, index).reverse(), modifierPosition === 'before') ||
-    isNearestFoodSource(productId, terms.slice(index + 1), modifierPosition === 'after')
+    isNearestFoodSource(productId, terms, index, -1, grammar) ||
+    isNearestFoodSource(productId, terms, index, 1, grammar)
   );
 }

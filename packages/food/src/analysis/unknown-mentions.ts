@@ -1,20 +1,21 @@
 import type { MarkerId } from '../data/data-schemas';
 import { getComposition } from '../graph/composition';
-import { getFoodEntry } from '../graph/food-graph';
+import { PICTOGRAPH_PATTERN } from '../lexicon/tokenise-text';
 import { isSingleLetter } from './allergen-codes';
 import { findBreakdownIds } from './breakdown';
-import type { EllipsisMention, UnknownMention } from './mention';
+import { isStopWord } from './clause-terms';
+import type { UnknownMention } from './mention';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
 
 // prettier-ignore
 const INGREDIENT_CONNECTIVES = new Set<MarkerId | undefined>([
-  'with', 'served_with', 'stuffed_with', 'topped_with', 'contains', 'may_contain',
+  'with', 'in', 'served_with', 'stuffed_with', 'topped_with', 'contains', 'may_contain',
 ]);
 
 const MIN_NOTE_STOP_WORD_COUNT = 2;
 
 function countStopWords({ terms }: Phrase): number {
-  return terms.filter(({ term }) => term.type === 'known' && !term.marker && term.foods.length === 0).length;
+  return terms.filter(({ term }) => isStopWord(term)).length;
 }
 
 /** In "carrot (steam-peeled carrot)" the bracket describes a single ingredient again and adds none. */
@@ -36,6 +37,11 @@ function isSupplierOrNote(phrase: Phrase, isInStatement: boolean): boolean {
   return phrase.sentenceIndex > 0 && countStopWords(phrase) >= MIN_NOTE_STOP_WORD_COUNT;
 }
 
+/** "Etc." stands for ingredients that are as unknown as an unknown word. */
+export function isUnknownTerm({ term, scope }: ScopedTerm): boolean {
+  return (term.type === 'unknown' || term.marker === 'et_cetera') && scope !== 'negated';
+}
+
 /** The unknown words of `phrases[index]`, each with the role that its context gives it. */
 export function listUnknownMentions(
   phrases: readonly Phrase[],
@@ -50,40 +56,17 @@ export function listUnknownMentions(
     isInStatement || (!hasFood(phrase) && (isListElement || INGREDIENT_CONNECTIVES.has(phrase.connective)));
   const isPhraseExplained = isSupplierOrNote(phrase, isInStatement) || findBreakdownIds(phrase) !== undefined;
 
-  return phrase.terms
-    .filter(({ term, scope }) => term.type === 'unknown' && scope !== 'negated')
-    .map(({ term }) => ({
-      start: term.start,
-      end: term.end,
-      phrase,
-      // A single letter is an initial, a vitamin or a size. Letter codes are found by `findCodeLists`.
-      isExplained: isPhraseExplained || isSingleLetter(term, text),
-      isIngredient,
-      isInStatement,
-    }));
-}
-
-function isFoodModifier({ term, scope }: ScopedTerm): boolean {
-  if (scope !== 'named' || term.marker) return false;
-  return term.foods.some(({ foodId }) => {
-    const { wordClass, freeFrom } = getFoodEntry(foodId);
-    return (wordClass === 'adjective' || wordClass === 'part') && !freeFrom;
-  });
-}
-
-/** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
-export function listEllipsisMentions(phrases: readonly Phrase[]): EllipsisMention[] {
-  const mentions: EllipsisMention[] = [];
-  phrases.forEach((phrase, index) => {
-    const { terms, children, sentenceIndex, connective } = phrase;
-    if (hasFood(phrase) || sentenceIndex > 0 || children.some(hasFood)) return;
-    if (!terms.some(isFoodModifier) || terms.some(({ term }) => term.type === 'unknown')) return;
-    mentions.push({
-      start: terms[0]?.term.start ?? 0,
-      end: terms[terms.length - 1]?.term.end ?? 0,
-      phrase,
-      isFollowedByWith: !connective && phrases[index + 1]?.connective === 'with',
-    });
-  });
-  return mentions;
+  return phrase.terms.filter(isUnknownTerm).map(({ term }) => ({
+    start: term.start,
+    end: term.end,
+    phrase,
+    // A single letter is an initial, a vitamin or a size. Letter codes are found by `findCodeLists`.
+    isExplained: isPhraseExplained || isSingleLetter(term, text),
+    isIngredient:
+      isIngredient ||
+      term.marker === 'et_cetera' ||
+      PICTOGRAPH_PATTERN.test(text.slice(term.start, term.end)),
+    mayNameDish: hasFood(phrase) && phrase.foodIds.every((id) => !getComposition(id).isComposite),
+    isInStatement,
+  }));
 }

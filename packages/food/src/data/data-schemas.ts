@@ -69,7 +69,7 @@ export const nameEntriesSchema = z.record(z.string(), nameEntrySchema);
 /** Function words. A `_suffix` marker follows its object; every other marker precedes it. */
 // prettier-ignore
 const markerIdSchema = z.enum([
-  'and', 'or', 'article', 'not',
+  'and', 'or', 'article', 'not', 'et_cetera',
   'of', 'of_suffix', 'flavoured', 'with', 'with_suffix', 'in', 'in_suffix', 'on', 'for',
   'served_with', 'stuffed_with', 'topped_with',
   'without', 'without_suffix', 'contains', 'contains_suffix', 'may_contain', 'may_contain_suffix',

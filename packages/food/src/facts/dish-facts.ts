@@ -44,6 +44,7 @@ export type EvidenceKind =
   | 'declared'
   | 'predicted'
   | 'may_contain'
+  | 'possibly_negated'
   | 'in_heading'
   | 'serving_suggestion'
   | 'shared_fryer'

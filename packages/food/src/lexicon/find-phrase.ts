@@ -36,13 +36,20 @@ function extendPhrases(
   phrases: readonly PhraseStep[],
   segmentCount: number,
   steps: readonly PhraseStep[],
-  { meanings, phrasePrefixes }: Dictionary,
+  dictionary: Dictionary,
 ): PhraseStep[] {
+  const { meanings, phrasePrefixes } = dictionary;
   const longerPhrases: PhraseStep[] = [];
   for (const phrase of phrases) {
     if (phrase.segmentCount > segmentCount) longerPhrases.push(phrase);
     if (phrase.segmentCount !== segmentCount || !phrasePrefixes.has(phrase.key)) continue;
     for (const step of steps) {
+      // English modifiers are singular, so "peanuts butter" is two foods.
+      const isPluralModifier =
+        dictionary === getDictionary(LOAN_LANGUAGE) &&
+        phrase.rule?.isPlural &&
+        meanings.get(step.key)?.foods.length;
+      if (isPluralModifier) continue;
       const key = `${phrase.key} ${step.key}`;
       if (!meanings.has(key) && !phrasePrefixes.has(key)) continue;
       longerPhrases.push({

@@ -9,7 +9,7 @@ import type { PunctuationType } from './tokenise-text';
 
 /** A word, phrase or punctuation mark of a text. A `known` term without foods or a marker is a stop word. */
 export interface Term {
-  type: 'known' | 'unknown' | 'number' | 'symbol' | PunctuationType;
+  type: 'known' | 'unknown' | 'number' | 'percentage' | 'symbol' | PunctuationType;
   start: number;
   end: number;
   foods: readonly FoodSense[];

@@ -1,7 +1,7 @@
 import type { MarkerId } from '../data/data-schemas';
 import type { Dictionary } from './dictionary';
 import { filterCoincidences } from './filter-coincidences';
-import { listLemmaCandidates } from './lemmatise-word';
+import { listLemmaCandidates, mergeMeanings } from './lemmatise-word';
 import { lookUpWord, type WordLookup } from './look-up-word';
 import { getScriptLimits } from './script-limits';
 import { createUnknownPart, splitCompound, type WordPart } from './split-compound';
@@ -55,19 +55,36 @@ function splitPrefix(word: string, wholePart: WordPart, dictionary: Dictionary):
   return [cliticPart, { ...lookup, start: prefix.length, end: word.length }];
 }
 
+/** Every dictionary word that the stem could be counts, so that a harmless one cannot hide an allergen. */
+function resolveStem(stemKeys: readonly string[], dictionary: Dictionary): WordPart[] | undefined {
+  const lemmas = stemKeys.filter((key) => dictionary.hasWord(key)).map((key) => ({ key }));
+  if (lemmas[0]) {
+    return [
+      {
+        start: 0,
+        end: lemmas[0].key.length,
+        meaning: mergeMeanings(lemmas, dictionary),
+        lemmas,
+        loanLemmas: [],
+      },
+    ];
+  }
+  return stemKeys
+    .filter((key) => canBeCompound(key, dictionary))
+    .map((key) => splitWord(key, dictionary))
+    .find(isUnderstood);
+}
+
 /** Reads a case ending that has a marker's meaning, such as Turkish "-siz" or Hungarian "-val". */
 function splitMarkerEnding(word: string, dictionary: Dictionary): WordPart[] | undefined {
-  for (const { key, rule } of listLemmaCandidates(word, dictionary)) {
-    if (!rule?.marker) continue;
-    const isDictionaryWord = dictionary.hasWord(key);
-    if (!isDictionaryWord && !canBeCompound(key, dictionary)) continue;
-    const stemParts = isDictionaryWord
-      ? [{ ...lookUpWord(key, dictionary), start: 0, end: key.length }]
-      : splitWord(key, dictionary);
-    if (!isDictionaryWord && !isUnderstood(stemParts)) continue;
-    const stemEnd = Math.min(key.length, word.length - 1);
+  const candidates = listLemmaCandidates(word, dictionary).filter(({ rule }) => rule?.marker);
+  for (const marker of new Set(candidates.flatMap(({ rule }) => rule?.marker ?? []))) {
+    const stemKeys = candidates.filter(({ rule }) => rule?.marker === marker).map(({ key }) => key);
+    const stemParts = resolveStem(stemKeys, dictionary);
+    if (!stemParts) continue;
+    const stemEnd = Math.min(stemParts[stemParts.length - 1]?.end ?? 0, word.length - 1);
     const clippedParts = stemParts.map((part) => ({ ...part, end: Math.min(part.end, stemEnd) }));
-    return [...clippedParts, createMarkerPart(rule.marker, stemEnd, word.length)];
+    return [...clippedParts, createMarkerPart(marker, stemEnd, word.length)];
   }
   return undefined;
 }

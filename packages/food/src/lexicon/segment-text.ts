@@ -72,30 +72,33 @@ const getLiteralResolver = memoise((dictionary: Dictionary) =>
   }, MAX_CACHED_WORD_COUNT),
 );
 
-/** Folding changes a word's length (ß, half-width kana), so a part's offset is searched in the original. */
-function findOriginalOffset(originalWord: string, foldedOffset: number, dictionary: Dictionary): number {
-  let offset = 0;
-  while (
-    offset < originalWord.length &&
-    dictionary.foldText(originalWord.slice(0, offset + 1)).length <= foldedOffset
-  ) {
-    offset++;
-  }
-  return offset;
+/** Folding changes a word's length (ß, half-width kana), so a part's end is searched in the original text. */
+function findOriginalEnd(
+  text: string,
+  start: number,
+  maxEnd: number,
+  foldedLength: number,
+  dictionary: Dictionary,
+): number {
+  let end = start;
+  while (end < maxEnd && dictionary.foldText(text.slice(start, end + 1)).length <= foldedLength) end++;
+  return end;
 }
 
 function appendWordSegments(segments: Segment[], token: Token, text: string, dictionary: Dictionary): void {
   const parts = getWordResolver(dictionary)(token.text);
   const foldedLength = parts[parts.length - 1]?.end;
   let start = token.start;
+  let foldedStart = 0;
   for (const part of parts) {
     let end = token.start + part.end;
     if (part.end === foldedLength) end = token.end;
     else if (foldedLength !== token.end - token.start) {
-      end = token.start + findOriginalOffset(text.slice(token.start, token.end), part.end, dictionary);
+      end = findOriginalEnd(text, start, token.end, part.end - foldedStart, dictionary);
     }
     segments.push({ type: 'word', start, end, part });
     start = end;
+    foldedStart = part.end;
   }
 }
 

@@ -1,8 +1,9 @@
-export type PunctuationType = 'separator' | 'sentence_end' | 'colon' | 'open_bracket' | 'close_bracket';
+export type PunctuationType =
+  'separator' | 'clause_end' | 'sentence_end' | 'colon' | 'open_bracket' | 'close_bracket';
 
 export interface Token {
   /** A `symbol` is punctuation without meaning to the analyser, such as an asterisk or a currency sign. */
-  type: 'word' | 'number' | 'symbol' | PunctuationType;
+  type: 'word' | 'number' | 'percentage' | 'symbol' | PunctuationType;
   /** The token in Unicode form NFKC. */
   text: string;
   /** Offsets in the original text. */
@@ -12,15 +13,16 @@ export interface Token {
 
 /**
  * The alternatives, in order. Group 1, a word: an E-number that no unit follows, a vitamin code, a run of
- * letters, a conjunction sign. Group 2: a number with its unit. Otherwise: a dash between spaces, or any one
+ * letters, a conjunction sign, an ellipsis, a question mark in place of a word. Group 2: a number with its unit. Otherwise: a dash between spaces, or any one
  * character other than a space, an apostrophe or a hyphen, which only divide words.
  */
 const TOKEN_PATTERN =
-  /((?:[eEеЕεΕ]|[iI][nN][sS])[ \t-]*\d{3,4}(?!\d|\s*(?:gr?|GR?|[mc]l|[MC]L)(?![a-zA-Z]))[a-fA-F]?(?:\([a-fivA-FIV]{1,3}\)|[ivIV]{0,3})|[bdkBDK]\d\d?(?!\d)|[\p{L}\p{M}][\p{L}\p{M}\p{Cf}]*|[&+])|(\p{Nd}+(?:[.,xX×⁄]\p{Nd}+)*(?:[ \t]*(?:%|(?:[kmKM]?[gG][rR]?|[mcdMCD]?[lL]|[mcMC][mM]|[oO][zZ])(?![\p{L}'’])))?)|(?<=\s)-(?=\s)|[^\s'’‘`׳״‐־\p{Cf}-]|\n/gu;
+  /((?:[eEеЕεΕ]|[iI][nN][sS])[ \t-]*\d{3,4}(?!\d|\s*(?:gr?|GR?|[mc]l|[MC]L)(?![a-zA-Z]))[a-fA-F]?(?:\([a-fivA-FIV]{1,3}\)|[ivIV]{0,3})|[bdkBDK]\d\d?(?!\d)|[\p{L}\p{M}][\p{L}\p{M}\p{Cf}]*|[&+]|\.{3}|(?<=(?:^|[,(]) ?)\?+)|(\p{Nd}+(?:[.,xX×⁄]\p{Nd}+)*(?:[ \t]*(?:%|(?:[kmKM]?[gG][rR]?|[mcdMCD]?[lL]|[mcMC][mM]|[oO][zZ])(?![\p{L}'’])))?)|(?<=\s)-(?=\s)|[^\s'’‘`׳״‐־\p{Cf}-]|\n/gu;
 
 // prettier-ignore
 const PUNCTUATION_CHARACTERS: [PunctuationType, string][] = [
-  ['separator', ',;/|\\\n-–—•·・、،؛'],
+  ['separator', ',/|\\-–—•·・、،˒'],
+  ['clause_end', ';\n؛'],
   ['sentence_end', '.!?。।؟'],
   ['colon', ':'],
   ['open_bracket', '([{【〔'],
@@ -34,14 +36,14 @@ const PUNCTUATION_TYPES = new Map(
 );
 
 /** Emoji and U+FFFD can stand for an ingredient, so they are words that the lexicon does not know. */
-const PICTOGRAPH_PATTERN = /^[\u{1f000}-\u{1faff}\ufffd]/u;
+export const PICTOGRAPH_PATTERN = /^[\u{1f000}-\u{1faff}\ufffd]/u;
 
 /** A character with the marks that NFKC composes with it: accents, Hangul jamo, half-width voicing marks. */
 const CHARACTER_CLUSTER_PATTERN = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 
 function getTokenType(match: RegExpExecArray): Token['type'] {
   if (match[1] !== undefined) return 'word';
-  if (match[2] !== undefined) return 'number';
+  if (match[2] !== undefined) return match[2].endsWith('%') ? 'percentage' : 'number';
   return PUNCTUATION_TYPES.get(match[0]) ?? (PICTOGRAPH_PATTERN.test(match[0]) ? 'word' : 'symbol');
 }
 

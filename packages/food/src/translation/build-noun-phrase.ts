@@ -1,6 +1,7 @@
 import type { Grammar } from '../data/data-schemas';
 import { getComposition } from '../graph/composition';
 import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
+import { needsPreposition } from '../lexicon/word-order';
 import type { NounModifier, NounPhrase, Word } from './syntax-tree';
 
 export function createNounPhrase(nouns: Word[], adjectives: Word[] = []): NounPhrase {
@@ -21,11 +22,6 @@ function isDish({ foodId }: Word): boolean {
 
 function isSimpleFood({ foodId }: Word): boolean {
   return foodId !== undefined && !isMenuWord(foodId) && !getComposition(foodId).isComposite;
-}
-
-/** A language whose `part_of` template has a preposition does not normally modify nouns by juxtaposition. */
-function needsPreposition({ modifierPosition, templates }: Grammar): boolean {
-  return modifierPosition === 'after' && /\} *[^\s{][^{]*\{/.test(templates.part_of ?? templates.of ?? '');
 }
 
 /** In "pizza margherita" or "spaghetti carbonara" neither noun is what the other is made of. */

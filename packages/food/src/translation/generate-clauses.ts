@@ -14,6 +14,9 @@ const TEMPLATE_KEYS: Partial<Record<MarkerId, string[]>> = {
   topped_with: ['topped_with', 'with'],
 };
 
+/** Each template copies its head, so a limit far above any real clause keeps generation linear. */
+const MAX_HEAD_FRAGMENT_COUNT = 100;
+
 /** The marks of other scripts that NFKC does not map to ASCII. */
 const ASCII_PUNCTUATION: Record<string, string> = {
   '、': ',',
@@ -27,13 +30,19 @@ const ASCII_PUNCTUATION: Record<string, string> = {
 };
 
 function generateComplements(complements: readonly Complement[], context: GenerationContext): Fragment[] {
+  const completedFragments: Fragment[] = [];
   let head: Fragment[] = [];
   for (const { connective, conjuncts } of complements) {
+    completedFragments.push(...head.splice(0, head.length - MAX_HEAD_FRAGMENT_COUNT));
+    if (connective === 'et_cetera')
+      head.push({
+        text: `${context.grammar.wordSeparation === 'none' ? '' : ' '}${context.grammar.markers.et_cetera?.[0] ?? ''}`,
+      });
     const templateKeys = connective ? (TEMPLATE_KEYS[connective] ?? [connective]) : [];
     const template = findTemplate(templateKeys, conjuncts, context);
     head = fillTemplate(template, { head, object: generateList(conjuncts, template.cases.object, context) });
   }
-  return applyContractions(head, context.grammar);
+  return applyContractions([...completedFragments, ...head], context.grammar);
 }
 
 /** Keeps the source's spacing around the mark. A full-width mark, which needs no space, gains one as ASCII. */

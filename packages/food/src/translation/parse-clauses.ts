@@ -8,7 +8,8 @@ import {
   raiseAdjectives,
 } from './attach-modifiers';
 import { buildNounPhrase, createModifier, createNounPhrase, isPart } from './build-noun-phrase';
-import { isComma, isContentWord, reorderSuffixMarkers } from './reorder-suffix-markers';
+import { normaliseMarkers } from './normalise-markers';
+import { isComma, isContentWord } from './reorder-suffix-markers';
 import type { Clause, Complement, Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
 
 /** Longer runs and deeper chains are cut into separate phrases, which bounds the recursion depth. */
@@ -50,7 +51,10 @@ class ClauseParser {
     for (let word = this.peekWord(); word && word.role !== 'punctuation'; word = this.peekWord()) {
       if (word.marker) this.index++;
       const isDishName = complements.length === 0 && !word.marker;
-      complements.push({ connective: word.marker, conjuncts: this.parseList(isDishName) });
+      complements.push({
+        connective: word.marker,
+        conjuncts: this.parseList(isDishName, word.marker === 'without'),
+      });
     }
     return complements;
   }
@@ -64,10 +68,12 @@ class ClauseParser {
     return isComma(word) ? 'comma' : undefined;
   }
 
-  private parseList(isDishName: boolean): Conjunct[] {
+  private parseList(isDishName: boolean, isNegated: boolean): Conjunct[] {
     const conjuncts: Conjunct[] = [];
     if (!this.startsNounPhrase()) return conjuncts;
     for (let conjunction = this.peekConjunction(); conjunction; conjunction = this.peekConjunction()) {
+      // "No onion, cheese" has cheese, so a negated list ends at the first word that is not negated.
+      if (isNegated && conjunction !== 'space' && !this.peekWord(1)?.isNegated) break;
       if (conjunction !== 'space') this.index++;
       conjuncts.push({
         conjunction,
@@ -144,9 +150,5 @@ class ClauseParser {
 }
 
 export function parseClauses(words: readonly Word[], language: LanguageCode): Clause[] {
-  const meaningfulWords = words.filter(({ marker, text }, index) => {
-    const isMarkerColon = /^[:：]$/.test(text) && words[index - 1]?.marker !== undefined;
-    return marker !== 'article' && !isMarkerColon;
-  });
-  return new ClauseParser(reorderSuffixMarkers(meaningfulWords), language).parseClauses();
+  return new ClauseParser(normaliseMarkers(words), language).parseClauses();
 }

@@ -22,7 +22,17 @@ export interface ModifierPlan {
 }
 
 /** These are flavoured with a food rather than made of it: "glace à la vanille". */
-const FLAVOURED_KIND_IDS = ['dessert', 'tart', 'risotto', 'pizza', 'pasta', 'omelette', 'tea', 'yoghurt'];
+const FLAVOURED_KIND_IDS = [
+  'dessert',
+  'tart',
+  'risotto',
+  'pizza',
+  'pasta',
+  'omelette',
+  'sandwich',
+  'tea',
+  'yoghurt',
+];
 
 function listTemplateKeys(
   nounPhrase: NounPhrase,

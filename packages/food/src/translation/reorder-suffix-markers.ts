@@ -22,7 +22,7 @@ export function isComma(word: Word | undefined): boolean {
   return word?.role === 'punctuation' && /^[,，、،・･]$/.test(word.text);
 }
 
-function isConjunction(word: Word | undefined): boolean {
+export function isConjunction(word: Word | undefined): boolean {
   return word?.marker === 'and' || word?.marker === 'or';
 }
 

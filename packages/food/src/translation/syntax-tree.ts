@@ -15,6 +15,8 @@ export interface Word {
   isModifier?: boolean;
   /** The name of a variety ("cabrales"), which the name of its kind ("blue cheese") would lose. */
   isVariety?: boolean;
+  /** A "without" reaches this word, by the analyser's own rules. */
+  isNegated?: boolean;
 }
 
 export interface NounPhrase {

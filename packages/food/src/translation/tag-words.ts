@@ -1,3 +1,4 @@
+import { assignScopes } from '../analysis/assign-scopes';
 import { getComposition } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
@@ -60,8 +61,10 @@ function isVarietyName(text: string, { foodId, isSynonym }: FoodSense): boolean 
 function tagTerm(term: Term, neighbour: Term | undefined, text: string, language: LanguageCode): Word {
   const { type, start, end, marker } = term;
   const word = { text: text.slice(start, end), start, end };
-  if (type === 'number') return { ...word, role: 'number' };
-  if (type !== 'known' && type !== 'unknown') return { ...word, role: 'punctuation' };
+  if (type === 'number' || type === 'percentage' || /^[eеε][\s-]*\d{3}/i.test(word.text))
+    return { ...word, role: 'number' };
+  if ((type !== 'known' && type !== 'unknown') || /^[.…]/.test(word.text))
+    return { ...word, role: 'punctuation' };
   const sense = selectSense(term, neighbour);
   // A suggestion marker that is also a menu word ("optional") has an exact translation as that word.
   if (marker && !(sense && marker.startsWith('suggestion'))) return { ...word, role: 'marker', marker };
@@ -84,17 +87,31 @@ function isTranslatable(term: Term, language: LanguageCode): boolean {
   return term.marker !== undefined || term.foods.some(hasName);
 }
 
-/** A descriptive dish name ("zuppa di cozze") translates better by its parts than it reads untranslated. */
-function splitName(term: Term, text: string, { from, to }: LanguagePair): Term[] {
-  const subterms = matchSubterms(text.slice(term.start, term.end), from);
-  const isDescriptive =
-    subterms.some(hasNounSense) && subterms.every((subterm) => isTranslatable(subterm, to));
-  if (!isDescriptive) return [term];
+function listSubterms(term: Term, text: string, language: LanguageCode): Term[] {
+  const subterms = matchSubterms(text.slice(term.start, term.end), language);
+  if (subterms.length === 0) return [term];
   return subterms.map((subterm) => ({
     ...subterm,
     start: term.start + subterm.start,
     end: term.start + subterm.end,
   }));
+}
+
+/** A descriptive dish name ("zuppa di cozze") translates better by its parts than it reads untranslated. */
+function splitName(term: Term, text: string, { from, to }: LanguagePair): Term[] {
+  const subterms = listSubterms(term, text, from);
+  const isDescriptive =
+    subterms.some(hasNounSense) && subterms.every((subterm) => isTranslatable(subterm, to));
+  return isDescriptive ? subterms : [term];
+}
+
+/** A name with a number in it ("pizza 4 formaggi") is translated by its parts, which keeps the number. */
+function splitAtNumbers(term: Term, text: string, language: LanguageCode): Term[] {
+  if (term.type !== 'known' || !/(?:^|\s)\d/.test(text.slice(term.start, term.end))) return [term];
+  const subterms = listSubterms(term, text, language);
+  return subterms.length > 1
+    ? subterms.flatMap((subterm) => splitAtNumbers(subterm, text, language))
+    : [term];
 }
 
 /** "Crema catalana" is not cream: a dessert's parts must name a dish or several foods. */
@@ -138,7 +155,10 @@ function mergeUnknownCompounds(words: readonly Word[], text: string): Word[] {
 
 export function tagWords(text: string, languages: LanguagePair): TaggedText {
   const unnamedDishes: Word[] = [];
-  const terms = matchTerms(text, languages.from).flatMap((term) => {
+  const matchedTerms = matchTerms(text, languages.from).flatMap((term) =>
+    splitAtNumbers(term, text, languages.from),
+  );
+  const terms = matchedTerms.flatMap((term) => {
     if (term.foods.length === 0) return [term];
     if (isTranslatable(term, languages.to)) return splitSynonym(term, text, languages);
     const dish = tagTerm(term, undefined, text, languages.from);
@@ -147,10 +167,13 @@ export function tagWords(text: string, languages: LanguagePair): TaggedText {
     unnamedDishes.push(dish);
     return [term];
   });
+  const scopes = assignScopes(text, terms);
   const { adjectivePosition } = getGrammar(languages.from);
   const words = terms.map((term, index) => {
     const nounIndex = adjectivePosition === 'before' ? index + 1 : index - 1;
-    return tagTerm(term, terms[nounIndex], text, languages.from);
+    const word = tagTerm(term, terms[nounIndex], text, languages.from);
+    word.isNegated = scopes[index] === 'negated' || scopes[index] === 'possibly_negated';
+    return word;
   });
   return { words: mergeUnknownCompounds(words, text), unnamedDishes };
 }

@@ -27,7 +27,7 @@ export const getFoodQuery = memoise((foodId: string): FoodQuery => {
   return {
     foodId,
     isTracked,
-    generalIds: getCertainIds(foodId).filter((id) => id !== foodId),
+    generalIds: getCertainIds(foodId).filter((id) => id !== foodId && (isTracked || id !== 'animal_product')),
     coveringIds: isTracked ? [foodId] : relatedIds.filter((id) => TRACKED_FOOD_IDS.includes(id)),
   };
 });
@@ -83,6 +83,9 @@ export function matchEvidence(evidence: Evidence, query: FoodQuery): EvidenceMat
     case 'predicted':
       if (relation) return { code: kind, certainty: getCertainty(relation) };
       break;
+    case 'possibly_negated':
+      if (relation) return { code: 'claimed_free', certainty: 'possible' };
+      break;
     case 'may_contain':
     case 'in_heading':
     case 'serving_suggestion':
@@ -101,6 +104,7 @@ export function matchEvidence(evidence: Evidence, query: FoodQuery): EvidenceMat
 
 /** Whether a kitchen's complete declaration answers the doubt that `match` raises. */
 export function isAnsweredByDeclaration(match: EvidenceMatch, evidence: Evidence): boolean {
-  if (match.code === 'claimed_free') return evidence.isComposite === true;
+  if (match.code === 'claimed_free')
+    return evidence.isComposite === true || evidence.kind === 'possibly_negated';
   return match.certainty === 'unknown' && match.code !== 'unknown_evidence';
 }

@@ -1,0 +1,59 @@
+import { getComposition } from '../graph/composition';
+import { getFoodEntry, isMenuWord } from '../graph/food-graph';
+import type { Term } from '../lexicon/match-terms';
+import { isClaimTerm } from './clause-terms';
+import { isContradicted } from './negation';
+import type { Phrase, ScopedTerm } from './parse-phrases';
+
+/** What a phrase says that its food is free from. */
+export interface Claim {
+  freeFromIds: readonly string[];
+  isImitation: boolean;
+}
+
+function isClaimPart({ term, scope }: ScopedTerm): boolean {
+  return scope === 'negated' || scope === 'possibly_negated' || (scope === 'named' && isClaimTerm(term));
+}
+
+/** "Pasta (gluten-free)" is a claim; "pasta (gluten-free available)" and "cheese (or vegan)" are offers. */
+function hasOnlyClaims({ terms, isAlternative, children }: Phrase): boolean {
+  const isClaimOrMarker = (scopedTerm: ScopedTerm): boolean =>
+    isClaimPart(scopedTerm) || scopedTerm.term.marker !== undefined;
+  return !isAlternative && children.length === 0 && terms.every(isClaimOrMarker);
+}
+
+function isRecipeTerm({ foods }: Term): boolean {
+  return foods.some(({ foodId }) => !isMenuWord(foodId) && getComposition(foodId).isComposite);
+}
+
+/** The claim that reaches the food at `phrase.terms[index]`. */
+export function findClaim(
+  foodId: string,
+  phrase: Phrase,
+  index: number,
+  terms: readonly Term[],
+): Claim | undefined {
+  const bracketTerms =
+    phrase.children.length > 0 && phrase.children.every(hasOnlyClaims)
+      ? phrase.children.flatMap((child) => child.terms)
+      : [];
+  const phraseTerms = bracketTerms.length > 0 ? [...phrase.terms, ...bracketTerms] : phrase.terms;
+
+  let claim: Claim | undefined;
+  phraseTerms.forEach((scopedTerm, claimIndex) => {
+    if (claimIndex === index || !isClaimPart(scopedTerm) || isContradicted(terms, scopedTerm.termIndex))
+      return;
+    // In "vegan burger cheddar" a dish stands between the claim and the cheese.
+    const termsBetween = phraseTerms.slice(Math.min(index, claimIndex) + 1, Math.max(index, claimIndex));
+    if (!getComposition(foodId).isComposite && termsBetween.some(({ term }) => isRecipeTerm(term))) return;
+
+    for (const sense of scopedTerm.term.foods) {
+      const { freeFrom = [sense.foodId], isImitation = false } = getFoodEntry(sense.foodId);
+      claim = {
+        freeFromIds: [...(claim?.freeFromIds ?? []), ...freeFrom],
+        isImitation: claim?.isImitation || isImitation,
+      };
+    }
+  });
+  return claim;
+}

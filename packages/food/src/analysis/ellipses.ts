@@ -1,0 +1,55 @@
+import { getFoodEntry } from '../graph/food-graph';
+import { getGrammar } from '../lexicon/load-dictionary';
+import { matchSubterms } from '../lexicon/match-terms';
+import { isFoodTerm } from './clause-terms';
+import { createFoodMention, type TextContext } from './food-mentions';
+import type { EllipsisMention, FoodMention } from './mention';
+import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
+import { getPossibleComposition } from './refine-composition';
+
+function isFoodModifier({ term, scope }: ScopedTerm): boolean {
+  if (scope !== 'named' || term.marker) return false;
+  return term.foods.some(({ foodId }) => {
+    const { wordClass, freeFrom } = getFoodEntry(foodId);
+    return (wordClass === 'adjective' || wordClass === 'part') && !freeFrom;
+  });
+}
+
+/** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
+export function listEllipsisMentions(phrases: readonly Phrase[]): EllipsisMention[] {
+  const mentions: EllipsisMention[] = [];
+  phrases.forEach((phrase, index) => {
+    const { terms, children, sentenceIndex, connective } = phrase;
+    if (hasFood(phrase) || sentenceIndex > 0 || children.some(hasFood)) return;
+    if (!terms.some(isFoodModifier) || terms.some(({ term }) => term.type === 'unknown')) return;
+    mentions.push({
+      start: terms[0]?.term.start ?? 0,
+      end: terms[terms.length - 1]?.term.end ?? 0,
+      phrase,
+      isFollowedByWith: !connective && phrases[index + 1]?.connective === 'with',
+    });
+  });
+  return mentions;
+}
+
+/** In "whole or oat milk" the alternative without a food shares the head noun of the other. */
+export function listSharedHeadMentions(
+  firstPhrase: Phrase | undefined,
+  secondPhrase: Phrase,
+  { text, language }: TextContext,
+): FoodMention[] {
+  const isHeadFinal = getGrammar(language).modifierPosition === 'before';
+  const [ellipticalPhrase, fullPhrase] = isHeadFinal
+    ? [firstPhrase, secondPhrase]
+    : [secondPhrase, firstPhrase];
+  const foodTerm = fullPhrase?.terms.find(({ term }) => isFoodTerm(term))?.term;
+  if (!ellipticalPhrase || !foodTerm) return [];
+  const hasSuspendedHyphen = ellipticalPhrase.terms.some(({ term }) => text.startsWith('- ', term.end));
+  if (hasFood(ellipticalPhrase) && !hasSuspendedHyphen) return [];
+
+  const subterms = matchSubterms(text.slice(foodTerm.start, foodTerm.end), language);
+  const headSenses = subterms[isHeadFinal ? subterms.length - 1 : 0]?.foods ?? [];
+  return headSenses.map(({ foodId }) =>
+    createFoodMention(foodTerm, fullPhrase, 'may_contain', foodId, getPossibleComposition(foodId)),
+  );
+}

@@ -1,0 +1,38 @@
+import { isComma, isConjunction, isContentWord, reorderSuffixMarkers } from './reorder-suffix-markers';
+import type { Word } from './syntax-tree';
+
+/** Drops articles, the colon after a marker, and the verb that closes "kann Spuren von Ei enthalten". */
+function removeRedundantWords(words: readonly Word[]): Word[] {
+  let isInStatement = false;
+  return words.filter((word, index) => {
+    const { marker, text } = word;
+    if (/^[:：]$/.test(text) && words[index - 1]?.marker) return false;
+    const isClosingVerb =
+      marker === 'contains_suffix' || (marker === 'contains' && !isContentWord(words[index + 1]));
+    if (isClosingVerb && isInStatement) return false;
+    if (marker === 'contains' || marker === 'may_contain') isInStatement = true;
+    if (word.role === 'punctuation' && !isComma(word)) isInStatement = false;
+    return marker !== 'article';
+  });
+}
+
+/** In "egg- and dairy-free" the egg has no marker of its own, and would be translated as an ingredient. */
+function restoreSharedNegations(words: readonly Word[]): Word[] {
+  return words.flatMap((word, index): Word[] => {
+    const previousWord = words[index - 1];
+    const continuesList =
+      (isConjunction(previousWord) || isComma(previousWord)) && words[index - 2]?.isNegated;
+    if (
+      !word.isNegated ||
+      continuesList ||
+      [previousWord, words[index - 2]].some((other) => other?.marker === 'without')
+    )
+      return [word];
+    return [{ ...word, role: 'marker', marker: 'without', foodId: undefined, isNegated: false }, word];
+  });
+}
+
+/** Rewrites the words so that every marker precedes its object, and none is redundant or implied. */
+export function normaliseMarkers(words: readonly Word[]): Word[] {
+  return restoreSharedNegations(reorderSuffixMarkers(removeRedundantWords(words)));
+}
