@@ -229,6 +229,16 @@ describe('sign-out', () => {
     await expectDeviceAllergens(device, ['milk']);
   });
 
+  test('keeps the profile of a diner who has become staff', async () => {
+    const { session, device } = await renderSyncedProfile();
+    const restaurant = await server.runCommand('createRestaurant');
+    const promotionSql = "UPDATE users SET role = 'staff', restaurant_id = $1 WHERE id = $2";
+    await server.runCommand('runQuery', promotionSql, [restaurant.id, session.user.id]);
+    await launchApp(device);
+    await signOut(device);
+    await expectDeviceAllergens(device, ['peanuts']);
+  });
+
   test('warns of unsent edits', async () => {
     const { device } = await renderSyncedProfile();
     device.network.setOnline(false);

@@ -26,6 +26,7 @@ export function useListProfileWarnings(userId: string): () => string[] {
   const synchroniser = useProfileSynchroniser();
 
   return function listProfileWarnings() {
+    if (synchroniser.keepsProfileAtSignOut()) return [];
     const { uploadConsent, downloadedKeys = [] } = synchroniser.getState(userId);
     const warnings: string[] = [];
     if (synchroniser.hasUnsentEdits(userId)) warnings.push(t('sync.unsentWarning'));

@@ -72,11 +72,17 @@ export class ProfileSynchroniser {
     });
   }
 
+  /** A diner who has become staff cannot download their profile again, so this device holds the only usable copy. */
+  keepsProfileAtSignOut(): boolean {
+    const session = this.sessionManager.getState();
+    return session.status !== 'guest' && session.user.role === 'staff';
+  }
+
   /** Also ends the session, within the same operation, so that no sync downloads the data again. */
   clearAccountData(userId: string): Promise<void> {
     return this.runImmediately(async () => {
       const state = this.getState(userId);
-      if (this.profileStore.getState().status === 'ready') {
+      if (this.profileStore.getState().status === 'ready' && !this.keepsProfileAtSignOut()) {
         await this.profileStore.updateValue((profile) => removeAccountData(profile, state));
       }
       await this.stateStore.replaceValue(null);
