@@ -33,10 +33,18 @@ export const PASSWORD_RESET_LINK: MailedLinkKind = {
   }),
 };
 
-async function queueResetMail(context: ServerContext, email: string): Promise<void> {
+async function queueResetMail(
+  context: ServerContext,
+  email: string,
+  language: string | undefined,
+): Promise<void> {
   const user = await findUserByEmail(context.database, email);
   if (!user) return;
-  await queueMailedLink(context, PASSWORD_RESET_LINK, { email, language: user.uiLanguage, userId: user.id });
+  await queueMailedLink(context, PASSWORD_RESET_LINK, {
+    email,
+    language: language ?? user.uiLanguage,
+    userId: user.id,
+  });
 }
 
 /** Returns false if a concurrent request has used `token`. */
@@ -65,7 +73,10 @@ export function registerPasswordResetRoutes(app: AppInstance, context: ServerCon
     },
     async ({ body }, reply) => {
       await enforceRateLimit(context, RESET_LIMIT_PER_EMAIL, body.email);
-      await Promise.all([queueResetMail(context, body.email), delay(MIN_RESET_RESPONSE_TIME_MS)]);
+      await Promise.all([
+        queueResetMail(context, body.email, body.uiLanguage),
+        delay(MIN_RESET_RESPONSE_TIME_MS),
+      ]);
       return reply.status(204).send();
     },
   );

@@ -1,4 +1,5 @@
-import { MAX_DISPLAY_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '@menu/contract';
+import { MAX_DISPLAY_NAME_LENGTH } from '@menu/contract';
+import { renderNewPasswordField } from '../accounts/password-reset-page';
 import type { MailedLink } from '../mail/mailed-links';
 import { html, type Html } from '../pages/html';
 import type { Page } from '../pages/send-page';
@@ -27,15 +28,7 @@ function renderSignUpFields(language: string, displayName: string | undefined): 
       maxlength="${MAX_DISPLAY_NAME_LENGTH}"
       required
     />
-    <label for="password">${translateOwnerText(language, 'newPassword')}</label>
-    <input
-      id="password"
-      name="password"
-      type="password"
-      autocomplete="new-password"
-      minlength="${MIN_PASSWORD_LENGTH}"
-      required
-    />`;
+    ${renderNewPasswordField(translateOwnerText(language, 'newPassword'))}`;
 }
 
 export function buildInvitationPage(

@@ -87,6 +87,12 @@ describe('requesting a reset', () => {
     expect(subject).toContain('mot de passe');
   });
 
+  it('mails in the language of the requesting app, if it states one', async () => {
+    const { user } = await createTestAccount(server, { uiLanguage: 'en' });
+    await sendRequest(server, 'POST', '/auth/reset', { body: { email: user.email, uiLanguage: 'fr' } });
+    expect((await server.standIns.mailCatcher.takeMail(user.email)).subject).toContain('mot de passe');
+  });
+
   it('delivers a working link once the SMTP server is back', async () => {
     const port = await getPort();
     const ownServer = await startTestServer({ environment: { SMTP_URL: `smtp://127.0.0.1:${port}` } });

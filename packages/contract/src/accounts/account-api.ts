@@ -32,7 +32,8 @@ export const signInRequestSchema = z.object({ email: emailSchema, password: exis
 
 export const refreshTokenRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });
 
-export const resetPasswordRequestSchema = z.object({ email: emailSchema });
+/** `uiLanguage` is the language of the mail. It defaults to the account's. */
+export const resetPasswordRequestSchema = signUpRequestSchema.pick({ email: true, uiLanguage: true });
 
 export const changePasswordRequestSchema = z.object({
   currentPassword: existingPasswordSchema,

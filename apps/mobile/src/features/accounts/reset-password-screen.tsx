@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/use-api-client';
+import { useLanguage } from '../../i18n/language-provider';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, EmptyState, ErrorBanner, Screen, Text } from '../../ui';
 import { EmailField } from './account-fields';
@@ -13,9 +14,10 @@ import { useFormSubmission } from './use-form-submission';
 export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const apiClient = useApiClient();
+  const uiLanguage = useLanguage();
   const form = useForm({ resolver: zodResolver(resetPasswordRequestSchema), defaultValues: route.params });
-  const { submitForm, isPending, isSuccess, formError } = useFormSubmission(form, (body) =>
-    apiClient.sendRequest({ method: 'POST', path: '/auth/reset', body }),
+  const { submitForm, isPending, isSuccess, formError } = useFormSubmission(form, ({ email }) =>
+    apiClient.sendRequest({ method: 'POST', path: '/auth/reset', body: { email, uiLanguage } }),
   );
 
   if (isSuccess) {
