@@ -54,6 +54,16 @@ test("a card's history also shows the reward in the restaurant's words", async (
   expect(await screen.findByText('Un dolce gratis')).toBeVisible();
 });
 
+test('cards that are still loading show a progress indicator below the code', async () => {
+  const device = await renderSignedInApp((await createLoyaltyFixture()).diner);
+  device.network.interceptRequests(({ path }, forwardRequest) =>
+    path.startsWith('/me/cards') ? new Promise(() => undefined) : forwardRequest(),
+  );
+  await openLoyaltyCard();
+  await readRenderedQrCode();
+  expect(screen.getByLabelText(/^Loading/)).toBeVisible();
+});
+
 test('a stamp appears after one polling interval of a second', async () => {
   const fixture = await renderLoyaltyCard([3]);
   await addStampsOnServer(fixture, 2);

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/services-context';
-import { Column, EmptyState, ErrorBanner, Icon, Screen, SPACING, Touchable } from '../../ui';
+import { Column, EmptyState, ErrorBanner, Icon, LoadingState, Screen, SPACING, Touchable } from '../../ui';
 import { RequireUser } from '../session/require-user';
 import { LoyaltyCode } from './loyalty-code';
 import { describeBalance, StampCardView } from './stamp-card-view';
@@ -75,6 +75,7 @@ function LoyaltyCards({ userId }: { userId: string }): ReactElement {
           <Column>
             <LoyaltyCode userId={userId} eventCount={countEvents(cards)}>
               {error && <ErrorBanner error={error} onRetry={refetchCards} />}
+              {!cards && !error && <LoadingState />}
             </LoyaltyCode>
             {cards?.length === 0 && <EmptyState icon={Stamp} title={t('card.none')} />}
           </Column>
