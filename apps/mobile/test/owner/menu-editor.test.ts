@@ -114,6 +114,29 @@ describe('the dish form', () => {
   });
 });
 
+describe('deleting a dish that someone else has changed since the form opened', () => {
+  async function deleteChangedDish() {
+    const device = await openChicken();
+    await editChickenOnServer(owner, { price: 14 });
+    await pressButton('Delete dish');
+    await answerDialog(device, 'Delete');
+    await screen.findByText(/^Someone else has just changed the menu/);
+    return device;
+  }
+
+  it('is refused with a warning', async () => {
+    await deleteChangedDish();
+    await expectChicken({ price: 14 });
+  });
+
+  it('succeeds after the warning', async () => {
+    const device = await deleteChangedDish();
+    await pressButton('Delete dish');
+    await answerDialog(device, 'Delete');
+    await expectDishNames('Steamed rice', 'Baked apple');
+  });
+});
+
 describe('two people editing one dish', () => {
   it('shows both of their changes', async () => {
     await openChicken();
@@ -178,7 +201,7 @@ describe('the menu list', () => {
     await openMenuEditor(owner, /can be green: 2\/3/, /^What is in “house sauce”/);
     await fillField('Made from', 'tomato');
     await pressButton('Save');
-    expect(await screen.findByText('3 / 3')).toBeOnTheScreen();
+    expect(await screen.findByText('3/3')).toBeOnTheScreen();
   });
 });
 

@@ -22,9 +22,9 @@ describe('import and export', () => {
   });
 
   it('reassigns a column of pasted cells', async () => {
-    device.services.system.readClipboardText.mockResolvedValue('Dish\tWarnings\nStew\t7, 9');
+    device.services.system.readClipboardText.mockResolvedValue('Dish\tCodes\nStew\t7, 9');
     await pressButton('Paste copied cells');
-    await pressButton(/^Warnings → Not imported/);
+    await pressButton(/^Codes → Not imported/);
     await pressControl('radio', 'Contains');
     expect(await screen.findByText('Contains: Milk, Celery')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { ALLERGEN_CODES } from '@menu/food';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { applyMenuEdit, EditConflictError } from './apply-menu-edit';
+import { getRecipeKey } from './declaration';
 import { createDraftDish, EMPTY_DRAFT_MENU } from './draft-menu';
 
 const SALAD = createDraftDish({
@@ -181,4 +182,31 @@ describe('order', () => {
   ])('keeps the dishes of a section adjacent after edit %#', (edit, expectedIds) => {
     expect(listIds(applyMenuEdit(MENU, edit))).toEqual(expectedIds);
   });
+});
+
+it('clears exactly the confirmations whose recipe a component edit changes', () => {
+  const nameArbitrary = fc.constantFrom('stock', 'gravy', 'dough', 'glaze');
+  const ingredientsArbitrary = fc.uniqueArray(fc.oneof(nameArbitrary, fc.constant('egg')), {
+    minLength: 1,
+    maxLength: 2,
+  });
+  const componentArbitrary = fc.record({ name: nameArbitrary, ingredients: ingredientsArbitrary });
+  const componentsArbitrary = fc.uniqueArray(componentArbitrary, { selector: ({ name }) => name });
+  const property = fc.property(
+    componentsArbitrary,
+    ingredientsArbitrary,
+    componentArbitrary,
+    (components, ingredients, component) => {
+      const dish = { ...CONFIRMED_SALAD, ingredients };
+      const base = components.find(({ name }) => name === component.name) ?? null;
+      const menu = applyMenuEdit(
+        { ...MENU, dishes: [dish], components },
+        { type: 'save_component', base, component },
+      );
+      expect(menu.dishes[0].isConfirmed).toBe(
+        getRecipeKey(dish, components) === getRecipeKey(dish, menu.components),
+      );
+    },
+  );
+  fc.assert(property, { seed: 8, numRuns: 500 });
 });

@@ -9,6 +9,7 @@ import {
 import { listUsedComponents } from '@menu/food';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import { getErrorCode } from '../../../api/get-error-code';
 import { useServices } from '../../../services/services-context';
 import { useDraft } from '../draft/draft-provider';
 import { useMenuEdit } from '../draft/use-menu-edit';
@@ -56,6 +57,7 @@ export function useDishForm(dishId: string | undefined, section = ''): DishFormS
   const form = useForm({ defaultValues, resolver: zodResolver(createDishFormSchema(restaurant)) });
   const dish = convertValuesToDish(form.watch(), menu.components, restaurant);
   const current = menu.dishes.find(({ id }) => id === base.id);
+  const isConflictReported = getErrorCode(mutation.error) === 'edit_conflict';
 
   function findConflict(): DishConflict | undefined {
     if (!current) return undefined;
@@ -94,6 +96,8 @@ export function useDishForm(dishId: string | undefined, section = ''): DishFormS
         components: listUsedComponents(dish, menu.components),
       }),
     ),
-    deleteDish: () => mutation.mutate({ type: 'delete_dishes', bases: current ? [current] : [] }),
+    // The server refuses to delete a dish that changed since the form opened. After that warning, the owner may.
+    deleteDish: () =>
+      mutation.mutate({ type: 'delete_dishes', bases: [isConflictReported ? (current ?? base) : base] }),
   };
 }

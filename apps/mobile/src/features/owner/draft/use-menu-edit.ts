@@ -6,6 +6,7 @@ import {
   type MenuEdit,
 } from '@menu/contract';
 import { useMutation, useMutationState, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { getErrorCode } from '../../../api/get-error-code';
 import { useAuthenticatedClient } from '../../session/use-session';
 import { DRAFT_PATH, useOwnerQueryPrefix } from '../owner-queries';
 
@@ -53,7 +54,11 @@ export function useMenuEdit(): UseMutationResult<void, Error, MenuEdit> {
     mutationKey: [MUTATION_NAME],
     scope: { id: MUTATION_NAME },
     mutationFn: sendEdit,
-    onError: () => void queryClient.invalidateQueries({ queryKey }),
+    async onError(error) {
+      const refetch = queryClient.invalidateQueries({ queryKey });
+      // A conflict is reported once the other edit is loaded, so that a retry is based on it.
+      if (getErrorCode(error) === 'edit_conflict') await refetch;
+    },
   });
 }
 

@@ -51,7 +51,7 @@ export function ReadinessScreen(): ReactElement {
             <Text
               variant="display"
               color="primary"
-            >{`${readiness.greenEligibleCount} / ${readiness.dishCount}`}</Text>
+            >{`${readiness.greenEligibleCount}/${readiness.dishCount}`}</Text>
             <Divider isDouble />
           </Column>
           <Text color="muted">{t('readiness.explanation')}</Text>
