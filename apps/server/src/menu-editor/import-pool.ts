@@ -4,6 +4,7 @@ import { IMPORT_TASKS } from './import-tasks';
 
 /** Shorter input is processed in less time than a worker takes to start. */
 const MAX_INLINE_INPUT_LENGTH = 100_000;
+const TASK_TIMEOUT_MS = 50_000;
 
 type ImportTasks = typeof IMPORT_TASKS;
 
@@ -21,7 +22,7 @@ export class ImportPool {
   ): Promise<Awaited<ReturnType<ImportTasks[Name]>>> {
     return JSON.stringify(parameters).length <= MAX_INLINE_INPUT_LENGTH
       ? Reflect.apply(IMPORT_TASKS[name], undefined, parameters)
-      : await this.processes.exec(name, parameters);
+      : await this.processes.exec(name, parameters).timeout(TASK_TIMEOUT_MS);
   }
 
   async close(): Promise<void> {
