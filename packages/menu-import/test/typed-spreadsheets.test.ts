@@ -85,6 +85,14 @@ describe('cells', () => {
     expect(parseDishes(`Dish\tPrice\nPie\t${cell}`)).toMatchObject([{ price }]);
   });
 
+  it('reads "1-7" as two allergens when another row has a hyphenated list', () => {
+    expect(parseDishes('Dish,Allergens\nPizza,1-7\nPasta,1-3-7')[0].contains).toEqual(['gluten', 'milk']);
+  });
+
+  it('refuses "1-7" when it could be a range', () => {
+    expect(parseMenuText('Dish,Allergens\nPizza,1-7').problems).toHaveLength(1);
+  });
+
   it('keeps text in angle brackets beside an HTML entity', () => {
     const [dish] = parseDishes('Dish,Description\nCod,Fish &amp; chips <contains peanuts>');
     expect(dish.description).toBe('Fish & chips <contains peanuts>');

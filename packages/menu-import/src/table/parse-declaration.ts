@@ -31,7 +31,12 @@ export function createDeclarationParser(
     ),
   );
   const isMark = memoize(isMarkCell);
-  const parseList = memoize((cell: string) => parseAllergenList(cell.trim(), resolveAllergenName));
+  // "1-7" could be a range, unless a cell such as "1-3-7" shows that this sheet separates numbers by hyphens.
+  const hasHyphenatedLists = rows.some((row) => /\d ?- ?\d{1,2} ?- ?\d/.test(row.getText('contains')));
+  const parseList = memoize((cell: string) => {
+    const list = hasHyphenatedLists ? cell.replace(/(?<=\d) ?- ?(?=\d)/g, ',') : cell;
+    return parseAllergenList(list.trim(), resolveAllergenName);
+  });
 
   /** Charts ask for the kind of cereal or nut in place of a tick. It must belong to the column's allergen. */
   function parseFoodNames(cell: string, columnDeclaration: DeclaredAllergens): DeclaredAllergens {
