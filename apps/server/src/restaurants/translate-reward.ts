@@ -1,10 +1,4 @@
-import {
-  capitaliseText,
-  rankLanguages,
-  translateText,
-  type LanguageCode,
-  type Translation,
-} from '@menu/food';
+import { rankLanguages, translateText, type Translation } from '@menu/food';
 import { LRUCache } from 'lru-cache';
 
 const MAX_CACHED_TRANSLATION_COUNT = 10_000;
