@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { IMPORT_LIMITS } from '@menu/contract';
 import { getFoodName } from '@menu/food';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -46,6 +48,11 @@ describe('import', () => {
   it('imports a menu that is large enough for the worker process', async () => {
     const { dishes } = (await previewFile(createLargeCsv(3000))).body;
     expect((await owner.sendRequest('POST', '/owner/menu/import', { dishes })).body.addedCount).toBe(3000);
+  });
+
+  it('previews a workbook', async () => {
+    const workbook = readFileSync(path.join(__dirname, 'menu.xlsx'));
+    expect((await previewFile(workbook)).body.dishes).toMatchObject([{ name: 'Soup', price: 4.5 }]);
   });
 
   it('reports an import error from the worker process by its code', async () => {
