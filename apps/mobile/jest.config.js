@@ -7,6 +7,7 @@ function createProject(platform) {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
     testEnvironment: '<rootDir>/test/harness/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/harness/mock-native-modules.ts'],
     transformIgnorePatterns: [

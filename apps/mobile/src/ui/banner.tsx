@@ -41,7 +41,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
-  useAnnouncement(tone === 'red' ? (title ?? message) : undefined);
+  useAnnouncement(tone === 'red' ? `${title ?? ''} ${message}` : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }]}>
       <View accessible role="alert" style={styles.content}>

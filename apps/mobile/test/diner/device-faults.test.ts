@@ -372,3 +372,17 @@ test('a withdrawn menu has no green dishes, also after a restart', async () => {
 
   expect(await findDishRow('Tomato salad', STALE_STATUS)).toBeOnTheScreen();
 });
+
+test('a render error offers a retry that returns to Home with the profile', async () => {
+  const device = await renderApp({ items: [createAllergenItem('peanuts')] });
+  const clockSpy = jest.spyOn(device.services.clock, 'now').mockImplementation(() => {
+    throw new Error('Injected render error');
+  });
+  jest.mocked(console.error).mockImplementationOnce(() => undefined);
+  await pressButton(/^Waiter mode/);
+  clockSpy.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Menus are checked for')).toBeVisible();
+});

@@ -43,6 +43,14 @@ describe('profile editor', () => {
     expect(await saveAndReadItems(device)).toMatchObject([{ allergenCode: 'milk', severity: 'intolerance' }]);
   });
 
+  test('the mildest severity warns that dishes will not be red', async () => {
+    await openEditor([createAllergenItem('milk')]);
+
+    await pressControl('radio', 'Prefer to avoid');
+
+    expect(screen.getByText('Dishes that contain it turn yellow, not red.')).toBeVisible();
+  });
+
   test('a deselected allergen is deleted', async () => {
     const device = await openEditor([createAllergenItem('milk')]);
 

@@ -26,7 +26,7 @@ export function SeverityChips({ item, items, onChange }: ItemListProps & { item:
         }
       />
       {item.severity === 'avoid' && (
-        <Text variant="caption" color="muted">
+        <Text role="alert" variant="captionStrong" color="yellow">
           {t('editor.avoidHint')}
         </Text>
       )}
