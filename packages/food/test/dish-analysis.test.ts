@@ -72,6 +72,12 @@ describe('name, description and section', () => {
     );
   });
 
+  it('does not ignore a description in another language', () => {
+    expect(
+      classifyAllergen({ description: 'con mandorle tostate', ingredients: ['rice'] }, 'tree_nuts'),
+    ).toBe('unknown');
+  });
+
   it('treats a food in the section as possible', () => {
     expect(classifyAllergen({ section: 'Fish', ingredients: ['tomato'] }, 'fish')).toBe('possible');
   });
@@ -88,6 +94,8 @@ describe('a short ingredient list', () => {
     ['Pancakes', ['banana', 'maple syrup', 'salt'], 'gluten'],
     ['Beef pie', ['beef', 'onion', 'carrot', 'leek', 'thyme', 'water', 'salt'], 'gluten'],
     ['Chicken curry', ['chicken', 'rice', 'salt'], 'peanuts'],
+    ['Crispy squid', ['squid', 'salt', 'lemon'], 'gluten'],
+    ['Mushroom risotto', ['rice', 'mushrooms', 'parmesan'], 'celery'],
     ['Seafood rice', ['rice', 'cod', 'salt'], 'molluscs'],
     ['Chicken zorblat', ['chicken', 'rice', 'onion'], 'peanuts'],
   ])('for "%s", %j, does not clear %s', (name, ingredients, allergen) => {
@@ -118,6 +126,7 @@ describe('menu codes in the name', () => {
     ['Rice 🥛', 'unknown'],
     ['Rice (7 pieces)', 'clear'],
     ['Rice 7,50 €', 'clear'],
+    ['Rice (V, GF)', 'clear'],
     ['1/2 chicken', 'clear'],
   ])('"%s" classifies milk as %s', (name, expected) => {
     expect(classifyAllergen({ name, ingredients: ['rice'] }, 'milk')).toBe(expected);
@@ -190,6 +199,11 @@ describe('components', () => {
   it.each(['roast potato', 'Roast-Potatoes'])('finds a component that the dish spells "%s"', (ingredient) => {
     const components = [{ name: 'roast potatoes', ingredients: ['potato', 'butter'] }];
     expect(classifyAllergen({ ingredients: [ingredient], components }, 'milk')).toBe('contains');
+  });
+
+  it('applies the component of a plain food to its varieties', () => {
+    const components = [{ name: 'rice', ingredients: ['rice', 'sesame oil'] }];
+    expect(classifyAllergen({ ingredients: ['basmati rice'], components }, 'sesame')).toBe('contains');
   });
 
   it('does not explain components that list each other', () => {

@@ -94,6 +94,7 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'lactose-free milk', 'milk', 'contains'],
     ['en', 'gluten-free wheat flour', 'gluten', 'contains'],
     ['en', 'gluten-free spaghetti', 'gluten', 'possible'],
+    ['fi', 'kasviperäinen juustovaihtoehto', 'milk', 'unknown'],
     ['en', 'vegan chicken', 'soy', 'possible'],
     ['en', 'rice without peanuts', 'peanuts', 'clear'],
     ['en', 'rice without peanuts, milk', 'milk', 'contains'],
@@ -133,6 +134,9 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
   'incomplete lists': [
     ['en', 'tomato, salt, etc.', 'milk', 'unknown'],
     ['en', 'sauce (tomato, onion, salt, …)', 'milk', 'unknown'],
+    ['en', 'tomato. May contain traces of other allergens', 'milk', 'unknown'],
+    ['es', 'tomate (puede contener trazas)', 'milk', 'unknown'],
+    ['en', 'potato (shared fryer)', 'milk', 'unknown'],
     ['en', 'tomato, ?', 'milk', 'unknown'],
     ['ja', 'トマト、塩など', 'milk', 'unknown'],
   ],

@@ -58,6 +58,8 @@ describe('statements', () => {
   it.each([
     ['de', 'Kann Spuren von Sesam enthalten', 'May contain sesame'],
     ['ja', '卵・乳不使用', 'Without egg, without milk'],
+    ['it', 'riso senza uova e latte', 'rice without eggs and milk'],
+    ['de', 'Reis (A, G, L)', 'Rice (A, G, L)'],
     ['it', 'conservante: E220', 'preservative: E220'],
   ])('translates %s "%s" as "%s"', (from, text, expected) => {
     expect(translateText(text, from, 'en').text).toBe(expected);

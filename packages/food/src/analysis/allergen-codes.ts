@@ -52,7 +52,12 @@ function hasCodeShape(term: Term | undefined, text: string): boolean {
   if (term?.type === 'number')
     return NUMBER_CODE_PATTERN.test(normaliseCodes(text.slice(term.start, term.end)));
   if (term?.type === 'unknown') return /^[a-zａ-ｚ]{1,3}$/i.test(text.slice(term.start, term.end));
-  if (term?.type !== 'known' || !isSingleLetter(term, text) || /['’-]/.test(text.charAt(term.start - 1)))
+  if (
+    term?.type !== 'known' ||
+    !isSingleLetter(term, text) ||
+    isClaimTerm(term) ||
+    /['’-]/.test(text.charAt(term.start - 1))
+  )
     return false;
   // A one-letter word ("a", "e") is a code only where no word follows it, or directly after a comma.
   return /^(?:[,)，）]|\s*$)/.test(text.slice(term.end)) || text.charAt(term.start - 1) === ',';

@@ -80,14 +80,16 @@ function appendFoodEvidence(evidence: Evidence[], source: ParsedText, list: Ingr
 }
 
 /** Names and descriptions are full of invented words, so there an unknown word counts only as an ingredient or a dish. */
-function blocksGreen(mention: UnknownMention, { field }: ParsedText, list: IngredientList): boolean {
+function blocksGreen(
+  mention: UnknownMention,
+  { field, foods, unknowns }: ParsedText,
+  list: IngredientList,
+): boolean {
   if (field === 'section') return mention.isInStatement;
   if (mention.isExplained) return false;
-  return (
-    field === 'ingredients' ||
-    mention.isIngredient ||
-    (field === 'name' && mention.mayNameDish === true && !list.isRecipeExport)
-  );
+  if (field === 'ingredients' || mention.isIngredient) return true;
+  // A description of mostly unknown words may be in another language.
+  return field === 'name' ? mention.mayNameDish && !list.isRecipeExport : unknowns.length > foods.length;
 }
 
 function appendUnrecognisedEvidence(evidence: Evidence[], source: ParsedText, list: IngredientList): void {

@@ -1,3 +1,5 @@
+import { getComposition } from '../graph/composition';
+import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { foldPhrase } from '../lexicon/fold-text';
 import { matchTerms, type Term } from '../lexicon/match-terms';
@@ -52,6 +54,16 @@ function listTermKeys(text: string, terms: readonly Term[]): string[] {
   return terms.map(({ foods, start, end }) => foods[0]?.foodId ?? foldPhrase(text.slice(start, end)));
 }
 
+/** A kitchen's "rice" with butter also describes its "basmati rice". */
+function isVarietyOf(term: Term | undefined, key: string): boolean {
+  return (
+    term?.foods.some(
+      ({ foodId }) =>
+        isKindOf(foodId, key) && !getComposition(key).isComposite && !getComposition(foodId).isComposite,
+    ) ?? false
+  );
+}
+
 export function findComponentReferences(
   text: string,
   language: LanguageCode,
@@ -70,7 +82,9 @@ export function findComponentReferences(
       const textKeys = listTermKeys(text, terms);
       const nameKeys = listTermKeys(component.name, matchTerms(component.name, language));
       return terms.flatMap(({ start }, index) => {
-        const isMatch = nameKeys.every((key, offset) => textKeys[index + offset] === key);
+        const isMatch = nameKeys.every(
+          (key, offset) => textKeys[index + offset] === key || isVarietyOf(terms[index + offset], key),
+        );
         return isMatch ? [{ component, start, end: terms[index + nameKeys.length - 1]?.end ?? start }] : [];
       });
     });

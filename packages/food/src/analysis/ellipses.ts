@@ -7,11 +7,17 @@ import type { EllipsisMention, FoodMention } from './mention';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
 import { getPossibleComposition } from './refine-composition';
 
-function isFoodModifier({ term, scope }: ScopedTerm): boolean {
+/** As an ingredient, each stands for foods that the list does not name. */
+const PLACEHOLDER_NOUN_IDS = ['ingredient', 'side_dishes', 'extras'];
+
+function impliesFood({ term, scope }: ScopedTerm): boolean {
   if (scope !== 'named' || term.marker) return false;
   return term.foods.some(({ foodId }) => {
     const { wordClass, freeFrom } = getFoodEntry(foodId);
-    return (wordClass === 'adjective' || wordClass === 'part') && !freeFrom;
+    return (
+      PLACEHOLDER_NOUN_IDS.includes(foodId) ||
+      ((wordClass === 'adjective' || wordClass === 'part') && !freeFrom)
+    );
   });
 }
 
@@ -20,8 +26,8 @@ export function listEllipsisMentions(phrases: readonly Phrase[]): EllipsisMentio
   const mentions: EllipsisMention[] = [];
   phrases.forEach((phrase, index) => {
     const { terms, children, sentenceIndex, connective } = phrase;
-    if (hasFood(phrase) || sentenceIndex > 0 || children.some(hasFood)) return;
-    if (!terms.some(isFoodModifier) || terms.some(({ term }) => term.type === 'unknown')) return;
+    if (hasFood(phrase) || sentenceIndex > 0 || phrase.hasColon || children.some(hasFood)) return;
+    if (!terms.some(impliesFood) || terms.some(({ term }) => term.type === 'unknown')) return;
     mentions.push({
       start: terms[0]?.term.start ?? 0,
       end: terms[terms.length - 1]?.term.end ?? 0,

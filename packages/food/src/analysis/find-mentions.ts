@@ -9,7 +9,12 @@ import { appendFoodMentions, createFoodMention, type TextContext } from './food-
 import type { FoodMention, Mentions, UnknownMention } from './mention';
 import { parsePhrases, type Phrase } from './parse-phrases';
 import { hasProductLabel } from './product-label';
-import { isUnknownTerm, listUnknownMentions } from './unknown-mentions';
+import {
+  createUnknownStatement,
+  isUnknownTerm,
+  listUnknownMentions,
+  listUnspecificWarnings,
+} from './unknown-mentions';
 
 interface MentionLists {
   foods: FoodMention[];
@@ -53,26 +58,18 @@ function appendCodeMentions({ foods, unknowns }: MentionLists, { text, terms, la
       );
     }
     const isSupplierName = unknowns.some((word) => word.start === start && word.phrase?.isLabelNote);
-    if (codeList.hasUnknownCode && !isSupplierName) {
-      unknowns.push({
-        start,
-        end,
-        phrase: undefined,
-        isExplained: false,
-        isIngredient: true,
-        isInStatement: true,
-      });
-    }
+    if (codeList.hasUnknownCode && !isSupplierName) unknowns.push(createUnknownStatement(start, end));
   }
 }
 
 function computeMentions(text: string, language: LanguageCode): Mentions {
   const context = { text, terms: matchTerms(text, language), language };
   const phrases = parsePhrases(text, context.terms);
-  const mentions = { foods: [], unknowns: [], ellipses: listEllipsisMentions(phrases) };
+  const mentions: MentionLists = { foods: [], unknowns: [] };
   appendPhraseMentions(mentions, phrases, false, context);
   appendCodeMentions(mentions, context);
-  return mentions;
+  mentions.unknowns.push(...listUnspecificWarnings(context.terms));
+  return { foods: mentions.foods, unknowns: mentions.unknowns, ellipses: listEllipsisMentions(phrases) };
 }
 
 const getCachedMentionFinder = memoise((language: LanguageCode) =>

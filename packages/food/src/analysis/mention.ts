@@ -22,7 +22,7 @@ export interface UnknownMention extends Mention {
   /** The text presents the word as something that the dish contains. */
   readonly isIngredient: boolean;
   /** The word follows or precedes a plain ingredient as the name of a recipe would: "chicken mafeh". */
-  readonly mayNameDish?: boolean;
+  readonly mayNameDish: boolean;
   /** The word is a menu code, or is in a "contains" or "may contain" statement. */
   readonly isInStatement: boolean;
 }

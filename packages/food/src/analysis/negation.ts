@@ -15,6 +15,14 @@ import {
 
 const CONTRADICTING_MARKERS: readonly (MarkerId | undefined)[] = ['not', 'suggestion', 'suggestion_suffix'];
 
+/** The words between `terms[index]` and the next food or punctuation mark. */
+function listAdjacentWordIndices(terms: readonly Term[], index: number, direction: Direction): number[] {
+  return takeWhile(
+    listClauseIndices(terms, index, direction),
+    (next) => isWord(terms[next]) && !isFoodTerm(terms[next]),
+  );
+}
+
 /** "Not nut-free", "gluten-free option" and "with or without cheese" all suggest that the food is present. */
 export function isContradicted(terms: readonly Term[], index: number): boolean {
   if (
@@ -23,9 +31,13 @@ export function isContradicted(terms: readonly Term[], index: number): boolean {
     !isFoodTerm(terms[index - 1])
   )
     return true;
+  const isOffer = (direction: Direction): boolean =>
+    listAdjacentWordIndices(terms, index, direction).some((next) => hasSense(terms[next], ['option']));
   const clauseIndices = [...listClauseIndices(terms, index, -1), ...listClauseIndices(terms, index, 1)];
-  return clauseIndices.some(
-    (next) => CONTRADICTING_MARKERS.includes(terms[next]?.marker) || hasSense(terms[next], ['option']),
+  return (
+    isOffer(1) ||
+    isOffer(-1) ||
+    clauseIndices.some((next) => CONTRADICTING_MARKERS.includes(terms[next]?.marker))
   );
 }
 
@@ -34,11 +46,7 @@ export function isContradicted(terms: readonly Term[], index: number): boolean {
  * "This dish is without cheese" differ only in such words.
  */
 export function hasAdjacentProse(terms: readonly Term[], index: number, direction: Direction): boolean {
-  const indices = takeWhile(
-    listClauseIndices(terms, index, direction),
-    (next) => isWord(terms[next]) && !isFoodTerm(terms[next]),
-  );
-  return indices.some(
+  return listAdjacentWordIndices(terms, index, direction).some(
     (next) =>
       terms[next]?.type === 'unknown' ||
       isStopWord(terms[next]) ||

@@ -15,6 +15,7 @@ import type { ParsedText } from './parse-dish-texts';
 import { hasAdditive } from './product-label';
 
 const MIN_RECIPE_LENGTH = 3;
+const MIN_SALAD_LENGTH = 2;
 
 /** A list of this many different foods, with minor ones among them, fully describes a general kind of dish. */
 const MIN_DETAILED_LIST_LENGTH = 7;
@@ -98,7 +99,8 @@ function isPlausibleRecipe({ foodId, composition }: FoodMention, list: Ingredien
     (id) => composition.always?.includes(id) && !isMenuWord(id) && !getFoodEntry(id).always,
   );
   return (
-    list.foodIds.length >= MIN_RECIPE_LENGTH && requiredIds.every((id) => isCertainInList(id, list.foods))
+    list.foodIds.length >= (foodId === 'salad' ? MIN_SALAD_LENGTH : MIN_RECIPE_LENGTH) &&
+    requiredIds.every((id) => isCertainInList(id, list.foods))
   );
 }
 
@@ -111,17 +113,22 @@ function applyListAsBreakdown(
   { foodId, composition }: FoodMention,
   { foodIds }: IngredientList,
 ): Composition {
-  const { is, always, often, claimedFree, unspecified } = composition;
+  const { is, always, often } = composition;
   const isGeneral = isGeneralKind(foodId);
-  if (!isGeneral && !hasMinorIngredient(foodIds))
-    return createComposition({ is, always, often, claimedFree, unspecified });
-  // Even a detailed list of a pie or a wrap can omit the dough.
-  const isDetailed = isGeneral && hasMinorIngredient(foodIds) && foodIds.length >= MIN_DETAILED_LIST_LENGTH;
-  return createComposition({
-    is,
-    always,
-    unverified: selectTrackedIds(often).filter((id) => !isDetailed || id === 'gluten'),
-  });
+  if (isGeneral && hasMinorIngredient(foodIds) && foodIds.length >= MIN_DETAILED_LIST_LENGTH) {
+    // Even a detailed list of a pie or a wrap can omit the dough.
+    return createComposition({ is, always, unverified: often?.filter((id) => id === 'gluten') });
+  }
+  // A short list omits the marinade of "marinated" and the coating of "crispy".
+  const isMethod = getFoodEntry(foodId).wordClass === 'adjective';
+  if (isMethod)
+    return createComposition({
+      is,
+      always,
+      unverified: [...selectTrackedIds(often), ...(composition.unverified ?? [])],
+    });
+  if (!isGeneral && !hasMinorIngredient(foodIds)) return composition;
+  return createComposition({ is, always, unverified: selectTrackedIds(often) });
 }
 
 /**

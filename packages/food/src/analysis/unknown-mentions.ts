@@ -1,9 +1,10 @@
 import type { MarkerId } from '../data/data-schemas';
 import { getComposition } from '../graph/composition';
+import type { Term } from '../lexicon/match-terms';
 import { PICTOGRAPH_PATTERN } from '../lexicon/tokenise-text';
 import { isSingleLetter } from './allergen-codes';
 import { findBreakdownIds } from './breakdown';
-import { isStopWord } from './clause-terms';
+import { isFoodTerm, isStopWord, listClauseIndices } from './clause-terms';
 import type { UnknownMention } from './mention';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
 
@@ -69,4 +70,30 @@ export function listUnknownMentions(
     mayNameDish: hasFood(phrase) && phrase.foodIds.every((id) => !getComposition(id).isComposite),
     isInStatement,
   }));
+}
+
+export function createUnknownStatement(start: number, end: number): UnknownMention {
+  return {
+    start,
+    end,
+    phrase: undefined,
+    isExplained: false,
+    isIngredient: true,
+    mayNameDish: false,
+    isInStatement: true,
+  };
+}
+
+/** "May contain traces of other allergens" names no food, so it leaves every food open. */
+export function listUnspecificWarnings(terms: readonly Term[]): UnknownMention[] {
+  const mentions: UnknownMention[] = [];
+  terms.forEach(({ marker, start, end }, index) => {
+    if (marker !== 'may_contain' && marker !== 'may_contain_suffix') return;
+    const followingIndices = listClauseIndices(terms, index, 1);
+    const objectIndices =
+      marker === 'may_contain' ? [index - 1, ...followingIndices] : listClauseIndices(terms, index, -1);
+    if (objectIndices.some((next) => isFoodTerm(terms[next]) || terms[next]?.type === 'number')) return;
+    mentions.push(createUnknownStatement(start, terms[index + followingIndices.length]?.end ?? end));
+  });
+  return mentions;
 }

@@ -1,7 +1,8 @@
 import type { MarkerId } from '../data/data-schemas';
+import { getFoodEntry } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { Dictionary, FoodSense } from './dictionary';
-import { findPhrase } from './find-phrase';
+import { findPhrase, type PhraseMatch } from './find-phrase';
 import { getDictionary } from './load-dictionary';
 import { splitWord } from './resolve-word';
 import { type Segment, segmentText } from './segment-text';
@@ -56,12 +57,26 @@ function createSegmentTerm({ type, start, end, part: { meaning, isUncertain } }:
   };
 }
 
+/** In "senza uova e latte" the marker reaches both foods, so "senza uova" is not the claim "egg-free". */
+function sharesNegation(
+  firstSegment: Segment,
+  nextSegment: Segment | undefined,
+  { meaning }: PhraseMatch,
+): boolean {
+  if (firstSegment.part.meaning?.marker !== 'without') return false;
+  const nextMarker = nextSegment?.part.meaning?.marker;
+  return (
+    (nextMarker === 'and' || nextMarker === 'or') &&
+    meaning.foods.some(({ foodId }) => getFoodEntry(foodId).freeFrom)
+  );
+}
+
 function matchSegments(segments: readonly Segment[], dictionary: Dictionary): Term[] {
   const terms: Term[] = [];
   let index = 0;
   for (let segment = segments[0]; segment; segment = segments[index]) {
     const match = findPhrase(segments, index, dictionary);
-    if (!match) {
+    if (!match || sharesNegation(segment, segments[index + match.segmentCount], match)) {
       terms.push(createSegmentTerm(segment));
       index++;
       continue;

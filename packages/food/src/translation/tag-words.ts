@@ -1,3 +1,4 @@
+import { findCodeLists, isSingleLetter } from '../analysis/allergen-codes';
 import { assignScopes } from '../analysis/assign-scopes';
 import { getComposition } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
@@ -153,9 +154,21 @@ function mergeUnknownCompounds(words: readonly Word[], text: string): Word[] {
   });
 }
 
+/** Menu codes stay as written, as numbers do: the G of "(A, G)" is not a gram. */
+function markCodes(text: string, terms: Term[], language: LanguageCode): Term[] {
+  const codeLists = findCodeLists(text, terms, getGrammar(language));
+  if (codeLists.length === 0) return terms;
+  return terms.map((term) => {
+    const isCode =
+      isSingleLetter(term, text) &&
+      codeLists.some(({ start, end }) => term.start >= start && term.end <= end);
+    return isCode ? { ...term, type: 'number', foods: [], marker: undefined } : term;
+  });
+}
+
 export function tagWords(text: string, languages: LanguagePair): TaggedText {
   const unnamedDishes: Word[] = [];
-  const matchedTerms = matchTerms(text, languages.from).flatMap((term) =>
+  const matchedTerms = markCodes(text, matchTerms(text, languages.from), languages.from).flatMap((term) =>
     splitAtNumbers(term, text, languages.from),
   );
   const terms = matchedTerms.flatMap((term) => {

@@ -4,13 +4,21 @@ import { z } from 'zod';
 import { predictAllergens } from '../classifier/predict-allergens';
 import { transformJsonLines } from './transform-json-lines';
 
+const optionalTextSchema = z
+  .string()
+  .nullish()
+  .transform((text) => text ?? '');
+
 const dishLineSchema = z.object({
   id: z.union([z.string(), z.number()]),
   lang: z.string(),
-  section: z.string().optional(),
-  name: z.string(),
-  description: z.string().optional(),
-  ingredients: z.array(z.string()).default([]),
+  section: optionalTextSchema,
+  name: optionalTextSchema,
+  description: optionalTextSchema,
+  ingredients: z
+    .array(z.string())
+    .nullish()
+    .transform((ingredients) => ingredients ?? []),
 });
 
 const { values: options } = parseArgs({ options: { 'lexicon-only': { type: 'boolean' } } });
