@@ -80,6 +80,11 @@ function assignNegation(context: ScopeContext, index: number, direction: Directi
   assignScope(context, coordinatedIndices, 'possibly_negated');
 }
 
+function isCoordinated(terms: readonly Term[], index: number): boolean {
+  const isJoiner = (term: Term | undefined): boolean => term?.type === 'separator' || isConjunction(term);
+  return isJoiner(terms[index + 1]) || (index > 0 && isJoiner(terms[index - 1]));
+}
+
 /** A claim can share its "free" with other allergens: "egg- and dairy-free", "senza uova né latte". */
 function assignSharedClaim(context: ScopeContext, index: number): void {
   const { text, terms } = context;
@@ -145,7 +150,7 @@ export function assignScopes(text: string, terms: readonly Term[]): Scope[] {
   const context = { text, terms, scopes: terms.map((): Scope => 'named') };
   terms.forEach((term, index) => {
     if (term.marker) assignMarkerScope(context, index, term.marker);
-    else if (terms.length > 2 && isClaimTerm(term) && !hasSense(term, DIET_CLAIM_IDS))
+    else if (isCoordinated(terms, index) && isClaimTerm(term) && !hasSense(term, DIET_CLAIM_IDS))
       assignSharedClaim(context, index);
   });
   return context.scopes;

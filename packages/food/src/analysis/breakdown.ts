@@ -64,7 +64,9 @@ export function hasPercentage({ children }: Phrase): boolean {
 }
 
 export function listBracketFoodIds({ children }: Phrase): string[] {
-  return ([] as string[]).concat(...collectFoodLists(children, []));
+  const foodIds: string[] = [];
+  for (const entryIds of collectFoodLists(children, [])) foodIds.push(...entryIds);
+  return foodIds;
 }
 
 /** "(or rice flour)", "(with corn)" and "(vegan option: …)" offer something else instead of describing the food. */

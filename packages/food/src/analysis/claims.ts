@@ -33,6 +33,7 @@ export function findClaim(
   index: number,
   terms: readonly Term[],
 ): Claim | undefined {
+  if (phrase.terms.length === 1 && phrase.children.length === 0) return undefined;
   const bracketTerms =
     phrase.children.length > 0 && phrase.children.every(hasOnlyClaims)
       ? phrase.children.flatMap((child) => child.terms)

@@ -2,7 +2,6 @@ import { getComposition } from '../graph/composition';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
-import { memoise } from '../memoise';
 import { findCodeLists } from './allergen-codes';
 import { listEllipsisMentions, listSharedHeadMentions } from './ellipses';
 import { appendFoodMentions, createFoodMention, type TextContext } from './food-mentions';
@@ -21,9 +20,11 @@ interface MentionLists {
   unknowns: UnknownMention[];
 }
 
-/** Short texts ("salt", "olive oil", a section) recur in dish after dish. */
-const MAX_CACHED_TEXT_LENGTH = 24;
-const MAX_CACHED_TEXT_COUNT = 2500;
+/** Sections, plain ingredients and suppliers' labels recur in dish after dish. One budget covers all languages. */
+const MAX_CACHED_CHARACTER_COUNT = 100_000;
+
+const mentionCache = new Map<string, { language: LanguageCode; mentions: Mentions }>();
+let cachedCharacterCount = 0;
 
 function appendPhraseMentions(
   mentions: MentionLists,
@@ -72,12 +73,17 @@ function computeMentions(text: string, language: LanguageCode): Mentions {
   return { foods: mentions.foods, unknowns: mentions.unknowns, ellipses: listEllipsisMentions(phrases) };
 }
 
-const getCachedMentionFinder = memoise((language: LanguageCode) =>
-  memoise((text: string) => computeMentions(text, language), MAX_CACHED_TEXT_COUNT),
-);
-
 /** Finds what one text says: its foods, each refined by its own phrase, and its unknown words. */
 export function findMentions(text: string, language: LanguageCode): Mentions {
-  if (text.length > MAX_CACHED_TEXT_LENGTH) return computeMentions(text, language);
-  return getCachedMentionFinder(language)(text);
+  const cacheEntry = mentionCache.get(text);
+  if (cacheEntry?.language === language) return cacheEntry.mentions;
+
+  if (cachedCharacterCount > MAX_CACHED_CHARACTER_COUNT) {
+    mentionCache.clear();
+    cachedCharacterCount = 0;
+  }
+  const mentions = computeMentions(text, language);
+  mentionCache.set(text, { language, mentions });
+  cachedCharacterCount += text.length;
+  return mentions;
 }

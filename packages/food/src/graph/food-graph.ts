@@ -5,7 +5,8 @@ import { createLazyGetter, memoise } from '../memoise';
 function loadEntries(loaders: Record<string, () => FoodEntries>): ReadonlyMap<string, FoodEntry> {
   const entries = new Map<string, FoodEntry>();
   for (const loadFile of Object.values(loaders)) {
-    for (const [foodId, entry] of Object.entries(loadFile())) entries.set(foodId, entry);
+    const fileEntries = loadFile();
+    Object.keys(fileEntries).forEach((foodId) => entries.set(foodId, fileEntries[foodId] as FoodEntry));
   }
   return entries;
 }

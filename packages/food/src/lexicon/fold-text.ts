@@ -1,6 +1,6 @@
 /** Format characters, Hebrew and Arabic vowel points, tatweel, and the dot that lower-casing İ leaves. */
-// eslint-disable-next-line no-misleading-character-class -- each combining mark is matched on its own
 const IGNORED_CHARACTERS =
+  // eslint-disable-next-line no-misleading-character-class -- each combining mark is matched on its own
   /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\u0307\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u0652\u0670]/g;
 
 /** Letters that case conversion or keyboards interchange. Greek loses its accents in upper case. */

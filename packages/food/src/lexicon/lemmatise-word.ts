@@ -20,6 +20,7 @@ const MIN_INFLECTED_STOP_WORD_LENGTH = 4;
 /** In syllabic and logographic scripts one character can be a whole stem. */
 const SYLLABIC_SCRIPTS = ['Japanese', 'Han', 'Hangul'];
 
+/** Every suffix of an ending is a key too, so a missing key means that no longer ending can match. */
 const getRulesByEnding = memoise((dictionary: Dictionary): Map<string, InflectionRule[]> => {
   const rulesByEnding = new Map<string, InflectionRule[]>();
   for (const rule of dictionary.grammar.inflections) {
@@ -28,8 +29,19 @@ const getRulesByEnding = memoise((dictionary: Dictionary): Map<string, Inflectio
       rulesByEnding.set(ending, [...(rulesByEnding.get(ending) ?? []), foldedRule]);
     }
   }
+  for (const ending of Array.from(rulesByEnding.keys())) {
+    for (let start = 1; start <= ending.length; start++) {
+      if (!rulesByEnding.has(ending.slice(start))) rulesByEnding.set(ending.slice(start), []);
+    }
+  }
   return rulesByEnding;
 });
+
+/** Whether an inflected form can end in `character`. */
+export function canEndInflectedForm(character: string, dictionary: Dictionary): boolean {
+  const rulesByEnding = getRulesByEnding(dictionary);
+  return rulesByEnding.has(character) || Boolean(rulesByEnding.get('')?.length);
+}
 
 /** `word` itself, then the result of reversing each inflection rule that fits it, shortest ending first. */
 export function listLemmaCandidates(word: string, dictionary: Dictionary): Lemma[] {
@@ -41,7 +53,7 @@ export function listLemmaCandidates(word: string, dictionary: Dictionary): Lemma
   const shortestStemLength = Math.max(minStemLength, word.length - MAX_ENDING_LENGTH);
   for (let stemLength = word.length; stemLength >= shortestStemLength; stemLength--) {
     const rules = rulesByEnding.get(word.slice(stemLength));
-    if (!rules) continue;
+    if (!rules) break;
     const stem = word.slice(0, stemLength);
     for (const rule of rules) candidates.push({ key: stem + rule.lemmaEnding, rule });
   }

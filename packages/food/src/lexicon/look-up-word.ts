@@ -20,6 +20,7 @@ export interface WordLookup {
 const MIN_ALTERED_LOAN_LENGTH = 5;
 const MIN_LOAN_LENGTH = 3;
 
+const LATIN_LETTER_PATTERN = /[a-z\u00e0-\u024f\u1e00-\u1eff]/;
 const E_NUMBER_PATTERN = /^(?:[eеε]|ins)[\s-]*(\d{3,4})\(?([a-f]?)/;
 
 function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): Lemma[] {
@@ -29,6 +30,7 @@ function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): L
     const fullKey = `e${digits}${letter ?? ''}`;
     return [{ key: loanDictionary.meanings.has(fullKey) ? fullKey : `e${digits}` }];
   }
+  if (!LATIN_LETTER_PATTERN.test(word)) return [];
   if (word.length < MIN_ALTERED_LOAN_LENGTH) return [{ key: word }];
   const alteredCandidates = listLemmaCandidates(removeAccents(word), loanDictionary).concat(nativeCandidates);
   const minKeyLength =
@@ -39,7 +41,8 @@ function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): L
 function findLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
   const lemmas = selectKnownLemmas(candidates, dictionary);
   const hasExactName = lemmas.some(({ key, rule }) => !rule && dictionary.meanings.has(key));
-  return hasExactName ? lemmas : [...lemmas, ...selectAccentedLemmas(candidates, dictionary)];
+  const needsNoAccents = hasExactName || candidates.length === 0 || dictionary.grammar.script !== 'Latin';
+  return needsNoAccents ? lemmas : [...lemmas, ...selectAccentedLemmas(candidates, dictionary)];
 }
 
 /** Only foods are borrowed: another language's stop words and function words mean nothing here. */

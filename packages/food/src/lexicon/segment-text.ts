@@ -29,7 +29,7 @@ export interface Segment {
   part: SegmentPart;
 }
 
-const MAX_CACHED_WORD_COUNT = 10_000;
+const MAX_CACHED_WORD_COUNT = 5000;
 
 function createSteps(lemmas: readonly Lemma[], segmentCount: number): PhraseStep[] {
   return lemmas.map(({ key, rule }) => ({ key, rule, segmentCount }));

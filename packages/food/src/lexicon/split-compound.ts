@@ -1,7 +1,7 @@
 import { getCertainAllergens } from '../graph/composition';
 import { memoise } from '../memoise';
 import type { Dictionary, Meaning } from './dictionary';
-import { type Lemma, listLemmaCandidates, mergeMeanings } from './lemmatise-word';
+import { canEndInflectedForm, type Lemma, listLemmaCandidates, mergeMeanings } from './lemmatise-word';
 import { selectLoanMeaning, type WordLookup } from './look-up-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
 import { getScriptLimits } from './script-limits';
@@ -56,14 +56,14 @@ function findPart(word: string, start: number, end: number, dictionary: Dictiona
     ? [{ key: text }]
     : listPartCandidates(text, end === word.length, dictionary);
   const lemmas = candidates.filter(({ key }) => dictionary.meanings.has(key) && isLongEnough(key));
-  const meaning = mergeMeanings(lemmas, dictionary);
+  const meaning = lemmas.length > 0 && mergeMeanings(lemmas, dictionary);
   if (meaning && isCompoundable(meaning, isAlphabetic))
     return { start, end, meaning, lemmas, loanLemmas: [] };
   if (!isAlphabetic) return undefined;
 
   const { meanings } = getDictionary(LOAN_LANGUAGE);
   const loanLemmas = candidates.filter(({ key }) => key.length >= MIN_LOAN_PART_LENGTH && meanings.has(key));
-  const loanMeaning = selectLoanMeaning(loanLemmas);
+  const loanMeaning = loanLemmas.length > 0 ? selectLoanMeaning(loanLemmas) : undefined;
   return loanMeaning && { start, end, meaning: loanMeaning, lemmas: [], loanLemmas };
 }
 
@@ -82,11 +82,12 @@ export function createUnknownPart(start: number, end: number): WordPart {
   return { start, end, lemmas: [], loanLemmas: [] };
 }
 
-/** Finds the cheapest division of a compound, or of text without spaces, by dynamic programming. */
-export function splitCompound(
+/** Finds the cheapest division by dynamic programming. Empty when there is none. */
+function findCheapestParts(
   word: string,
   dictionary: Dictionary,
-  maxPartLength = MAX_PART_LENGTH,
+  maxPartLength: number,
+  allowsUnknownParts: boolean,
 ): WordPart[] {
   const cheapestByEnd: (Segmentation | undefined)[] = [{ cost: 0 }];
   const offerPart = (previous: Segmentation, lastPart: WordPart, partCost: number): void => {
@@ -99,9 +100,14 @@ export function splitCompound(
   for (let start = 0; start < word.length; start++) {
     const previous = cheapestByEnd[start];
     if (!previous) continue;
-    offerPart(previous, createUnknownPart(start, start + 1), UNKNOWN_CHARACTER_COST);
+    if (allowsUnknownParts) offerPart(previous, createUnknownPart(start, start + 1), UNKNOWN_CHARACTER_COST);
+    const { isAlphabetic } = getScriptLimits(word.charAt(start));
     for (let end = start + 1; end <= Math.min(word.length, start + maxPartLength); end++) {
-      const part = findPart(word, start, end, dictionary);
+      const mayBeKnown =
+        isAlphabetic ||
+        dictionary.meanings.has(word.slice(start, end)) ||
+        canEndInflectedForm(word.charAt(end - 1), dictionary);
+      const part = mayBeKnown && findPart(word, start, end, dictionary);
       if (part && !COMBINING_MARK_PATTERN.test(word.charAt(end)))
         offerPart(previous, part, computePartCost(part));
     }
@@ -110,4 +116,14 @@ export function splitCompound(
   const parts: WordPart[] = [];
   for (let step = cheapestByEnd[word.length]; step?.lastPart; step = step.previous) parts.push(step.lastPart);
   return parts.reverse();
+}
+
+/** Divides a compound, or text without spaces. Most words need no unknown part, and that search is much smaller. */
+export function splitCompound(
+  word: string,
+  dictionary: Dictionary,
+  maxPartLength = MAX_PART_LENGTH,
+): WordPart[] {
+  const knownParts = findCheapestParts(word, dictionary, maxPartLength, false);
+  return knownParts.length > 0 ? knownParts : findCheapestParts(word, dictionary, maxPartLength, true);
 }
