@@ -6,6 +6,7 @@ import { ApiError } from '../http/api-error';
 import type { AppInstance } from '../http/app-instance';
 import { enforceRateLimit, getClientNetwork, type RateLimit } from '../rate-limits/rate-limit';
 import { restaurants } from '../restaurants/schema';
+import { REQUEST_LIMIT_PER_USER } from './rate-limits';
 import { sessions, users } from './schema';
 import { convertUserRow, userColumns } from './users';
 
@@ -88,6 +89,7 @@ export async function registerAccessControl(app: AppInstance, context: ServerCon
         reply.header('www-authenticate', 'Bearer');
         throw new ApiError(401, 'unauthenticated', 'A valid bearer token is required');
       }
+      await enforceRateLimit(context, REQUEST_LIMIT_PER_USER, request.authentication.user.id);
       assertAccess(request.authentication.user, access);
     }
 

@@ -7,9 +7,13 @@ function defineLimit(name: string, maxAttempts: number): RateLimit {
   return { name, maxAttempts, windowMs: ACCOUNT_LIMIT_WINDOW_MS };
 }
 
+/** Shared by every route that needs a signed-in user. */
+export const REQUEST_LIMIT_PER_USER: RateLimit = { name: 'user', maxAttempts: 1200, windowMs: 60_000 };
+
 // A whole dining room shares one network.
 export const SIGN_UP_LIMIT_PER_NETWORK = defineLimit('sign-up', 200);
 export const SIGN_IN_LIMIT_PER_NETWORK = defineLimit('sign-in', 300);
+export const REFRESH_TOKEN_LIMIT_PER_NETWORK = defineLimit('refresh-token', 10_000);
 export const RESET_LIMIT_PER_NETWORK = defineLimit('reset', 50);
 /** A link outlives the window, so whoever is refused by this limit has a working link in their inbox. */
 export const RESET_LIMIT_PER_EMAIL = defineLimit('reset-per-email', 5);

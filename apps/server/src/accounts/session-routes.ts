@@ -10,7 +10,11 @@ import { ApiError } from '../http/api-error';
 import type { AppInstance } from '../http/app-instance';
 import { getClientNetwork } from '../rate-limits/rate-limit';
 import { getAuthentication } from './access-control';
-import { SIGN_IN_LIMIT_PER_NETWORK, SIGN_UP_LIMIT_PER_NETWORK } from './rate-limits';
+import {
+  REFRESH_TOKEN_LIMIT_PER_NETWORK,
+  SIGN_IN_LIMIT_PER_NETWORK,
+  SIGN_UP_LIMIT_PER_NETWORK,
+} from './rate-limits';
 import { sessions } from './schema';
 import { createSession, endSession, refreshSession } from './sessions';
 import { createUser } from './users';
@@ -47,7 +51,7 @@ export function registerSessionRoutes(app: AppInstance, context: ServerContext):
   app.post(
     '/auth/refresh',
     {
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: REFRESH_TOKEN_LIMIT_PER_NETWORK },
       schema: { body: refreshTokenRequestSchema, response: { 200: sessionSchema } },
     },
     ({ body }) => refreshSession(context, body.refreshToken),
@@ -61,7 +65,10 @@ export function registerSessionRoutes(app: AppInstance, context: ServerContext):
   // Completes a sign-out without an access token, which has expired if the device was offline.
   app.post(
     '/auth/revoke',
-    { config: { access: 'public' }, schema: { body: refreshTokenRequestSchema } },
+    {
+      config: { access: 'public', rateLimit: REFRESH_TOKEN_LIMIT_PER_NETWORK },
+      schema: { body: refreshTokenRequestSchema },
+    },
     async ({ body }, reply) => {
       await endSession(context, body.refreshToken);
       return reply.status(204).send();

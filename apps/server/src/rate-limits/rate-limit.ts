@@ -2,6 +2,7 @@ import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import type { CoreDependencies } from '../context';
+import { definePreparedQuery } from '../database/prepared-query';
 import { getOnlyRow } from '../database/rows';
 import { ApiError } from '../http/api-error';
 import { computeHmac } from '../tokens/random-token';
@@ -26,22 +27,12 @@ function getCounterKey({ settings }: CoreDependencies, limit: RateLimit, subject
   return computeHmac(settings.SESSION_SECRET, `rate-limit:${limit.name}`, subject);
 }
 
-/** Counts an attempt by `subject` and returns the number of attempts in the current window. */
-export async function countAttempt(
-  context: CoreDependencies,
-  limit: RateLimit,
-  subject: string,
-): Promise<{ attemptCount: number; expiresAt: Date }> {
-  const now = context.clock.getCurrentTime();
+const getIncrementQuery = definePreparedQuery((database) => {
   const { key, attemptCount, expiresAt } = rateLimitCounters;
-  const isExpired = lte(expiresAt, now);
-  const rows = await context.database
+  const isExpired = lte(expiresAt, sql.placeholder('now'));
+  return database
     .insert(rateLimitCounters)
-    .values({
-      key: getCounterKey(context, limit, subject),
-      attemptCount: 1,
-      expiresAt: new Date(now.getTime() + limit.windowMs),
-    })
+    .values({ key: sql.placeholder('key'), attemptCount: 1, expiresAt: sql.placeholder('expiresAt') })
     .onConflictDoUpdate({
       target: key,
       set: {
@@ -49,7 +40,22 @@ export async function countAttempt(
         expiresAt: sql`CASE WHEN ${isExpired} THEN excluded.expires_at ELSE ${expiresAt} END`,
       },
     })
-    .returning({ attemptCount, expiresAt });
+    .returning({ attemptCount, expiresAt })
+    .prepare('increment_rate_limit_counter');
+});
+
+/** Counts an attempt by `subject` and returns the number of attempts in the current window. */
+export async function countAttempt(
+  context: CoreDependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<{ attemptCount: number; expiresAt: Date }> {
+  const now = context.clock.getCurrentTime();
+  const rows = await getIncrementQuery(context.database).execute({
+    key: getCounterKey(context, limit, subject),
+    now,
+    expiresAt: new Date(now.getTime() + limit.windowMs),
+  });
   return getOnlyRow(rows);
 }
 
