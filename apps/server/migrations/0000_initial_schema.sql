@@ -80,6 +80,39 @@ CREATE TABLE "mailed_links" (
 	CONSTRAINT "mailed_links_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "menu_drafts" (
+	"restaurant_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"menu" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "menu_publications" (
+	"restaurant_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"publisher_id" uuid,
+	"published_at" timestamp with time zone NOT NULL,
+	"changes" jsonb NOT NULL,
+	CONSTRAINT "menu_publications_restaurant_id_version_pk" PRIMARY KEY("restaurant_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "menu_responses" (
+	"menu_id" uuid NOT NULL,
+	"language" text NOT NULL,
+	"cache_key" text NOT NULL,
+	"etag" text NOT NULL,
+	"gzip_body" "bytea" NOT NULL,
+	CONSTRAINT "menu_responses_menu_id_language_pk" PRIMARY KEY("menu_id","language")
+);
+--> statement-breakpoint
+CREATE TABLE "published_menus" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"restaurant_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"content" jsonb NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "published_menus_restaurant_id_unique" UNIQUE("restaurant_id")
+);
+--> statement-breakpoint
 CREATE TABLE "diet_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"profile" jsonb NOT NULL,
@@ -95,6 +128,20 @@ CREATE TABLE "rate_limit_counters" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "restaurants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"menu_code" text NOT NULL,
+	"menu_language" text NOT NULL,
+	"currency" text NOT NULL,
+	"stamps_for_reward" integer NOT NULL,
+	"reward_text" text NOT NULL,
+	"suspended_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "restaurants_menu_code_unique" UNIQUE("menu_code"),
+	CONSTRAINT "restaurants_stamps_for_reward_range" CHECK ("restaurants"."stamps_for_reward" BETWEEN 3 AND 20)
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_tokens" ADD CONSTRAINT "loyalty_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -104,6 +151,11 @@ ALTER TABLE "stamp_events" ADD CONSTRAINT "stamp_events_card_id_stamp_cards_id_f
 ALTER TABLE "stamp_events" ADD CONSTRAINT "stamp_events_staff_user_id_users_id_fk" FOREIGN KEY ("staff_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_links" ADD CONSTRAINT "mailed_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailed_links" ADD CONSTRAINT "mailed_links_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_drafts" ADD CONSTRAINT "menu_drafts_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_publications" ADD CONSTRAINT "menu_publications_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_publications" ADD CONSTRAINT "menu_publications_publisher_id_users_id_fk" FOREIGN KEY ("publisher_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_responses" ADD CONSTRAINT "menu_responses_menu_id_published_menus_id_fk" FOREIGN KEY ("menu_id") REFERENCES "public"."published_menus"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "published_menus" ADD CONSTRAINT "published_menus_restaurant_id_restaurants_id_fk" FOREIGN KEY ("restaurant_id") REFERENCES "public"."restaurants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diet_profiles" ADD CONSTRAINT "diet_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_restaurant_id_index" ON "users" USING btree ("restaurant_id");--> statement-breakpoint
@@ -115,4 +167,7 @@ CREATE UNIQUE INDEX "stamp_events_reversed_event_unique" ON "stamp_events" USING
 CREATE INDEX "stamp_events_staff_user_id_index" ON "stamp_events" USING btree ("staff_user_id");--> statement-breakpoint
 CREATE INDEX "mailed_links_email_index" ON "mailed_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "mailed_links_user_id_index" ON "mailed_links" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "mailed_links_restaurant_id_index" ON "mailed_links" USING btree ("restaurant_id");
+CREATE INDEX "mailed_links_restaurant_id_index" ON "mailed_links" USING btree ("restaurant_id");--> statement-breakpoint
+CREATE INDEX "menu_publications_publisher_id_index" ON "menu_publications" USING btree ("publisher_id");--> statement-breakpoint
+-- Not generated: drizzle-kit has no option for unlogged tables.
+ALTER TABLE "rate_limit_counters" SET UNLOGGED;
