@@ -96,6 +96,7 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'gluten-free spaghetti', 'gluten', 'possible'],
     ['fi', 'kasviperäinen juustovaihtoehto', 'milk', 'unknown'],
     ['en', 'vegan chicken', 'soy', 'possible'],
+    ['en', 'vegan mozzarella (water, coconut oil, potato starch, salt)', 'soy', 'clear'],
     ['en', 'rice without peanuts', 'peanuts', 'clear'],
     ['en', 'rice without peanuts, milk', 'milk', 'contains'],
     ['en', 'rice without salt and milk', 'milk', 'possible'],

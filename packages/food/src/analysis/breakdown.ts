@@ -88,7 +88,7 @@ export function findBreakdownIds(phrase: Phrase): string[] | undefined {
     return undefined;
   const foodIds = listBracketFoodIds(phrase);
   // German menus must print a sausage's additives, and list nothing else of it.
-  if (foodIds.every(isMinorIngredient)) return undefined;
+  if (foodIds.every(isMinorIngredient) && !foodIds.includes('water')) return undefined;
   return hasMinorIngredient(foodIds) || entryCount >= MIN_LONG_BREAKDOWN_LENGTH ? foodIds : undefined;
 }
 

@@ -13,14 +13,12 @@ const MIN_LABEL_LENGTH = 3;
 
 // prettier-ignore
 const KITCHEN_ADDITIVE_IDS = [
-  'baking_soda', 'cream_of_tartar', 'monosodium_glutamate', 'agar', 'pectin', 'xanthan_gum', 'vanillin',
+  'baking_soda', 'cream_of_tartar', 'monosodium_glutamate', 'agar', 'pectin', 'xanthan_gum', 'vanillin', 'flavouring',
 ];
 
 /** Whether the list has an additive that only a manufacturer would use. */
 export function hasAdditive(foodIds: readonly string[]): boolean {
-  return foodIds.some(
-    (id) => isKindOf(id, 'additive') && !getComposition(id).isComposite && !KITCHEN_ADDITIVE_IDS.includes(id),
-  );
+  return foodIds.some((id) => isKindOf(id, 'additive') && !KITCHEN_ADDITIVE_IDS.includes(id));
 }
 
 /** Whether the phrase's brackets hold a manufacturer's ingredient list: one with an additive or a percentage. */
@@ -31,7 +29,8 @@ export function hasProductLabel(phrase: Phrase): boolean {
 
 /** A class name ("flavouring", "starch", "extract") or a single ingredient, as opposed to a recipe ("stock"). */
 const isLabelTerm = memoise((foodId: string): boolean => {
-  if (isMenuWord(foodId) || isKindOf(foodId, 'additive') || foodId === 'spice') return true;
+  if (isMenuWord(foodId) || isKindOf(foodId, 'additive') || foodId === 'spice' || foodId === 'spice_mix')
+    return true;
   const { sources, always } = getFoodEntry(foodId);
   return (sources !== undefined && !always) || !getComposition(foodId).isComposite;
 });

@@ -10,6 +10,7 @@ import { subtractIds } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchSubterms } from '../lexicon/match-terms';
+import { isAllergenCode } from '../restrictions';
 import { findBracketRelation, findBreakdownIds, hasSubstitute, listMissingAllergens } from './breakdown';
 import type { Claim } from './claims';
 import type { Phrase } from './parse-phrases';
@@ -114,8 +115,11 @@ export function resolveComposition(
   const composition = applyPhraseStructure(food, phrase, index);
   if (!claim) return composition;
   const protectedIds = claim.isImitation || !composition.isComposite ? [] : listSpelledAllergens(food);
-  return applyClaim(food.foodId, composition, {
-    ...claim,
-    freeFromIds: subtractIds(claim.freeFromIds, protectedIds),
-  });
+  const freeFromIds = subtractIds(claim.freeFromIds, protectedIds);
+  const claimedComposition = applyClaim(food.foodId, composition, { ...claim, freeFromIds });
+
+  // A breakdown says what replaces the animal product in an imitation.
+  const { is, always = [] } = claimedComposition;
+  const isExplained = claim.isImitation && !always.some(isAllergenCode) && findBreakdownIds(phrase);
+  return isExplained ? createComposition({ is, always }) : claimedComposition;
 }
