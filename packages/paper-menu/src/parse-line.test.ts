@@ -17,6 +17,7 @@ test.each([
   ['Lasagne¹,³,⁷ 12', 'it', 'Lasagne (1,3,7)', 12, undefined],
   ['Toast 1,7 € 4', 'it', 'Toast 1,7', 4, 'EUR'],
   ['枝豆 ¥+', 'ja', '枝豆', null, undefined],
+  ['تبولة  ¤', 'ar', 'تبولة', null, undefined],
 ])('"%s" has a price', (line, language, text, amount, currency) => {
   expect(parseLine(line, language)).toEqual({ text, price: { amount, currency } });
 });

@@ -30,7 +30,7 @@ const TRAILING_PRICE_PATTERN = new RegExp(
   `(?:(?<![a-z])(${SYMBOL})\\.? ?|(?<![\\da-z]|\\d[.,] ?|\\d-))(${AMOUNT})(?: ?(${SYMBOL}|${UNKNOWN_SYMBOL})\\.?|([.,:][-–]))?(?: ?[(（]税[込抜別][)）])?$`,
   'i',
 );
-const MISREAD_PRICE_PATTERN = /[¥€£₩] ?(?:[^\p{L}(（]|\p{Lu}(?!\p{L})){0,10}$/u;
+const MISREAD_PRICE_PATTERN = /[¤¥€£₩] ?(?:[^\p{L}(（]|\p{Lu}(?!\p{L})){0,10}$/u;
 /** No price is longer, so only this much of a line is matched. */
 const MAX_PRICE_LENGTH = 40;
 const MAX_PRICES_PER_LINE = 4;

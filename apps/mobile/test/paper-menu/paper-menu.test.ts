@@ -211,7 +211,7 @@ describe('a photo', () => {
 
   test('is not offered in a language without OCR', async () => {
     await openPaperMenu();
-    await selectMenuLanguage('Thai');
+    await selectMenuLanguage('Russian');
     await screen.findByText(/cannot be read in this language/);
     expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
   });

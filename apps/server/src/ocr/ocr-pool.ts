@@ -34,7 +34,9 @@ export class OcrPool {
    */
   async recognisePhoto(photo: Buffer, language: OcrLanguage, signal: AbortSignal): Promise<OcrLine[]> {
     if (this.enqueueTask.pendingCount >= this.settings.OCR_QUEUE_LENGTH) {
-      throw createUnavailableError('The OCR queue is full');
+      throw createUnavailableError(
+        `The OCR queue is full: OCR_QUEUE_LENGTH is ${this.settings.OCR_QUEUE_LENGTH}`,
+      );
     }
     const outcome = await this.enqueueTask(() => {
       if (signal.aborted) throw new ApiError(499, 'invalid_request', 'The client closed the request');

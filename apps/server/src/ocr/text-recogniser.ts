@@ -1,25 +1,19 @@
 import path from 'node:path';
 import type { OcrLanguage } from '@menu/contract';
+import { isRightToLeft } from '@menu/food';
 import { LRUCache } from 'lru-cache';
 import { createScheduler, createWorker, OEM, PSM, type Scheduler, type Worker } from 'tesseract.js';
+import { cleanRecognisedLine } from './clean-recognised-line';
 
 const MAX_LOADED_MODEL_COUNT = 2;
 const THREADS_PER_MODEL = 2;
 
-/** A language without a model of its own uses the installed one with the closest alphabet. */
 // prettier-ignore
 const MODEL_NAMES: Record<OcrLanguage, string> = {
-  en: 'eng', fr: 'fra', de: 'deu', es: 'spa', it: 'ita', cs: 'ces', uk: 'ukr',
-  ja: 'jpn', zh: 'chi_sim', 'zh-Hant': 'chi_tra', ko: 'kor',
-  id: 'eng', nl: 'fra', ro: 'fra', tr: 'fra', pt: 'spa', hu: 'spa', pl: 'ces', hr: 'ces',
-  sv: 'deu', fi: 'deu', da: 'deu', nb: 'deu',
+  en: 'eng', fr: 'fra', de: 'deu', es: 'spa', it: 'ita', pt: 'por', nl: 'nld', pl: 'pol', cs: 'ces', sv: 'swe',
+  da: 'dan', fi: 'fin', nb: 'nor', el: 'ell', tr: 'tur', uk: 'ukr', ro: 'ron', hu: 'hun', hr: 'hrv', ja: 'jpn',
+  zh: 'chi_sim', 'zh-Hant': 'chi_tra', ko: 'kor', th: 'tha', vi: 'vie', id: 'ind', ar: 'ara', he: 'heb', hi: 'hin',
 };
-
-const CJK_CHARACTER = '[\\u3000-\\u30ff\\u3400-\\u9fff\\uff00-\\uffef]';
-/** Tesseract separates the characters of scripts that are written without spaces. */
-const CJK_SPACE_PATTERN = new RegExp(`(?<=${CJK_CHARACTER}) (?=${CJK_CHARACTER})`, 'g');
-/** The Japanese model emits a backslash for the yen sign, and the Chinese models a similar character. */
-const MISREAD_YEN_PATTERN = /\\|^[Y半羊](?= ?[\d.,]+\s*$)/g;
 
 export async function createEngine(language: OcrLanguage): Promise<Worker> {
   const modelName = MODEL_NAMES[language];
@@ -38,8 +32,8 @@ export async function createEngine(language: OcrLanguage): Promise<Worker> {
     tessedit_pageseg_mode: PSM.SINGLE_LINE,
     user_defined_dpi: '300',
     tessedit_do_invert: '0',
-    // Without this, Korean has a space after every syllable.
-    preserve_interword_spaces: '1',
+    // Without this, Korean has a space after every syllable. With it, right-to-left text loses spaces.
+    preserve_interword_spaces: isRightToLeft(language) ? '0' : '1',
   });
   return engine;
 }
@@ -56,10 +50,6 @@ const schedulers = new LRUCache<OcrLanguage, Scheduler>({
   fetchMethod: loadModel,
   dispose: (scheduler) => void scheduler.terminate(),
 });
-
-export function cleanRecognisedLine(text: string): string {
-  return text.replace(/\s+/g, ' ').replace(CJK_SPACE_PATTERN, '').replace(MISREAD_YEN_PATTERN, '¥').trim();
-}
 
 /** Reads the PNG of one line of text. Confidence is from 0 to 100. */
 export async function recogniseText(

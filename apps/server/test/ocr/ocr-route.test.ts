@@ -79,6 +79,30 @@ test('light Chinese text on a dark page is read', async () => {
   expect((await readDishes('chinese', 'zh')).map(({ name }) => name)).toContain('番茄炒鸡蛋');
 });
 
+describe.each([
+  ['arabic', 'ar', 'شوربة عدس', null],
+  ['greek', 'el', 'Γιαούρτι με μέλι', 4],
+  ['hebrew', 'he', 'חומוס פטריות', null],
+  ['hindi', 'hi', 'पनीर बटर मसाला', null],
+  ['polish', 'pl', 'Łosoś z masłem', 4],
+  ['thai', 'th', 'แกงเขียวหวานไก่', null],
+  ['vietnamese', 'vi', 'Chả giò hải sản', 40_000],
+])('the %s photo', (photoName, language, expectedName, expectedPrice) => {
+  let dish;
+  beforeAll(async () => {
+    // The last three rows are the dishes. The title above them is in Latin script.
+    dish = (await readDishes(photoName, language)).at(-3);
+  });
+
+  test('has the exact name of its first dish', () => {
+    expect(dish.name).toBe(expectedName);
+  });
+
+  test(`has the price ${expectedPrice}`, () => {
+    expect(dish.price).toBe(expectedPrice);
+  });
+});
+
 test('a smudged line is returned as unreadable', async () => {
   const photo = readPhoto('italian');
   const region = { left: 150, top: 700, width: 700, height: 200 };
@@ -110,12 +134,19 @@ test.each([
   expect(await postPhoto(await createBody())).toMatchObject({ status, code });
 });
 
+test.each(['ar', 'el', 'he', 'hi', 'th'])(
+  'an Italian menu is rejected when it is read as %s',
+  async (language) => {
+    expect((await postPhoto(readPhoto('italian'), { language })).code).toBe('photo_unreadable');
+  },
+);
+
 test('another media type answers 415', async () => {
   expect((await postPhoto('{}', { mediaType: 'application/json' })).status).toBe(415);
 });
 
 test('a language without OCR answers 400', async () => {
-  expect((await postPhoto(readPhoto('italian'), { language: 'th' })).status).toBe(400);
+  expect((await postPhoto(readPhoto('italian'), { language: 'ru' })).status).toBe(400);
 });
 
 test('a photo beyond the queue answers 503', async () => {

@@ -1,14 +1,10 @@
-import type { LanguageCode } from '@menu/food';
+import { LANGUAGE_CODES, type LanguageCode } from '@menu/food';
 import { z } from 'zod';
 
-/** The languages whose alphabet one of the server's OCR models covers. */
-// prettier-ignore
-export const OCR_LANGUAGES = [
-  'en', 'fr', 'de', 'es', 'it', 'pt', 'nl', 'pl', 'cs', 'sv', 'da', 'fi', 'nb', 'tr', 'ro', 'hu', 'hr', 'id',
-  'uk', 'ja', 'zh', 'zh-Hant', 'ko',
-] as const satisfies readonly LanguageCode[];
+export type OcrLanguage = Exclude<LanguageCode, 'ru'>;
 
-export type OcrLanguage = (typeof OCR_LANGUAGES)[number];
+/** The languages for which the server has an OCR model. */
+export const OCR_LANGUAGES: readonly OcrLanguage[] = LANGUAGE_CODES.filter((language) => language !== 'ru');
 
 export function isOcrLanguage(language: string): language is OcrLanguage {
   return OCR_LANGUAGES.some((ocrLanguage) => ocrLanguage === language);
@@ -22,6 +18,9 @@ export const PHOTO_LIMITS = {
   /** The longer side, in pixels, at which a photo is read. The app shrinks photos to it. */
   sideLength: 2400,
 } as const;
+
+/** Replaces a price whose digits cannot be read: the generic currency sign. */
+export const UNREADABLE_PRICE = '¤';
 
 export type OcrErrorCode =
   'invalid_photo' | 'photo_without_text' | 'photo_unreadable' | 'photo_too_dense' | 'ocr_unavailable';

@@ -14,6 +14,10 @@ export function getHeight(box: Box): number {
   return box.bottom - box.top;
 }
 
+export function mirrorBox<Item extends Box>(box: Item): Item {
+  return { ...box, left: -box.right, right: -box.left };
+}
+
 export function getBoundingBox(boxes: readonly Box[]): Box {
   return {
     left: Math.min(...boxes.map((box) => box.left)),

@@ -49,7 +49,7 @@ function measureSpacing(upperRow: Row, lowerRow: Row): number {
   return (lower.baseline - upperBottom) / lower.fontSize - ASCENDER_HEIGHT;
 }
 
-/** A doubtful price does not make its line unreadable. */
+/** A low-confidence price does not make its line unreadable. */
 function isUnreadableRow({ segments }: Row): boolean {
   return segments.some((segment) => segment.confidence < MIN_READABLE_CONFIDENCE && !isLikelyPrice(segment));
 }

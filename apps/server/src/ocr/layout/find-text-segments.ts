@@ -108,13 +108,18 @@ function createSegment({ glyphs }: GlyphRun): TextSegment {
   return getHeight(shearedBox) < getHeight(box) - 2 ? { ...shearedBox, slope } : levelSegment;
 }
 
-function assertDensity(count: number, maxCount: number): void {
-  if (count > maxCount) throw new PhotoError('photo_too_dense', 'The photo has more text than one page');
+function assertDensity(elementName: string, count: number, maxCount: number): void {
+  if (count > maxCount) {
+    throw new PhotoError(
+      'photo_too_dense',
+      `photo must have at most ${maxCount} ${elementName}, found ${count}`,
+    );
+  }
 }
 
 /** Groups the components of a levelled image into segments of text. */
 export function findTextSegments(components: readonly Box[]): TextSegment[] {
-  assertDensity(components.length, MAX_COMPONENT_COUNT);
+  assertDensity('connected components', components.length, MAX_COMPONENT_COUNT);
   const heights = components.map(getHeight).filter((height) => height >= MIN_GLYPH_HEIGHT_PIXELS);
   if (heights.length === 0) return [];
   const textHeight = quantile(heights, 0.7);
@@ -133,6 +138,6 @@ export function findTextSegments(components: readonly Box[]): TextSegment[] {
     .filter(
       (segment) => getHeight(segment) >= 0.5 * textHeight && getWidth(segment) >= 0.3 * getHeight(segment),
     );
-  assertDensity(segments.length, MAX_SEGMENT_COUNT);
+  assertDensity('text segments', segments.length, MAX_SEGMENT_COUNT);
   return segments;
 }
