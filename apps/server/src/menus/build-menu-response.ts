@@ -7,9 +7,6 @@ import { detectMenuLanguage } from './detect-menu-language';
 import { createMenuTranslator } from './menu-translator';
 import type { PublishedMenu } from './queries';
 
-/** Part of the cache key. Increase it when the same menu and models must produce a different response. */
-export const RESPONSE_FORMAT_VERSION = 2;
-
 export async function buildMenuResponse(
   models: Models,
   menu: PublishedMenu,

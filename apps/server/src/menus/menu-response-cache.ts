@@ -4,7 +4,7 @@ import { constants, gunzip, gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
-import { buildMenuResponse, RESPONSE_FORMAT_VERSION } from './build-menu-response';
+import { buildMenuResponse } from './build-menu-response';
 import {
   findPublishedMenu,
   findStoredResponse,
@@ -12,6 +12,7 @@ import {
   type MenuMetadata,
   type StoredResponseKey,
 } from './queries';
+import { RESPONSE_FORMAT_VERSION } from './response-format-version';
 
 const MAX_CONCURRENT_BUILDS = 4;
 const ENTRY_OVERHEAD_BYTES = 1024;

@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/database';
+import { definePreparedQuery } from '../database/prepared-query';
 import { restaurants } from '../restaurants/schema';
 import type { MenuContent } from './menu-content';
 import { menuResponses, publishedMenus } from './schema';
@@ -68,20 +69,25 @@ export async function findPublishedMenu(
   return publication && { ...metadata, ...publication };
 }
 
-export async function findStoredResponse(
-  database: Database,
-  { menuId, language, cacheKey }: StoredResponseKey,
-): Promise<Pick<StoredMenuResponse, 'etag' | 'gzipBody'> | undefined> {
-  const [response] = await database
+const getStoredResponseQuery = definePreparedQuery((database) =>
+  database
     .select({ etag: menuResponses.etag, gzipBody: menuResponses.gzipBody })
     .from(menuResponses)
     .where(
       and(
-        eq(menuResponses.menuId, menuId),
-        eq(menuResponses.language, language),
-        eq(menuResponses.cacheKey, cacheKey),
+        eq(menuResponses.menuId, sql.placeholder('menuId')),
+        eq(menuResponses.language, sql.placeholder('language')),
+        eq(menuResponses.cacheKey, sql.placeholder('cacheKey')),
       ),
-    );
+    )
+    .prepare('find_stored_response'),
+);
+
+export async function findStoredResponse(
+  database: Database,
+  key: StoredResponseKey,
+): Promise<Pick<StoredMenuResponse, 'etag' | 'gzipBody'> | undefined> {
+  const [response] = await getStoredResponseQuery(database).execute(key);
   return response;
 }
 
