@@ -16,7 +16,12 @@ export function createAnalysisQueue(): AnalysisQueue {
 
   return async (computeResult) => {
     if (enqueueTask.pendingCount >= MAX_QUEUE_LENGTH) {
-      throw new ApiError(429, 'rate_limited', 'The analysis queue is full', { retryAfterSeconds: 2 });
+      throw new ApiError(
+        429,
+        'rate_limited',
+        `The analysis queue is full: ${MAX_QUEUE_LENGTH} requests are pending`,
+        { retryAfterSeconds: 2 },
+      );
     }
     return enqueueTask(async () => {
       if (uninterruptedWorkMs > MAX_UNINTERRUPTED_WORK_MS) {

@@ -16,7 +16,7 @@ import { createAnalysisQueue } from './analysis-queue';
 import { describeReason } from './describe-reason';
 import { resolveDietItems } from './resolve-diet-items';
 
-/** Shared by the three routes. Generous, because a whole dining room has one address. */
+/** Shared by the three routes. High, because every client on a restaurant's Wi-Fi has the same address. */
 export const ANALYSIS_RATE_LIMIT: RateLimit = { name: 'analysis', maxAttempts: 6000, windowMs: 60_000 };
 
 export function registerAnalysisRoutes(app: AppInstance, { models }: ServerContext): void {

@@ -23,8 +23,29 @@ describe('POST /analyse', () => {
     expect(await analyseDish(SKEWERS, label)).toMatchObject({ status: 'red', matched: ['i_1'] });
   });
 
-  test('an allergen code is accepted as a label', async () => {
-    expect((await analyseDish({ ...RICE, ingredients: ['almonds'] }, 'tree_nuts')).status).toBe('red');
+  test.each([
+    ['tree_nuts', 'almonds'],
+    ['nuts', 'walnuts'],
+    ['Peanut allergy', 'peanuts'],
+    ['gluten-free', 'wheat flour'],
+    ['latte', 'butter'],
+    ['Erdnüsse', 'peanuts'],
+    ['卵', 'mayonnaise'],
+  ])('the label "%s" gives red for %s', async (label, ingredient) => {
+    expect((await analyseDish({ ...RICE, ingredients: [ingredient] }, label)).status).toBe('red');
+  });
+
+  test('an English label matches a dish in another language', async () => {
+    const { body } = await postJson('/analyse', {
+      dish: { name: 'Riso', ingredients: ['riso', 'sesamo'] },
+      language: 'it',
+      items: [{ id: 'i_1', label: 'sesame seeds', severity: 'allergy' }],
+    });
+    expect(body.status).toBe('red');
+  });
+
+  test('a label that only a third language knows does not give green', async () => {
+    expect((await analyseDish(RICE, 'Erdnüsse')).status).toBe('yellow');
   });
 
   test('a diet is accepted as a label', async () => {

@@ -35,7 +35,7 @@ const dishTextSchema = z
 export const analyseRequestSchema = z.object({
   dish: dishTextSchema,
   language: languageSchema,
-  /** An item without `kind` is identified by its `label`, in English or in `language`. */
+  /** An item without `kind` is identified by its `label`, in English or in `language`; an allergen in any. */
   items: z
     .array(
       z.object({
