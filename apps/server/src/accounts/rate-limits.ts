@@ -10,7 +10,7 @@ function defineLimit(name: string, maxAttempts: number): RateLimit {
 /** Shared by every route that needs a signed-in user. */
 export const REQUEST_LIMIT_PER_USER: RateLimit = { name: 'user', maxAttempts: 1200, windowMs: 60_000 };
 
-// A whole dining room shares one network.
+// These limits are high, because every client on a restaurant's Wi-Fi has the same address.
 export const SIGN_UP_LIMIT_PER_NETWORK = defineLimit('sign-up', 200);
 export const SIGN_IN_LIMIT_PER_NETWORK = defineLimit('sign-in', 300);
 export const REFRESH_TOKEN_LIMIT_PER_NETWORK = defineLimit('refresh-token', 10_000);

@@ -70,7 +70,8 @@ export async function enforceRateLimit(
   const retryAfterSeconds = Math.ceil(
     (expiresAt.getTime() - context.clock.getCurrentTime().getTime()) / 1000,
   );
-  throw new ApiError(429, 'rate_limited', `Rate limit ${limit.name} exceeded`, { retryAfterSeconds });
+  const message = `Rate limit ${limit.name} allows ${limit.maxAttempts} attempts in ${limit.windowMs / 1000} seconds`;
+  throw new ApiError(429, 'rate_limited', message, { retryAfterSeconds });
 }
 
 export async function resetRateLimit(
