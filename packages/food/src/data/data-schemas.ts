@@ -24,6 +24,8 @@ const foodEntrySchema = z.strictObject({
   removable: textListSchema.optional(),
   /** Foods of which a breakdown must list one before it may omit this allergen. */
   substitutes: textListSchema.optional(),
+  /** Foods that a diner who avoids this general word also means, although they are not kinds of it. */
+  covers: textListSchema.optional(),
   freeFrom: textListSchema.optional(),
   /** The claim turns the food that it modifies into an imitation ("vegan cheese"). */
   isImitation: flagSchema,

@@ -27,9 +27,17 @@ function listReferenceProblems(foodId: string, entry: FoodEntry): string[] {
     translateAs,
     unverified = [],
   } = entry;
-  const referencedIds = [is, always, often, sources, removable, substitutes, freeFrom, translateAs].flatMap(
-    (ids) => ids ?? [],
-  );
+  const referencedIds = [
+    is,
+    always,
+    often,
+    sources,
+    removable,
+    substitutes,
+    covers,
+    freeFrom,
+    translateAs,
+  ].flatMap((ids) => ids ?? []);
   return [
     ...(findFoodEntry(foodId) === entry ? [] : [`${foodId}: id is defined in two files`]),
     ...referencedIds.filter((id) => !findFoodEntry(id)).map((id) => `${foodId}: unknown id "${id}"`),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findFoodEntry } from '../graph/food-graph';
+import { findFoodEntry, getFoodEntry } from '../graph/food-graph';
 import { EXCLUDED_FOOD_IDS_BY_DIET, isAllergenCode, isDietCode } from '../restrictions';
 
 /** Open strings and unknown fields are accepted, so that an item written by a newer app is kept. */
@@ -28,7 +28,8 @@ export interface DietItem {
 /** The ids of the foods that the item excludes; empty when the food graph cannot answer for the item. */
 export function listExcludedFoodIds({ kind, allergenCode, foodId, dietCode }: DietItem): readonly string[] {
   if (kind === 'allergen' && allergenCode && isAllergenCode(allergenCode)) return [allergenCode];
-  if (kind === 'food' && foodId && findFoodEntry(foodId)) return [foodId];
+  if (kind === 'food' && foodId && findFoodEntry(foodId))
+    return [foodId, ...(getFoodEntry(foodId).covers ?? [])];
   if (kind === 'diet' && dietCode && isDietCode(dietCode)) return EXCLUDED_FOOD_IDS_BY_DIET[dietCode];
   return [];
 }

@@ -1,5 +1,5 @@
 import type { Evidence } from '../facts/dish-facts';
-import { getCertainIds, getComposition } from '../graph/composition';
+import { getCertainAllergens, getCertainIds, getComposition, listConstituentIds } from '../graph/composition';
 import { getIdentityIds } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import { memoise } from '../memoise';
@@ -17,6 +17,8 @@ export interface FoodQuery {
   isTracked: boolean;
   /** Foods that make this one possible when their kind is unspecified: its ancestors and its raw material. */
   generalIds: readonly string[];
+  /** The allergenic foods that this one is made from. Any kind of them makes it possible: spelt for wheat flour. */
+  materialIds: readonly string[];
   /** Tracked foods whose absence proves this food's absence (tree nuts for cashew, milk for lactose). */
   coveringIds: readonly string[];
 }
@@ -28,13 +30,21 @@ export const getFoodQuery = memoise((foodId: string): FoodQuery => {
     foodId,
     isTracked,
     generalIds: getCertainIds(foodId).filter((id) => id !== foodId && (isTracked || id !== 'animal_product')),
+    materialIds: isTracked
+      ? []
+      : listConstituentIds(foodId).filter((id) => id !== foodId && getCertainAllergens(id).length > 0),
     coveringIds: isTracked ? [foodId] : relatedIds.filter((id) => TRACKED_FOOD_IDS.includes(id)),
   };
 });
 
 type Relation = 'named' | 'always_contains' | 'often_contains' | 'claimed_free' | 'general_term';
 
-function isGeneralTermFor({ foodId, unspecified }: Evidence, query: FoodQuery): boolean {
+function isGeneralTermFor({ foodId, is, always, unspecified }: Evidence, query: FoodQuery): boolean {
+  if (
+    query.materialIds.length > 0 &&
+    query.materialIds.some((id) => is?.includes(id) || always?.includes(id))
+  )
+    return true;
   if (!unspecified) return false;
   // A recipe answers for tracked foods itself, so only the word on the menu counts as general for them.
   if (!query.isTracked) return hasCommonId(unspecified, query.generalIds);
