@@ -13,6 +13,8 @@ export async function captureScreens({ openApp }: ScenarioContext): Promise<void
   await app.pressButton(t('title'));
   await app.saveScreenshot('start');
 
+  await app.pressRow(t('menuLanguage'));
+  await app.pressControl('radio', /italiano$/i);
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressRow(t('photos.choose'));
   await (await fileChooser).setFiles(PHOTO_PATHS);

@@ -15,7 +15,8 @@ const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as cons
 const DATE_TIME_OPTIONS = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
 export function createFormatters(locale: string): Formatters {
-  // Constructing a NumberFormat is slow on Hermes, and a menu formats one price a row.
+  // Constructing an Intl formatter is slow on Hermes, and lists format one value a row.
+  const dateFormat = new Intl.DateTimeFormat(locale, DATE_OPTIONS);
   const priceFormats = new Map<string, Intl.NumberFormat>();
 
   function getPriceFormat(currency: string): Intl.NumberFormat {
@@ -27,7 +28,7 @@ export function createFormatters(locale: string): Formatters {
   }
 
   return {
-    formatDate: (time) => new Date(time).toLocaleDateString(locale, DATE_OPTIONS),
+    formatDate: (time) => dateFormat.format(new Date(time)),
     formatDateTime: (time) => new Date(time).toLocaleString(locale, DATE_TIME_OPTIONS),
     formatPrice: (amount, currency) => getPriceFormat(currency ?? '').format(amount),
   };

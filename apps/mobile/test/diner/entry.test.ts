@@ -15,6 +15,7 @@ import {
   setCameraPermission,
 } from '../harness';
 import { restartOffline, scanMenu } from './menu-steps';
+import { seedMenu } from './test-menus';
 
 const INVALID_CODE_MESSAGE = 'This code is not a menu of the app.';
 const EMPTY_HOME_MESSAGE = "Scan a restaurant's QR code to start.";
@@ -242,6 +243,14 @@ describe('recent restaurants', () => {
     await visitMenus(['SOLE', 'TAPAS', 'SOLE']);
 
     expect(screen.getAllByLabelText(/^Remove: /)[0]).toHaveAccessibleName('Remove: Trattoria Sole');
+  });
+
+  test('"Show more" lists the older menus', async () => {
+    await visitMenus(['SOLE', 'TAPAS', 'SAKURA', await seedMenu()]);
+
+    await pressButton('Show more');
+
+    expect(await screen.findByText('Trattoria Sole')).toBeVisible();
   });
 
   test('a removed menu leaves the list', async () => {

@@ -58,6 +58,16 @@ test('only the catalogs of the display language and English are evaluated', () =
   expect(LANGUAGE_CODES.filter((_, index) => loaderSpies[index].mock.calls.length > 0)).toEqual(['en', 'ja']);
 });
 
+test('English fallback text is isolated as left-to-right in Arabic', () => {
+  const [key, englishText] = flattenCatalog(CATALOG_LOADERS.en().owner)[0];
+
+  expect(createI18n('ar').t(key, { ns: 'owner' })).toBe(`\u2066${englishText}\u2069`);
+});
+
+test('Arabic text is not isolated', () => {
+  expect(createI18n('ar').t('actions.save')).toBe(CATALOG_LOADERS.ar().common.actions.save);
+});
+
 test('Traditional Chinese uses its own catalog', () => {
   expect(createI18n('zh-Hant').t('names:countries.DE')).toBe('德國');
 });

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Utensils from 'lucide-react-native/icons/utensils';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/use-formatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -15,24 +15,51 @@ import { useMenuCache } from '../menu-cache/use-menu-cache';
 
 const ADDITIONAL_PAGE_SIZE = 20;
 
-export function RecentMenus(): ReactElement | null {
+interface RecentMenuRowProps {
+  menu: MenuSummary;
+  onRemove: (menuId: string) => void;
+}
+
+const RecentMenuRow = memo(function RecentMenuRow({ menu, onRemove }: RecentMenuRowProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
   const requestConfirmation = useConfirmation();
+  const removeLabel = t('common:actions.remove');
+
+  async function handleRemove(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('removeMenu'),
+      message: menu.restaurantName,
+      confirmLabel: removeLabel,
+      isDestructive: true,
+    });
+    if (isConfirmed) onRemove(menu.id);
+  }
+
+  return (
+    <ListRow
+      icon={isPaperMenuId(menu.id) ? FileText : Utensils}
+      title={menu.restaurantName}
+      subtitle={formatDate(menu.openedAt)}
+      onPress={() => navigation.navigate('Menu', { menuId: menu.id })}
+      trailing={
+        <IconButton
+          label={`${removeLabel}: ${menu.restaurantName}`}
+          icon={X}
+          color="muted"
+          onPress={handleRemove}
+        />
+      }
+    />
+  );
+});
+
+export function RecentMenus(): ReactElement | null {
+  const { t } = useTranslation('home');
   const deletion = useMutation({ mutationFn: useMenuCache().deleteMenu });
   const [visibleCount, setVisibleCount] = useState(RECENT_MENUS_PAGE_SIZE);
   const { data: menus, error, refetch } = useRecentMenusQuery(visibleCount);
-
-  async function handleRemove({ id, restaurantName }: MenuSummary): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('removeMenu'),
-      message: restaurantName,
-      confirmLabel: t('common:actions.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(id);
-  }
 
   if (error) return <ErrorBanner error={error} onRetry={refetch} />;
   if (!menus) return null;
@@ -41,21 +68,7 @@ export function RecentMenus(): ReactElement | null {
     <Section title={t('recentRestaurants')}>
       {deletion.isError && <ErrorBanner error={deletion.error} />}
       {menus.slice(0, visibleCount).map((menu) => (
-        <ListRow
-          key={menu.id}
-          icon={isPaperMenuId(menu.id) ? FileText : Utensils}
-          title={menu.restaurantName}
-          subtitle={formatDate(menu.openedAt)}
-          onPress={() => navigation.navigate('Menu', { menuId: menu.id })}
-          trailing={
-            <IconButton
-              label={`${t('common:actions.remove')}: ${menu.restaurantName}`}
-              icon={X}
-              color="muted"
-              onPress={() => handleRemove(menu)}
-            />
-          }
-        />
+        <RecentMenuRow key={menu.id} menu={menu} onRemove={deletion.mutate} />
       ))}
       {menus.length > visibleCount && (
         <Button

@@ -5,7 +5,7 @@ import type { CachedMenu } from './cached-menu';
 import { selectMenu, selectMenuSummaries, type MenuSummary } from './menu-table';
 
 export const RECENT_MENUS_QUERY_KEY = ['recent-menus'];
-export const RECENT_MENUS_PAGE_SIZE = 4;
+export const RECENT_MENUS_PAGE_SIZE = 3;
 
 export function createMenuQueryOptions(
   connection: SqlConnection,
