@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { LANGUAGE_CODES, type LanguageCode, matchTerms, translateText } from '../src';
+import { PARAPHRASE_LOADERS } from '../src/translation/paraphrase-text';
 import { PROPERTY_OPTIONS } from './arbitraries';
 import { summariseDish } from './dish-builders';
 
@@ -19,6 +20,74 @@ describe('grammar', () => {
   ])('translates %s to %s: "%s" as "%s"', (from, to, text, expected) => {
     expect(translateText(text, from, to).text).toBe(expected);
   });
+});
+
+describe('descriptions', () => {
+  it.each([
+    ['it', 'en', 'I nostri primi', 'First courses'],
+    ['it', 'en', 'Spaghetti alla carbonara', 'Spaghetti carbonara'],
+    ['it', 'en', 'Dolci', 'Desserts'],
+    ['ja', 'en', '飲み物', 'Drinks'],
+    ['it', 'en', 'Pizza mortadella e pistacchio', 'Pizza with mortadella and pistachio'],
+    ['it', 'en', 'Pane casereccio', 'Homemade bread'],
+    ['it', 'ar', 'pasta fresca', 'معكرونة طازجة'],
+    ['it', 'ja', "Linguine all'astice", 'ロブスターのリングイネ'],
+    ['it', 'ja', 'Ravioli ripieni di zucca, saltati', 'かぼちゃ入りラビオリ、ソテー'],
+    ['es', 'en', 'Almendras tostadas', 'Toasted almonds'],
+    ['es', 'en', 'Croquetas (6 uds.)', 'Croquettes (6 pieces)'],
+    ['es', 'en', 'De ternera y cerdo', 'Beef and pork'],
+    ['es', 'de', 'Tosta de sardina ahumada con tomate', 'Toast mit geräucherter Sardine und Tomate'],
+    ['es', 'ja', 'Lomo de bacalao confitado', 'たらのロースのコンフィ'],
+    ['fr', 'en', 'Filet de bœuf sauce au poivre', 'Beef fillet with peppercorn sauce'],
+    ['fr', 'en', 'jus au thym', 'thyme jus'],
+    ['fr', 'en', 'Poire au vin rouge et aux épices', 'Pear with red wine and spices'],
+    ['fr', 'en', 'Mousse au chocolat noir', 'Dark chocolate mousse'],
+    ['ja', 'en', 'えびとほたてのトマトスープ', 'Prawn and scallop tomato soup'],
+    ['fr', 'ar', 'Velouté de potimarron', 'شوربة كريمية باليقطين'],
+    ['de', 'en', 'eine Kugel Vanilleeis', 'scoop of vanilla ice cream'],
+    ['de', 'en', 'Ingwer-Karottensuppe', 'Carrot and ginger soup'],
+    ['en', 'de', 'Cream of mushroom soup', 'Pilzcremesuppe'],
+    ['en', 'de', 'Salted caramel cheesecake', 'Käsekuchen mit gesalzenem Karamell'],
+    ['en', 'de', 'Grilled chicken salad', 'Salat mit gegrilltem Hähnchen'],
+    ['en', 'de', 'Honey glazed ham', 'Glasierter Schinken mit Honig'],
+    ['en', 'de', '28 day aged ribeye', '28 Tage gereiftes Entrecôte'],
+    ['en', 'de', 'Tenderstem broccoli', 'Brokkoli'],
+    ['ja', 'en', 'ホタテのバター焼き', 'Grilled scallops with butter'],
+    ['ja', 'de', 'あさりの酒蒸し', 'Gedämpfte Venusmuscheln mit Sake'],
+    ['tr', 'en', 'Izgara köfte, bulgur pilavı ile', 'Grilled kofta, with bulgur pilaf'],
+    ['tr', 'de', 'Fıstıklı Baklava', 'Pistazienbaklava'],
+  ])('translates %s to %s: "%s" as "%s"', (from, to, text, expected) => {
+    expect(translateText(text, from, to).text).toBe(expected);
+  });
+
+  it.each([
+    ['ja', 'わらび餅', 'Warabi mochi'],
+    ['tr', 'Midye tava', 'Midye tava'],
+  ])('does not translate %s "%s" by its misleading parts', (from, text, expected) => {
+    expect(translateText(text, from, 'de').text).toBe(expected);
+  });
+});
+
+describe('paraphrases', () => {
+  it('aligns a food after a removed word with its source range', () => {
+    expect(translateText('our rice', 'en', 'it').alignments).toEqual([[4, 8, 0, 4]]);
+  });
+
+  it('aligns each part of a paraphrase with the whole source phrase', () => {
+    const { alignments = [] } = translateText('cream of mushroom', 'en', 'de');
+    expect(alignments.map(([start, end]) => `${start}-${end}`)).toEqual(['0-17', '0-17']);
+  });
+
+  it.each(LANGUAGE_CODES.filter((language) => language in PARAPHRASE_LOADERS))(
+    'keep every allergen that the %s source wording contains',
+    (language) => {
+      for (const [source, paraphrase] of Object.entries(PARAPHRASE_LOADERS[language]?.().phrases ?? {})) {
+        const { contains, possible } = summariseDish({ name: paraphrase }, language);
+        const sourceAllergens = summariseDish({ name: source }, language).contains;
+        expect([...contains, ...possible], source).toEqual(expect.arrayContaining(sourceAllergens));
+      }
+    },
+  );
 });
 
 describe('unknown text', () => {

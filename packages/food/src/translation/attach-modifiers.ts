@@ -1,11 +1,16 @@
 import { getComposition } from '../graph/composition';
-import { isKindOf, isMenuWord } from '../graph/food-graph';
+import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { foldText } from '../lexicon/fold-text';
 import { findNameEntry } from '../lexicon/food-names';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { inflectAdjective } from './inflect-name';
 import type { Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
+
+// prettier-ignore
+const COOKING_METHOD_IDS = new Set<string | undefined>([
+  'baked', 'braised', 'breaded', 'confit_cooked', 'fried', 'glazed', 'grilled', 'pan_fried', 'roasted', 'stewed',
+]);
 
 /** Where either side has no noun ("鮭の塩焼き", "alla romana"), its adjectives join the other side. */
 export function attachModifier(head: NounPhrase, modifier: NounModifier): NounPhrase {
@@ -36,9 +41,14 @@ function hasAgreement(adjective: Word, noun: Word | undefined, language: Languag
 export function raiseAdjectives(head: NounPhrase, { conjuncts }: NounModifier, language: LanguageCode): void {
   const lastPhrase = conjuncts[conjuncts.length - 1]?.nounPhrase;
   if (!lastPhrase?.nouns.length || getGrammar(language).adjectivePosition !== 'after') return;
+  const isCutOfMeat = head.nouns.some(
+    ({ foodId }) => foodId && isMenuWord(foodId) && getFoodEntry(foodId).sources?.includes('meat'),
+  );
   const belongsToHead = (adjective: Word): boolean =>
     hasAgreement(adjective, head.nouns[0], language) &&
-    (adjective.text.includes(' ') || !hasAgreement(adjective, lastPhrase.nouns[0], language));
+    (adjective.text.includes(' ') ||
+      (isCutOfMeat && COOKING_METHOD_IDS.has(adjective.foodId)) ||
+      !hasAgreement(adjective, lastPhrase.nouns[0], language));
   head.adjectives.push(...lastPhrase.adjectives.filter(belongsToHead));
   lastPhrase.adjectives = lastPhrase.adjectives.filter((adjective) => !belongsToHead(adjective));
 }
@@ -54,7 +64,7 @@ export function mergeLeadingModifiers(conjuncts: Conjunct[]): Conjunct[] {
   const leadingConjuncts = conjuncts.slice(0, -1);
   const lastConjunct = conjuncts[conjuncts.length - 1];
   const headId = lastConjunct?.nounPhrase.nouns[0]?.foodId;
-  const modifier = lastConjunct?.nounPhrase.modifiers[0];
+  const modifier = lastConjunct?.nounPhrase.modifiers.slice(-1)[0];
   if (lastConjunct?.conjunction !== 'and' || !headId || !modifier || !getComposition(headId).isComposite)
     return conjuncts;
   const leadingPhrases = leadingConjuncts.map(({ nounPhrase }) => nounPhrase);

@@ -1,8 +1,22 @@
 import type { Grammar } from '../data/data-schemas';
 import { getComposition } from '../graph/composition';
-import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
+import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
+import { hasCommonId } from '../graph/id-lists';
 import { needsPreposition } from '../lexicon/word-order';
 import type { NounModifier, NounPhrase, Word } from './syntax-tree';
+
+/** Dishes that are assembled from prepared ingredients, and are not themselves grilled or smoked. */
+// prettier-ignore
+const ASSEMBLED_KIND_IDS = [
+  'salad', 'soup', 'sandwich', 'wrap', 'burger', 'taco', 'sauce', 'puree', 'risotto', 'pizza', 'pasta', 'pie',
+  'tart', 'dessert',
+];
+
+// prettier-ignore
+const INGREDIENT_ADJECTIVE_IDS = new Set<string | undefined>([
+  'grilled', 'chargrilled', 'roasted', 'smoked', 'seared', 'braised', 'pulled', 'pickled', 'caramelised', 'candied',
+  'salted', 'sun_dried', 'aged', 'wild', 'red', 'green', 'black', 'white', 'blue',
+]);
 
 export function createNounPhrase(nouns: Word[], adjectives: Word[] = []): NounPhrase {
   return { nouns, adjectives, modifiers: [] };
@@ -24,12 +38,22 @@ function isSimpleFood({ foodId }: Word): boolean {
   return foodId !== undefined && !isMenuWord(foodId) && !getComposition(foodId).isComposite;
 }
 
+function isTopping({ foodId }: Word): boolean {
+  return (
+    foodId !== undefined && hasCommonId(getIdentityIds(foodId), ['meat', 'sausage', 'cured_meat', 'cheese'])
+  );
+}
+
+function isAssembledDish(word: Word | undefined): boolean {
+  return word?.foodId !== undefined && hasCommonId(getIdentityIds(word.foodId), ASSEMBLED_KIND_IDS);
+}
+
 /** In "pizza margherita" or "spaghetti carbonara" neither noun is what the other is made of. */
 function isApposition(first: Word, second: Word, grammar: Grammar): boolean {
   if (first.isModifier || second.isModifier) return false;
   if (!first.foodId || !second.foodId) return true;
   if (isSimpleFood(first) && isDish(second)) return false;
-  if (isDish(first) && isSimpleFood(second)) return false;
+  if (isDish(first) && (isSimpleFood(second) || isTopping(second))) return false;
   const isVariety = isKindOf(second.foodId, first.foodId) || isKindOf(first.foodId, 'pasta');
   const isSeparateWord = first.end !== second.start;
   return (
@@ -62,6 +86,17 @@ function groupWords(words: readonly Word[], grammar: Grammar): NounPhrase[] {
   return pendingAdjectives.length > 0 ? [...groups, createNounPhrase([], pendingAdjectives)] : groups;
 }
 
+/** In "Kartoffel-Gurkensalat" the potato is a second ingredient of the salad, and does not modify the cucumber. */
+function isSecondIngredient(group: NounPhrase, modifiedGroup: NounPhrase, head: NounPhrase): boolean {
+  const isVegetable = ({ foodId }: Word): boolean => foodId !== undefined && isKindOf(foodId, 'vegetable');
+  return (
+    head.modifiers.length === 1 &&
+    head.nouns.some(isDish) &&
+    modifiedGroup.nouns.some(isVegetable) &&
+    group.nouns.every(isSimpleFood)
+  );
+}
+
 /** Builds the noun phrase of a run of nouns, adjectives and unknown words, by the source language's order. */
 export function buildNounPhrase(words: readonly Word[], grammar: Grammar): NounPhrase {
   const groups = groupWords(words, grammar);
@@ -70,9 +105,15 @@ export function buildNounPhrase(words: readonly Word[], grammar: Grammar): NounP
     .flatMap(({ adjectives }) => adjectives);
   const nounGroups = groups.filter(({ nouns }) => nouns.length > 0);
   const isHeadFinal = grammar.modifierPosition === 'before';
-  // An adjective before a chain of nouns ("grilled beef fillet") belongs to the head of the chain.
+  // An adjective before a chain of nouns belongs to its head in "grilled beef fillet", but not in "grilled beef salad".
   const outerGroup = grammar.adjectivePosition === 'before' ? nounGroups[0] : undefined;
-  detachedAdjectives.unshift(...(outerGroup?.adjectives.splice(0) ?? []));
+  if (outerGroup) {
+    const hasAssembledHead = isHeadFinal && isAssembledDish(nounGroups[nounGroups.length - 1]?.nouns[0]);
+    const isAttached = ({ foodId }: Word): boolean =>
+      hasAssembledHead && !grammar.joinsCompounds && INGREDIENT_ADJECTIVE_IDS.has(foodId);
+    detachedAdjectives.unshift(...outerGroup.adjectives.filter((adjective) => !isAttached(adjective)));
+    outerGroup.adjectives = outerGroup.adjectives.filter(isAttached);
+  }
 
   const chain = isHeadFinal ? nounGroups.reverse() : nounGroups;
   // Menus in any language put a dish and its main ingredient in either order: "gambas korma", "gnocchi speck".
@@ -86,6 +127,8 @@ export function buildNounPhrase(words: readonly Word[], grammar: Grammar): NounP
   for (const group of chain.filter((candidate) => candidate !== head)) {
     if (group.nouns[0]?.isModifier) {
       head.modifiers.push(createModifier('of', group));
+    } else if (isSecondIngredient(group, modifiedGroup, head)) {
+      head.modifiers[0]?.conjuncts.push({ conjunction: 'and', nounPhrase: group });
     } else {
       modifiedGroup.modifiers.push(createModifier(relation, group));
       modifiedGroup = group;

@@ -32,15 +32,26 @@ const ASCII_PUNCTUATION: Record<string, string> = {
 function generateComplements(complements: readonly Complement[], context: GenerationContext): Fragment[] {
   const completedFragments: Fragment[] = [];
   let head: Fragment[] = [];
-  for (const { connective, conjuncts } of complements) {
+  for (const [index, { connective, conjuncts }] of complements.entries()) {
     completedFragments.push(...head.splice(0, head.length - MAX_HEAD_FRAGMENT_COUNT));
     if (connective === 'et_cetera')
       head.push({
         text: `${context.grammar.wordSeparation === 'none' ? '' : ' '}${context.grammar.markers.et_cetera?.[0] ?? ''}`,
       });
-    const templateKeys = connective ? (TEMPLATE_KEYS[connective] ?? [connective]) : [];
-    const template = findTemplate(templateKeys, conjuncts, context);
-    head = fillTemplate(template, { head, object: generateList(conjuncts, template.cases.object, context) });
+    const hasTemplate = connective && (connective !== 'of' || index > 0);
+    const template = findTemplate(
+      hasTemplate ? (TEMPLATE_KEYS[connective] ?? [connective]) : [],
+      conjuncts,
+      context,
+    );
+    const object = generateList(conjuncts, template.cases.object, context);
+    // "Toast mit Sardine" continues with "und Tomate" rather than with a second "mit".
+    const repeatsPreposition =
+      connective === 'with' &&
+      index === 1 &&
+      !complements[0]?.connective &&
+      head.some(({ text }) => text === getLiteralText(template));
+    head = fillTemplate(repeatsPreposition ? findTemplate(['and'], [], context) : template, { head, object });
   }
   return applyContractions([...completedFragments, ...head], context.grammar);
 }
@@ -54,7 +65,8 @@ function generatePunctuation(
   const normalisedMark = text.normalize('NFKC');
   const asciiMark = ASCII_PUNCTUATION[normalisedMark] ?? normalisedMark;
   const isUnspaced = context.grammar.wordSeparation === 'none';
-  if (isUnspaced && asciiMark === ',') return getLiteralText(findTemplate(['comma'], [], context));
+  if (asciiMark === ',' && (isUnspaced || sourceText.charAt(end) === ' '))
+    return getLiteralText(findTemplate(['comma'], [], context));
   const mark = isUnspaced ? text : asciiMark;
   const needsSpace = mark !== text;
   const hasSpaceBefore = sourceText.charAt(start - 1) === ' ' || (needsSpace && mark === '(');

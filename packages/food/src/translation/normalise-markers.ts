@@ -7,6 +7,9 @@ function removeRedundantWords(words: readonly Word[]): Word[] {
   return words.filter((word, index) => {
     const { marker, text } = word;
     if (/^[:：]$/.test(text) && words[index - 1]?.marker) return false;
+    // "Au vin et aux épices" is one list.
+    if (marker === 'flavoured' && isConjunction(words[index - 1]) && words[index - 3]?.marker === marker)
+      return false;
     const isClosingVerb =
       marker === 'contains_suffix' || (marker === 'contains' && !isContentWord(words[index + 1]));
     if (isClosingVerb && isInStatement) return false;

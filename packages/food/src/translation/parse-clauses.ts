@@ -1,4 +1,5 @@
 import type { Grammar } from '../data/data-schemas';
+import { getFoodEntry } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import {
@@ -9,7 +10,9 @@ import {
 } from './attach-modifiers';
 import { buildNounPhrase, createModifier, createNounPhrase, isPart } from './build-noun-phrase';
 import { normaliseMarkers } from './normalise-markers';
-import { isComma, isContentWord } from './reorder-suffix-markers';
+import { applyQuantity, isNumber, isUnit } from './quantities';
+import { isComma, isConjunction, isContentWord } from './reorder-suffix-markers';
+import { rewriteModifiers } from './rewrite-modifiers';
 import type { Clause, Complement, Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
 
 /** Longer runs and deeper chains are cut into separate phrases, which bounds the recursion depth. */
@@ -46,6 +49,15 @@ class ClauseParser {
     return isContentWord(word) || word?.role === 'number' || word?.role === 'phrase';
   }
 
+  /** In "ravioli ripieni di zucca, saltati con burro" the adjective is not a further filling. */
+  private startsParticipleClause(offset: number): boolean {
+    return (
+      this.peekWord(offset)?.role === 'adjective' &&
+      !isContentWord(this.peekWord(offset + 1)) &&
+      !isConjunction(this.peekWord(offset + 1))
+    );
+  }
+
   private parseComplements(): Complement[] {
     const complements: Complement[] = [];
     for (let word = this.peekWord(); word && word.role !== 'punctuation'; word = this.peekWord()) {
@@ -74,6 +86,7 @@ class ClauseParser {
     for (let conjunction = this.peekConjunction(); conjunction; conjunction = this.peekConjunction()) {
       // "No onion, cheese" has cheese, so a negated list ends at the first word that is not negated.
       if (isNegated && conjunction !== 'space' && !this.peekWord(1)?.isNegated) break;
+      if (conjunction === 'comma' && this.startsParticipleClause(1)) break;
       if (conjunction !== 'space') this.index++;
       conjuncts.push({
         conjunction,
@@ -87,18 +100,24 @@ class ClauseParser {
 
   private parseRun(): NounPhrase {
     const firstWord = this.words[this.index++] as Word;
-    const isQuantity = firstWord.role === 'number' || (firstWord.role === 'phrase' && this.index === 1);
+    const isQuantity = isNumber(firstWord) || (firstWord.role === 'phrase' && this.index === 1);
     if (!isContentWord(firstWord) && !(isQuantity && isContentWord(this.peekWord()))) {
       return createNounPhrase([firstWord]);
     }
     const run = isQuantity ? [] : [firstWord];
-    while (isContentWord(this.peekWord()) && run.length < MAX_RUN_LENGTH)
+    // In "28 day aged ribeye" the number counts the unit, which does not modify the next noun.
+    const maxRunLength = isQuantity && isUnit(this.peekWord()) ? 1 : MAX_RUN_LENGTH;
+    while (isContentWord(this.peekWord()) && run.length < maxRunLength)
       run.push(this.words[this.index++] as Word);
-    return { ...buildNounPhrase(run, this.grammar), quantity: isQuantity ? firstWord : undefined };
+    const nounPhrase = buildNounPhrase(run, this.grammar);
+    return isQuantity ? applyQuantity(nounPhrase, firstWord) : nounPhrase;
   }
 
   private parseNounPhrase(isDishName: boolean, depth: number): NounPhrase {
     let nounPhrase = this.parseRun();
+    // "Pizza mortadella e pistacchio" lists its toppings without a marker.
+    const [firstModifier] = nounPhrase.modifiers;
+    if (isDishName && firstModifier?.relation === 'flavoured') this.extendModifierList(firstModifier);
     for (
       let chainLength = depth;
       chainLength < MAX_MODIFIER_DEPTH && this.startsNounPhrase(1);
@@ -124,6 +143,9 @@ class ClauseParser {
 
   /** In "revuelto de setas y gambas" both nouns modify the dish. The list must be of bare nouns and end in a conjunction. */
   private extendModifierList(modifier: NounModifier): void {
+    const firstId = modifier.conjuncts[0]?.nounPhrase.nouns[0]?.foodId;
+    // "Terrine de campagne, cornichons et pain" does not start a list of ingredients.
+    if (firstId && getFoodEntry(firstId).wordClass === 'noun') return;
     const listStart = this.index;
     const conjuncts: Conjunct[] = [];
     for (
@@ -150,5 +172,5 @@ class ClauseParser {
 }
 
 export function parseClauses(words: readonly Word[], language: LanguageCode): Clause[] {
-  return new ClauseParser(normaliseMarkers(words), language).parseClauses();
+  return new ClauseParser(rewriteModifiers(normaliseMarkers(words), language), language).parseClauses();
 }

@@ -40,9 +40,12 @@ function listTemplateKeys(
   context: GenerationContext,
 ): string[] {
   const head = findHeadNoun(nounPhrase);
-  if (context.keepsNounsApart) return ['with'];
+  if (context.keepsNounsApart || modifier.relation === 'with') return ['with'];
   if (head && nameWord(head, context).entry.isPortion) return ['portion_of', 'part_of', 'of'];
+  const takesFlavour = head?.foodId && hasCommonId(getIdentityIds(head.foodId), FLAVOURED_KIND_IDS);
+  const { flavoured, with: withTemplate, of: ofTemplate } = context.grammar.templates;
   if (modifier.relation === 'flavoured') {
+    if (takesFlavour && flavoured) return ['flavoured'];
     // Before its head, a flavour reads well only when it is short and alone ("mushroom risotto"), and never with pasta.
     const needsPreposition =
       (head?.foodId !== undefined && isKindOf(head.foodId, 'pasta')) ||
@@ -52,9 +55,10 @@ function listTemplateKeys(
     return needsPreposition && context.grammar.modifierPosition === 'before' ? ['with'] : ['flavoured', 'of'];
   }
   if (isPart(head)) return ['part_of', 'of'];
+  // A juxtaposed noun would modify the last word of a multi-word name instead of the whole name.
+  if (ofTemplate === '{head} {object}' && head && nameWord(head, context).entry.name.includes(' '))
+    return ['flavoured', 'of'];
   const sourceMarksFlavour = getGrammar(context.languages.from).markers.flavoured !== undefined;
-  const takesFlavour = head?.foodId && hasCommonId(getIdentityIds(head.foodId), FLAVOURED_KIND_IDS);
-  const { flavoured, with: withTemplate } = context.grammar.templates;
   return takesFlavour &&
     (!sourceMarksFlavour || isKindOf(head.foodId ?? '', 'dessert')) &&
     flavoured !== withTemplate
@@ -102,7 +106,8 @@ export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext
   const plan: ModifierPlan = { adjectives, compoundParts: [], templateModifiers: [] };
 
   for (const modifier of nounPhrase.modifiers) {
-    const needsTemplate = !head || head.entry.isPortion || context.keepsNounsApart;
+    const needsTemplate =
+      !head || head.entry.isPortion || context.keepsNounsApart || modifier.relation === 'with';
     const chain = needsTemplate ? undefined : flattenModifier(modifier, context);
     const relationalAdjective = chain && modifier.relation === 'of' && findRelationalAdjective(chain);
     if (relationalAdjective) {

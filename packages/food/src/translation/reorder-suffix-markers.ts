@@ -27,16 +27,18 @@ export function isConjunction(word: Word | undefined): boolean {
 }
 
 /** The index at which the object of a suffix marker starts, in the words that precede the marker. */
-function findObjectStart(words: readonly Word[], marker: MarkerId): number {
+function findObjectStart(words: readonly Word[], marker: MarkerId, isClauseFinal: boolean): number {
   let start = words.length;
   if (marker === 'without') return isContentWord(words[start - 1]) ? start - 1 : start;
   const isStatement = STATEMENT_MARKERS.includes(marker);
+  // In "köfte, bulgur pilavı ile" the head is before the comma, so both nouns after it are the object.
+  const takesSeveralNouns = isStatement || (isClauseFinal && words.slice(-4).some(isComma));
   for (let word = words[start - 1]; word; word = words[--start - 1]) {
     const nextWord = words[start];
     const isSeparateNoun = word.role === 'noun' && isContentWord(nextWord) && word.end !== nextWord?.start;
     const continuesList =
       isConjunction(word) || (isStatement && (isComma(word) || word.marker === 'of_suffix'));
-    if (!continuesList && (!isContentWord(word) || (isSeparateNoun && !isStatement))) break;
+    if (!continuesList && (!isContentWord(word) || (isSeparateNoun && !takesSeveralNouns))) break;
   }
   return start;
 }
@@ -45,10 +47,11 @@ function findObjectStart(words: readonly Word[], marker: MarkerId): number {
 export function reorderSuffixMarkers(sourceWords: readonly Word[]): Word[] {
   const words: Word[] = [];
   let deferredWords: Word[] = [];
-  for (const word of sourceWords) {
+  for (const [index, word] of sourceWords.entries()) {
     const marker = word.marker && PREFIX_MARKERS[word.marker];
     if (marker) {
-      deferredWords.push({ ...word, marker }, ...words.splice(findObjectStart(words, marker)));
+      const objectStart = findObjectStart(words, marker, !isContentWord(sourceWords[index + 1]));
+      deferredWords.push({ ...word, marker }, ...words.splice(objectStart));
     }
     const continuesHead = marker
       ? !STATEMENT_MARKERS.includes(marker)

@@ -28,7 +28,7 @@ export interface NounPhrase {
 }
 
 export interface NounModifier {
-  relation: 'of' | 'flavoured';
+  relation: 'of' | 'flavoured' | 'with';
   conjuncts: Conjunct[];
 }
 

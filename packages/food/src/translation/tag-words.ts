@@ -1,15 +1,24 @@
 import { findCodeLists, isSingleLetter } from '../analysis/allergen-codes';
 import { assignScopes } from '../analysis/assign-scopes';
-import { getComposition } from '../graph/composition';
-import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
+import { getIdentityIds } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
 import { findNameEntry } from '../lexicon/food-names';
 import { getDictionary, getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
-import { matchSubterms, matchTerms, type Term } from '../lexicon/match-terms';
+import type { Term } from '../lexicon/match-terms';
 import { getScriptLimits } from '../lexicon/script-limits';
+import type { ParaphrasedText } from './paraphrase-text';
+import {
+  describesDish,
+  isTranslatable,
+  splitAtNumbers,
+  splitName,
+  splitOverlaps,
+  splitSynonym,
+} from './split-terms';
 import type { Word } from './syntax-tree';
+import { getRole, hasNounSense } from './word-roles';
 
 export interface LanguagePair {
   from: LanguageCode;
@@ -20,15 +29,6 @@ export interface TaggedText {
   words: Word[];
   /** The dishes that the target language has no name for. */
   unnamedDishes: Word[];
-}
-
-function getRole({ foodId }: FoodSense): 'noun' | 'adjective' | 'phrase' {
-  const { wordClass } = getFoodEntry(foodId);
-  return wordClass === 'adjective' || wordClass === 'phrase' ? wordClass : 'noun';
-}
-
-function hasNounSense(term: Term | undefined): boolean {
-  return term?.foods.some((sense) => getRole(sense) === 'noun') ?? false;
 }
 
 /** A word that is both noun and adjective ("arrosto") is an adjective where a noun is next to it. */
@@ -82,60 +82,6 @@ function tagTerm(term: Term, neighbour: Term | undefined, text: string, language
   };
 }
 
-function isTranslatable(term: Term, language: LanguageCode): boolean {
-  const hasName = ({ foodId }: FoodSense): boolean =>
-    Boolean(findNameEntry(foodId, language) ?? (language === 'en' && getFoodEntry(foodId).englishName));
-  return term.marker !== undefined || term.foods.some(hasName);
-}
-
-function listSubterms(term: Term, text: string, language: LanguageCode): Term[] {
-  const subterms = matchSubterms(text.slice(term.start, term.end), language);
-  if (subterms.length === 0) return [term];
-  return subterms.map((subterm) => ({
-    ...subterm,
-    start: term.start + subterm.start,
-    end: term.start + subterm.end,
-  }));
-}
-
-/** A descriptive dish name ("zuppa di cozze") translates better by its parts than it reads untranslated. */
-function splitName(term: Term, text: string, { from, to }: LanguagePair): Term[] {
-  const subterms = listSubterms(term, text, from);
-  const isDescriptive =
-    subterms.some(hasNounSense) && subterms.every((subterm) => isTranslatable(subterm, to));
-  return isDescriptive ? subterms : [term];
-}
-
-/** A name with a number in it ("pizza 4 formaggi") is translated by its parts, which keeps the number. */
-function splitAtNumbers(term: Term, text: string, language: LanguageCode): Term[] {
-  if (term.type !== 'known' || !/(?:^|\s)\d/.test(text.slice(term.start, term.end))) return [term];
-  const subterms = listSubterms(term, text, language);
-  return subterms.length > 1
-    ? subterms.flatMap((subterm) => splitAtNumbers(subterm, text, language))
-    : [term];
-}
-
-/** "Crema catalana" is not cream: a dessert's parts must name a dish or several foods. */
-function describesDish(subterms: readonly Term[], { foodId, role }: Word): boolean {
-  if (!foodId || role !== 'noun') return !subterms.some(hasNounSense) || subterms[0]?.marker !== undefined;
-  const partIds = subterms.flatMap(({ foods }) => foods[0]?.foodId ?? []);
-  const foodPartIds = partIds.filter((id) => !isMenuWord(id));
-  const isDessertNamedAfterIngredient =
-    foodPartIds.length === 1 && isKindOf(foodId, 'dessert') && !isKindOf(foodPartIds[0] ?? '', 'dish');
-  return foodPartIds.length > 0 && !isDessertNamedAfterIngredient;
-}
-
-/** A synonym that adds a word to its food's name ("black olives") would lose that word if translated whole. */
-function splitSynonym(term: Term, text: string, languages: LanguagePair): Term[] {
-  const [sense] = term.foods;
-  if (!sense?.isSynonym || isMenuWord(sense.foodId) || getComposition(sense.foodId).isComposite)
-    return [term];
-  const subterms = splitName(term, text, languages);
-  const otherSenses = subterms.map(({ foods }) => foods[0]).filter((other) => other?.foodId !== sense.foodId);
-  const addsOnlyAdjectives = otherSenses.every((other) => other && getRole(other) === 'adjective');
-  return otherSenses.length === subterms.length - 1 && addsOnlyAdjectives ? subterms : [term];
-}
-
 /** A compound with an unknown part stays whole, because a partial translation would be a guess. */
 function mergeUnknownCompounds(words: readonly Word[], text: string): Word[] {
   const compounds: Word[][] = [];
@@ -166,9 +112,13 @@ function markCodes(text: string, terms: Term[], language: LanguageCode): Term[] 
   });
 }
 
-export function tagWords(text: string, languages: LanguagePair): TaggedText {
+/** Alone, each of these is a heading, which is plural even where the source does not mark number. */
+const CATEGORY_IDS = new Set<string | undefined>(['dessert', 'dish', 'drink', 'rice_dish', 'soft_drink']);
+
+export function tagWords({ text, terms: sourceTerms }: ParaphrasedText, languages: LanguagePair): TaggedText {
   const unnamedDishes: Word[] = [];
-  const matchedTerms = markCodes(text, matchTerms(text, languages.from), languages.from).flatMap((term) =>
+  const disjointTerms = splitOverlaps(sourceTerms, text, languages.from);
+  const matchedTerms = markCodes(text, disjointTerms, languages.from).flatMap((term) =>
     splitAtNumbers(term, text, languages.from),
   );
   const terms = matchedTerms.flatMap((term) => {
@@ -188,5 +138,9 @@ export function tagWords(text: string, languages: LanguagePair): TaggedText {
     word.isNegated = scopes[index] === 'negated' || scopes[index] === 'possibly_negated';
     return word;
   });
+  const [noun, ...otherWords] = words.filter(({ role }) => role !== 'adjective');
+  const isHeading =
+    words.length === 1 || (otherWords.length === 0 && !getGrammar(languages.from).marksPlural);
+  if (noun && isHeading && CATEGORY_IDS.has(noun.foodId)) noun.isPlural ??= true;
   return { words: mergeUnknownCompounds(words, text), unnamedDishes };
 }

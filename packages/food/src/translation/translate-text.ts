@@ -7,9 +7,11 @@ import { getGrammar } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
 import { capitaliseText } from './capitalise-text';
 import { describeDish } from './describe-dish';
+import { expandEnglishNames } from './expand-english-names';
 import { type Fragment, joinFragments } from './fill-template';
 import { generateClauses } from './generate-clauses';
 import type { GenerationContext } from './generation-context';
+import { getSourceRange, type ParaphrasedText, paraphraseText } from './paraphrase-text';
 import { parseClauses } from './parse-clauses';
 import type { Word } from './syntax-tree';
 import { type LanguagePair, tagWords } from './tag-words';
@@ -49,13 +51,17 @@ function keepsAllergens(fragments: readonly Fragment[], language: LanguageCode):
   );
 }
 
-function locateWords(fragments: readonly Fragment[]): Pick<Translation, 'unknownRanges' | 'alignments'> {
+function locateWords(
+  fragments: readonly Fragment[],
+  paraphrase: ParaphrasedText,
+): Pick<Translation, 'unknownRanges' | 'alignments'> {
   const unknownRanges: [number, number][] = [];
   const alignments: [number, number, number, number][] = [];
   let offset = 0;
   for (const { text, word } of fragments) {
     if (word?.role === 'unknown') unknownRanges.push([offset, offset + text.length]);
-    if (word && word.role !== 'number') alignments.push([word.start, word.end, offset, offset + text.length]);
+    if (word && word.role !== 'number')
+      alignments.push([...getSourceRange(word.start, word.end, paraphrase), offset, offset + text.length]);
     offset += text.length;
   }
   return { ...(unknownRanges.length > 0 && { unknownRanges }), ...(alignments.length > 0 && { alignments }) };
@@ -79,21 +85,25 @@ export function translateText(text: string, fromTag: string, toTag: string): Tra
   if (!from || !to) return { text, isOriginal: true };
 
   const languages = { from, to };
-  const { words, unnamedDishes } = tagWords(text, languages);
+  const paraphrase = paraphraseText(text, from);
+  const { words, unnamedDishes } = tagWords(paraphrase, languages);
   const context: GenerationContext = { languages, grammar: getGrammar(to), keepsNounsApart: false };
   if (isMostlyUnknown(words))
     return { ...createOriginalTranslation(text, languages), ...listGlosses(unnamedDishes, context) };
 
-  const clauses = parseClauses(words, from);
-  let fragments = generateClauses(clauses, text, context);
+  const sourceClauses = parseClauses(words, from);
+  const clauses = unnamedDishes.length > 0 ? expandEnglishNames(sourceClauses, to) : sourceClauses;
+  let fragments = generateClauses(clauses, paraphrase.text, context);
   if (!keepsAllergens(fragments, to))
-    fragments = generateClauses(clauses, text, { ...context, keepsNounsApart: true });
+    fragments = generateClauses(clauses, paraphrase.text, { ...context, keepsNounsApart: true });
 
   const translatedText = joinFragments(fragments);
   if (translatedText === '') return { text, isOriginal: true };
+  const outputIds = new Set(fragments.map(({ word }) => word?.foodId));
+  const untranslatedDishes = unnamedDishes.filter(({ foodId }) => outputIds.has(foodId));
   return {
     text: /^\P{L}*\p{Ll}/u.test(text) ? translatedText : capitaliseText(translatedText, to),
-    ...locateWords(fragments),
-    ...listGlosses(unnamedDishes, context),
+    ...locateWords(fragments, paraphrase),
+    ...listGlosses(untranslatedDishes, context),
   };
 }

@@ -1,0 +1,104 @@
+import { getOwnValue } from '../data/get-own-value';
+import type { LanguageCode } from '../languages';
+import { matchTerms, type Term } from '../lexicon/match-terms';
+import { memoise } from '../memoise';
+
+/** Plainer wordings in the same language, by lower-case source wording. The analyser never reads them. */
+interface Paraphrases {
+  /** Replaced only where they are the entire text, as a heading is. */
+  wholeTexts: Record<string, string>;
+  /** Replaced where they start and end at term boundaries. An empty value removes the phrase. */
+  phrases: Record<string, string>;
+}
+
+/** The `text` that replaces the source text from `start` to `end`. */
+interface Replacement {
+  start: number;
+  end: number;
+  text: string;
+}
+
+export interface ParaphrasedText {
+  text: string;
+  /** The terms of `text`. */
+  terms: Term[];
+  replacements: Replacement[];
+}
+
+export const PARAPHRASE_LOADERS: Partial<Record<LanguageCode, () => Paraphrases>> = {
+  en: () => require('../../data/languages/en/paraphrases.json'),
+  fr: () => require('../../data/languages/fr/paraphrases.json'),
+  de: () => require('../../data/languages/de/paraphrases.json'),
+  es: () => require('../../data/languages/es/paraphrases.json'),
+  it: () => require('../../data/languages/it/paraphrases.json'),
+  pt: () => require('../../data/languages/pt/paraphrases.json'),
+  nl: () => require('../../data/languages/nl/paraphrases.json'),
+  pl: () => require('../../data/languages/pl/paraphrases.json'),
+  ru: () => require('../../data/languages/ru/paraphrases.json'),
+  el: () => require('../../data/languages/el/paraphrases.json'),
+  tr: () => require('../../data/languages/tr/paraphrases.json'),
+  ja: () => require('../../data/languages/ja/paraphrases.json'),
+};
+
+const MAX_PHRASE_TERM_COUNT = 5;
+
+const getParaphrases = memoise(
+  (language: LanguageCode): Paraphrases =>
+    PARAPHRASE_LOADERS[language]?.() ?? { wholeTexts: {}, phrases: {} },
+);
+
+/** Matching whole terms keeps "our" in "ask our staff", which is one term. The longest phrase wins. */
+function findReplacements(text: string, terms: readonly Term[], language: LanguageCode): Replacement[] {
+  const { wholeTexts, phrases } = getParaphrases(language);
+  const wholeText = getOwnValue(wholeTexts, text.toLowerCase());
+  if (wholeText) return [{ start: 0, end: text.length, text: wholeText }];
+
+  const replacements: Replacement[] = [];
+  let replacedEnd = 0;
+  terms.forEach(({ start }, index) => {
+    if (start < replacedEnd) return;
+    for (const { end } of terms.slice(index, index + MAX_PHRASE_TERM_COUNT).reverse()) {
+      const paraphrase = getOwnValue(phrases, text.slice(start, end).toLowerCase());
+      if (paraphrase === undefined) continue;
+      replacements.push({ start, end, text: paraphrase });
+      replacedEnd = end;
+      return;
+    }
+  });
+  return replacements;
+}
+
+/** Replaces idioms with wordings that translate by their parts, and removes words such as "our". */
+export function paraphraseText(sourceText: string, language: LanguageCode): ParaphrasedText {
+  const sourceTerms = matchTerms(sourceText, language);
+  const replacements = findReplacements(sourceText, sourceTerms, language);
+  if (replacements.length === 0) return { text: sourceText, terms: sourceTerms, replacements };
+
+  let text = '';
+  let sourceOffset = 0;
+  for (const replacement of replacements) {
+    text += sourceText.slice(sourceOffset, replacement.start) + replacement.text;
+    sourceOffset = replacement.end;
+  }
+  text += sourceText.slice(sourceOffset);
+  return { text, terms: matchTerms(text, language), replacements };
+}
+
+/** Maps a range of the paraphrased text to the source text. A part of a replacement maps to all that it replaced. */
+export function getSourceRange(
+  start: number,
+  end: number,
+  { replacements }: ParaphrasedText,
+): [number, number] {
+  const range: [number, number] = [start, end];
+  let shift = 0;
+  for (const replacement of replacements) {
+    const textStart = replacement.start + shift;
+    const textEnd = textStart + replacement.text.length;
+    if (end <= textStart) break;
+    shift = textEnd - replacement.end;
+    if (start >= textStart) range[0] = start < textEnd ? replacement.start : start - shift;
+    range[1] = Math.max(end - shift, replacement.end);
+  }
+  return range;
+}
