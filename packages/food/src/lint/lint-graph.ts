@@ -15,29 +15,14 @@ export function listSchemaProblems(fileName: string, schema: z.ZodType, content:
   return error ? [`${fileName}: ${z.prettifyError(error)}`] : [];
 }
 
+// prettier-ignore
+const REFERENCE_FIELDS = [
+  'is', 'always', 'often', 'sources', 'removable', 'substitutes', 'covers', 'freeFrom', 'translateAs',
+] as const;
+
 function listReferenceProblems(foodId: string, entry: FoodEntry): string[] {
-  const {
-    is,
-    always,
-    often,
-    sources,
-    removable,
-    substitutes,
-    freeFrom,
-    translateAs,
-    unverified = [],
-  } = entry;
-  const referencedIds = [
-    is,
-    always,
-    often,
-    sources,
-    removable,
-    substitutes,
-    covers,
-    freeFrom,
-    translateAs,
-  ].flatMap((ids) => ids ?? []);
+  const { unverified = [] } = entry;
+  const referencedIds = REFERENCE_FIELDS.flatMap((field) => entry[field] ?? []);
   return [
     ...(findFoodEntry(foodId) === entry ? [] : [`${foodId}: id is defined in two files`]),
     ...referencedIds.filter((id) => !findFoodEntry(id)).map((id) => `${foodId}: unknown id "${id}"`),
