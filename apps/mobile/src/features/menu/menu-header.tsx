@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguageName } from '../../i18n/language-options';
@@ -30,7 +30,7 @@ interface MenuHeaderProps {
   onChangeViewOptions: (changes: Partial<ViewOptions>) => void;
 }
 
-export function MenuHeader({
+export const MenuHeader = memo(function MenuHeader({
   menu,
   revalidation,
   context,
@@ -119,6 +119,6 @@ export function MenuHeader({
       </Column>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.page, paddingTop: SPACING.xs } });

@@ -94,10 +94,10 @@ export function MenuList({
     [context, openDish, viewOptions.isOriginalShown],
   );
 
-  function changeViewOptions(changes: Partial<ViewOptions>): void {
+  const changeViewOptions = useCallback((changes: Partial<ViewOptions>) => {
     setIsScrollAnchored(false);
     setViewOptions((current) => ({ ...current, ...changes }));
-  }
+  }, []);
 
   function scrollToRow(index: number): void {
     setIsScrollAnchored(true);
