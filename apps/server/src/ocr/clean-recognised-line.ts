@@ -12,10 +12,10 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\u0e4d\u0e32/g, '\u0e33'],
   // The Hindi model emits a comma for the first dot of a leader.
   [/(?<=\p{Script=Devanagari}) ,$/u, ''],
-  // Currency signs, as the Japanese, Chinese, Vietnamese and Greek models misread them.
+  // Misread currency signs.
   [/\\|^[Y半羊](?= ?[\d.,]+$)/g, '¥'],
   [/(?<=\d\.000 ?)d$/, '₫'],
-  [/(?<=\d[.,]\d\d ?)ε$/, '€'],
+  [/(?<=\d[.,]\d\d ?)ε$|^C(?=\d+[.,]\d\d$)/, '€'],
 ];
 
 /** Corrects the systematic errors of Tesseract's models. */

@@ -9,7 +9,7 @@ import { createAccessFixture, PROFILE_MARKER } from '../access/access-fixture';
 import { listCards, stampCard } from '../loyalty/loyalty-requests';
 import { buildProfile } from '../profile/profile-requests';
 import { isTokenAccepted, requestResetPath, signIn } from './account-requests';
-import { dumpDatabase, findRowsContaining } from './dump-database';
+import { dumpDatabaseWithoutCounters, findRowsContaining } from './dump-database';
 
 let server;
 beforeAll(async () => {
@@ -35,7 +35,7 @@ function deleteAccount({ token }) {
 }
 
 async function dumpTables(pattern) {
-  return (await dumpDatabase(server)).filter((line) => pattern.test(line)).sort();
+  return (await dumpDatabaseWithoutCounters(server)).filter((line) => pattern.test(line)).sort();
 }
 
 describe('PATCH /me', () => {

@@ -1,5 +1,5 @@
 /** Every row of every table, the job queue's included, as `<schema>.<table> <row as JSON>`. */
-export async function dumpDatabase(server): Promise<string[]> {
+async function dumpDatabase(server): Promise<string[]> {
   const pool = server.context.database.$client;
   const { rows: tables } = await pool.query(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
@@ -11,6 +11,11 @@ export async function dumpDatabase(server): Promise<string[]> {
     lines.push(...rows.map(({ json }) => `${name} ${json}`));
   }
   return lines;
+}
+
+/** Omits the rate limit counters, which every signed-in request changes. */
+export async function dumpDatabaseWithoutCounters(server) {
+  return (await dumpDatabase(server)).filter((line) => !line.startsWith('public.rate_limit_counters '));
 }
 
 export async function findRowsContaining(server, texts: string[]) {

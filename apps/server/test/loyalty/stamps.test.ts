@@ -14,7 +14,7 @@ import { startTestServer } from '../../../../dev/server/test-server';
 import { stampEvents } from '../../src/loyalty/schema';
 import { restaurants } from '../../src/restaurants/schema';
 import { createAccessFixture } from '../access/access-fixture';
-import { dumpDatabase, findRowsContaining } from '../accounts/dump-database';
+import { dumpDatabaseWithoutCounters, findRowsContaining } from '../accounts/dump-database';
 import { issueCode, listCards, postAsStaff, stampCard } from './loyalty-requests';
 
 let server;
@@ -126,9 +126,9 @@ describe('POST /stamps/lookup', () => {
     expect(body.visits).toMatchObject([{ delta: 2, createdAt: body.lastVisitAt }, { delta: 1 }]);
   });
 
-  it('writes nothing', async () => {
+  it('writes nothing but rate limit counters', async () => {
     const dumpOwnTables = async () =>
-      (await dumpDatabase(server)).filter((line) => line.startsWith('public.'));
+      (await dumpDatabaseWithoutCounters(server)).filter((line) => line.startsWith('public.'));
     const rowsBefore = await dumpOwnTables();
     await postAtTill('/stamps/lookup', { token });
     expect(await dumpOwnTables()).toEqual(rowsBefore);
