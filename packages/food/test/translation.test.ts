@@ -50,6 +50,8 @@ describe('descriptions', () => {
     ['en', 'de', 'Salted caramel cheesecake', 'Käsekuchen mit gesalzenem Karamell'],
     ['en', 'de', 'Grilled chicken salad', 'Salat mit gegrilltem Hähnchen'],
     ['en', 'de', 'Honey glazed ham', 'Glasierter Schinken mit Honig'],
+    ['en', 'ja', 'Honey glazed ham, rice and peas', 'ハムのグラッセ、はちみつ添え、ライスとグリーンピース'],
+    ['de', 'ja', 'Reibekuchen', 'じゃがいものパンケーキ'],
     ['en', 'de', '28 day aged ribeye', '28 Tage gereiftes Entrecôte'],
     ['en', 'de', 'Tenderstem broccoli', 'Brokkoli'],
     ['ja', 'en', 'ホタテのバター焼き', 'Grilled scallops with butter'],

@@ -9,7 +9,7 @@ import type { NounModifier, NounPhrase, Word } from './syntax-tree';
 // prettier-ignore
 const ASSEMBLED_KIND_IDS = [
   'salad', 'soup', 'sandwich', 'wrap', 'burger', 'taco', 'sauce', 'puree', 'risotto', 'pizza', 'pasta', 'pie',
-  'tart', 'dessert',
+  'tart', 'dessert', 'pate',
 ];
 
 // prettier-ignore

@@ -18,6 +18,8 @@ function parseEnglishName(foodId: string, language: LanguageCode): NounPhrase | 
     from: 'en',
     to: language,
   });
+  // A single word is a synonym of something more general: "oolong" would become "tea".
+  if (words.length < 2) return undefined;
   if (unnamedDishes.length > 0 || words.some(({ role }) => role === 'unknown')) return undefined;
   const [clause, ...otherClauses] = parseClauses(words, 'en');
   if (!clause?.complements.every(({ connective }) => CONNECTIVES.includes(connective))) return undefined;

@@ -21,6 +21,7 @@ function removeRedundantWords(words: readonly Word[]): Word[] {
 
 /** In "egg- and dairy-free" the egg has no marker of its own, and would be translated as an ingredient. */
 function restoreSharedNegations(words: readonly Word[]): Word[] {
+  if (!words.some(({ isNegated }) => isNegated)) return [...words];
   return words.flatMap((word, index): Word[] => {
     const previousWord = words[index - 1];
     const continuesList =

@@ -1,4 +1,3 @@
-import { getOwnValue } from '../data/get-own-value';
 import type { LanguageCode } from '../languages';
 import { matchTerms, type Term } from '../lexicon/match-terms';
 import { memoise } from '../memoise';
@@ -42,15 +41,15 @@ export const PARAPHRASE_LOADERS: Partial<Record<LanguageCode, () => Paraphrases>
 
 const MAX_PHRASE_TERM_COUNT = 5;
 
-const getParaphrases = memoise(
-  (language: LanguageCode): Paraphrases =>
-    PARAPHRASE_LOADERS[language]?.() ?? { wholeTexts: {}, phrases: {} },
-);
+const getParaphrases = memoise((language: LanguageCode): Record<keyof Paraphrases, Map<string, string>> => {
+  const { wholeTexts = {}, phrases = {} } = PARAPHRASE_LOADERS[language]?.() ?? {};
+  return { wholeTexts: new Map(Object.entries(wholeTexts)), phrases: new Map(Object.entries(phrases)) };
+});
 
 /** Matching whole terms keeps "our" in "ask our staff", which is one term. The longest phrase wins. */
 function findReplacements(text: string, terms: readonly Term[], language: LanguageCode): Replacement[] {
   const { wholeTexts, phrases } = getParaphrases(language);
-  const wholeText = getOwnValue(wholeTexts, text.toLowerCase());
+  const wholeText = wholeTexts.get(text.toLowerCase());
   if (wholeText) return [{ start: 0, end: text.length, text: wholeText }];
 
   const replacements: Replacement[] = [];
@@ -58,7 +57,7 @@ function findReplacements(text: string, terms: readonly Term[], language: Langua
   terms.forEach(({ start }, index) => {
     if (start < replacedEnd) return;
     for (const { end } of terms.slice(index, index + MAX_PHRASE_TERM_COUNT).reverse()) {
-      const paraphrase = getOwnValue(phrases, text.slice(start, end).toLowerCase());
+      const paraphrase = phrases.get(text.slice(start, end).toLowerCase());
       if (paraphrase === undefined) continue;
       replacements.push({ start, end, text: paraphrase });
       replacedEnd = end;

@@ -128,9 +128,11 @@ class ClauseParser {
         this.index++;
         nounPhrase = attachModifier(this.parseRun(), createModifier('of', nounPhrase));
       } else if (marker === 'of' || (marker === 'flavoured' && depth === 0)) {
+        // A marker without text is implied by a compound ("maple glazed"), which names one food and no list.
+        const startsList = isDishName && this.peekWord()?.text !== '';
         this.index++;
         const modifier = createModifier(marker, this.parseNounPhrase(false, depth + 1));
-        if (isDishName && (marker === 'flavoured' || !isPart(nounPhrase.nouns[0])))
+        if (startsList && (marker === 'flavoured' || !isPart(nounPhrase.nouns[0])))
           this.extendModifierList(modifier);
         raiseAdjectives(nounPhrase, modifier, this.language);
         nounPhrase = attachModifier(nounPhrase, modifier);

@@ -47,6 +47,7 @@ function isRedundant(word: Word, nextWord: Word | undefined, grammar: Grammar): 
 /** Adds the connective that menus omit in "filet de bœuf sauce au poivre" and "eine Kugel Vanilleeis". */
 function insertImpliedMarkers(words: readonly Word[], language: LanguageCode): Word[] {
   const grammar = getGrammar(language);
+  if (!grammar.joinsCompounds && grammar.modifierPosition === 'before') return [...words];
   return words.flatMap((word, index) => {
     const previousWord = words[index - 1];
     if (!previousWord?.foodId || !isContentWord(word) || previousWord.end === word.start) return [word];

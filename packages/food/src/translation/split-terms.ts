@@ -104,7 +104,9 @@ export function describesDish(subterms: readonly Term[], { foodId, role }: Word)
     (hasCommonId(getIdentityIds(foodId), ['soup', 'fritter']) ||
       (isKindOf(foodId, 'dish') &&
         subtractIds(dishAllergens, partIds.flatMap(getCertainAllergens)).length > 0));
-  return !addsFood && !hidesRecipe;
+  // "Reibekuchen" is no cake, which its English name shows.
+  const namesOtherDish = Boolean(englishName) && foodPartIds.some((id) => isKindOf(id, 'dessert'));
+  return !addsFood && !hidesRecipe && !namesOtherDish;
 }
 
 /** The food whose name would stand for the sense, if that name can be less specific than the source text. */

@@ -59,31 +59,41 @@ function isVarietyName(text: string, { foodId, isSynonym }: FoodSense): boolean 
   return loanSense?.isSynonym === true && isVarietyKind(loanSense.foodId);
 }
 
+/** Sets every field, because words with one object shape are several times faster to copy and read. */
+function createWord(role: Word['role'], text: string, { start, end, marker }: Term, sense?: FoodSense): Word {
+  return {
+    role,
+    text,
+    start,
+    end,
+    marker: role === 'marker' ? marker : undefined,
+    foodId: sense?.foodId,
+    isModifier: sense?.isModifier,
+    isVariety: sense && isVarietyName(text, sense),
+    isPlural: undefined,
+    isNegated: false,
+  };
+}
+
 function tagTerm(term: Term, neighbour: Term | undefined, text: string, language: LanguageCode): Word {
-  const { type, start, end, marker } = term;
-  const word = { text: text.slice(start, end), start, end };
-  if (type === 'number' || type === 'percentage' || /^[eеε][\s-]*\d{3}/i.test(word.text))
-    return { ...word, role: 'number' };
-  if ((type !== 'known' && type !== 'unknown') || /^[.…]/.test(word.text))
-    return { ...word, role: 'punctuation' };
+  const { type, marker } = term;
+  const termText = text.slice(term.start, term.end);
+  if (type === 'number' || type === 'percentage' || /^[eеε][\s-]*\d{3}/i.test(termText))
+    return createWord('number', termText, term);
+  if ((type !== 'known' && type !== 'unknown') || /^[.…]/.test(termText))
+    return createWord('punctuation', termText, term);
   const sense = selectSense(term, neighbour);
   // A suggestion marker that is also a menu word ("optional") has an exact translation as that word.
-  if (marker && !(sense && marker.startsWith('suggestion'))) return { ...word, role: 'marker', marker };
-  if (!sense) return { ...word, role: 'unknown' };
-  const { foodId, isModifier } = sense;
-  const isVariety = isVarietyName(word.text, sense);
-  return {
-    ...word,
-    role: getRole(sense),
-    foodId,
-    isModifier,
-    isVariety,
-    isPlural: determinePlural(sense, language),
-  };
+  if (marker && !(sense && marker.startsWith('suggestion'))) return createWord('marker', termText, term);
+  if (!sense) return createWord('unknown', termText, term);
+  const word = createWord(getRole(sense), termText, term, sense);
+  word.isPlural = determinePlural(sense, language);
+  return word;
 }
 
 /** A compound with an unknown part stays whole, because a partial translation would be a guess. */
 function mergeUnknownCompounds(words: readonly Word[], text: string): Word[] {
+  if (words.every(({ role }) => role !== 'unknown')) return [...words];
   const compounds: Word[][] = [];
   for (const word of words) {
     const isJoined = /^\p{L}{2}$/u.test(text.slice(Math.max(0, word.start - 1), word.start + 1));

@@ -42,13 +42,12 @@ function keepsAllergens(fragments: readonly Fragment[], language: LanguageCode):
   if (foodIds.filter((foodId) => !isMenuWord(foodId)).length < 2) return true;
   const serialiseAllergens = (ids: readonly string[]): string =>
     removeDuplicates(ids.flatMap(getCertainAllergens)).sort().join();
+  const joinedAllergens = serialiseAllergens(listFoodIds(joinFragments(translatedFragments), language));
+  if (joinedAllergens === serialiseAllergens(foodIds)) return true;
   const separateIds = translatedFragments.flatMap(({ word, text }) =>
     word ? listFoodIds(text, language) : [],
   );
-  const joinedAllergens = serialiseAllergens(listFoodIds(joinFragments(translatedFragments), language));
-  return (
-    joinedAllergens === serialiseAllergens(foodIds) || joinedAllergens === serialiseAllergens(separateIds)
-  );
+  return joinedAllergens === serialiseAllergens(separateIds);
 }
 
 function locateWords(
