@@ -1,5 +1,5 @@
 /** Caches `computeValue` by key. The cache is cleared when it reaches `maxEntryCount` entries. */
-export function memoise<Key, Value>(
+export function memoiseByKey<Key, Value>(
   computeValue: (key: Key) => Value,
   maxEntryCount = Infinity,
 ): (key: Key) => Value {

@@ -8,4 +8,4 @@ export { matchTerms, type Term } from './lexicon/match-terms';
 export { lintCoreGraph } from './lint/lint-graph';
 export { lintLanguage } from './lint/lint-language';
 export { listMatchedNames } from './lint/lint-names';
-export { memoise } from './memoise';
+export { memoiseByKey } from './memoise';

@@ -1,7 +1,7 @@
 import { getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isKindOf } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { hasSense, isClaimTerm } from './clause-terms';
 import { hasFood, type Phrase } from './parse-phrases';
 
@@ -14,7 +14,7 @@ const MIN_BREAKDOWN_LENGTH = 3;
 /** A list in brackets of this length is full even without a minor ingredient. */
 const MIN_LONG_BREAKDOWN_LENGTH = 7;
 
-const isMinorIngredient = memoise((foodId: string): boolean =>
+const isMinorIngredient = memoiseByKey((foodId: string): boolean =>
   hasCommonId(getIdentityIds(foodId), MINOR_INGREDIENT_IDS),
 );
 

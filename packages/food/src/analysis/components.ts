@@ -3,7 +3,7 @@ import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { foldPhrase } from '../lexicon/fold-text';
 import { matchTerms, type Term } from '../lexicon/match-terms';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import type { Component, DishText } from './dish-input';
 
 const MAX_CACHED_NAME_COUNT = 5000;
@@ -11,7 +11,7 @@ const MIN_STEM_LENGTH = 4;
 const MAX_ENDING_LENGTH = 2;
 
 /** Each word of the name without its last letters, so that "potatoes" is found in "potato". */
-const listNameStems = memoise(
+const listNameStems = memoiseByKey(
   (name: string): string[] =>
     (foldPhrase(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
       word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH)),

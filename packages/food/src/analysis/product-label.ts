@@ -4,7 +4,7 @@ import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
 import { getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { isAllergenCode } from '../restrictions';
 import { hasPercentage, listBracketFoodIds } from './breakdown';
 import type { Phrase } from './parse-phrases';
@@ -28,7 +28,7 @@ export function hasProductLabel(phrase: Phrase): boolean {
 }
 
 /** A class name ("flavouring", "starch", "extract") or a single ingredient, as opposed to a recipe ("stock"). */
-const isLabelTerm = memoise((foodId: string): boolean => {
+const isLabelTerm = memoiseByKey((foodId: string): boolean => {
   if (isMenuWord(foodId) || isKindOf(foodId, 'additive') || foodId === 'spice' || foodId === 'spice_mix')
     return true;
   const { sources, always } = getFoodEntry(foodId);

@@ -7,7 +7,7 @@ import {
 } from '../graph/composition';
 import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import { removeDuplicates } from '../graph/id-lists';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
 import { hasMinorIngredient } from './breakdown';
 import type { FoodMention } from './mention';
@@ -59,7 +59,7 @@ function isCertainInList(foodId: string, listedFoods: readonly FoodMention[]): b
 }
 
 /** "Seafood" spans several allergens, so one listed species does not account for it. */
-const isAllergenGroup = memoise((foodId: string): boolean =>
+const isAllergenGroup = memoiseByKey((foodId: string): boolean =>
   (getComposition(foodId).often ?? []).some((id) => isAllergenCode(id) && isKindOf(id, foodId)),
 );
 

@@ -10,29 +10,29 @@ import {
 } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { TRACKED_FOOD_IDS } from '../restrictions';
 import type { Claim } from './claims';
 
 /** The food without its recipe, for when the text states what it is made of. */
-export const getIdentityComposition = memoise((foodId: string): Composition => ({
+export const getIdentityComposition = memoiseByKey((foodId: string): Composition => ({
   is: getIdentityIds(foodId),
 }));
 
 /** The food with only what it contains by definition. */
-export const getCertainComposition = memoise((foodId: string): Composition => {
+export const getCertainComposition = memoiseByKey((foodId: string): Composition => {
   const { is, always } = getComposition(foodId);
   return createComposition({ is, always });
 });
 
 /** Everything certain in the food, as merely possible. */
-export const getPossibleComposition = memoise((foodId: string): Composition => {
+export const getPossibleComposition = memoiseByKey((foodId: string): Composition => {
   const { is = [], always = [], often = [] } = getComposition(foodId);
   return createComposition({ often: [...is.filter((id) => !isMenuWord(id)), ...always, ...often] });
 });
 
 /** A named source replaces a product's raw material ("rice flour"), but not a whole recipe ("chickpea pasta"). */
-export const getSourcedComposition = memoise((foodId: string): Composition => {
+export const getSourcedComposition = memoiseByKey((foodId: string): Composition => {
   const { is, always, often = [], unverified = [], isComposite } = getComposition(foodId);
   if (!isComposite || getCertainAllergens(foodId).length === 0) return getIdentityComposition(foodId);
   const openIds = [...(always ?? []), ...often, ...unverified];

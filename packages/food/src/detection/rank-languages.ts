@@ -2,7 +2,7 @@ import { LANGUAGE_CODES, type LanguageCode } from '../languages';
 import { foldText } from '../lexicon/fold-text';
 import { getNameEntries } from '../lexicon/food-names';
 import { getGrammar } from '../lexicon/load-dictionary';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 
 export interface LanguageScore {
   language: LanguageCode;
@@ -52,7 +52,7 @@ function listFeatures(foldedText: string): string[] {
 }
 
 /** Lighter than the language's dictionary, because every candidate language needs one. */
-const getVocabulary = memoise((language: LanguageCode) => {
+const getVocabulary = memoiseByKey((language: LanguageCode) => {
   const {
     and = [],
     or = [],

@@ -1,4 +1,4 @@
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
 import { collectReachableIds, getFoodEntry, getIdentityIds, isKindOf } from './food-graph';
 import { removeDuplicates, subtractIds } from './id-lists';
@@ -24,25 +24,25 @@ export function expandIdentities(foodIds: readonly string[]): string[] {
 }
 
 /** The direct `always` targets of the food and of its ancestors. */
-export const listDefiningIds = memoise((foodId: string): readonly string[] =>
+export const listDefiningIds = memoiseByKey((foodId: string): readonly string[] =>
   removeDuplicates(getIdentityIds(foodId).flatMap((id) => getFoodEntry(id).always ?? [])),
 );
 
 /** `foodId` and everything that it always contains, without ancestors. */
-export const listConstituentIds = memoise((foodId: string): readonly string[] =>
+export const listConstituentIds = memoiseByKey((foodId: string): readonly string[] =>
   collectReachableIds([foodId], listDefiningIds),
 );
 
-export const getCertainIds = memoise((foodId: string): readonly string[] =>
+export const getCertainIds = memoiseByKey((foodId: string): readonly string[] =>
   expandIdentities(listConstituentIds(foodId)),
 );
 
-export const getCertainAllergens = memoise((foodId: string): readonly string[] =>
+export const getCertainAllergens = memoiseByKey((foodId: string): readonly string[] =>
   getCertainIds(foodId).filter(isAllergenCode),
 );
 
 /** `foodId` and the ancestors whose `often` and `unverified` ids it inherits. */
-const listRecipeIds = memoise((foodId: string): readonly string[] =>
+const listRecipeIds = memoiseByKey((foodId: string): readonly string[] =>
   collectReachableIds([foodId], (id) => {
     const entry = getFoodEntry(id);
     return entry.isSimple || entry.unverified ? [] : (entry.is ?? []);
@@ -55,12 +55,12 @@ function listOftenTargets(foodIds: readonly string[]): string[] {
 }
 
 /** Everything that the food often contains, without ancestors. */
-export const listOftenConstituentIds = memoise((foodId: string): readonly string[] =>
+export const listOftenConstituentIds = memoiseByKey((foodId: string): readonly string[] =>
   listOftenTargets(listConstituentIds(foodId)),
 );
 
 /** The tracked foods that one constituent leaves open: its own list, and its tracked kinds. */
-const listUnverifiedIds = memoise((foodId: string): readonly string[] => {
+const listUnverifiedIds = memoiseByKey((foodId: string): readonly string[] => {
   const statedIds = listRecipeIds(foodId).flatMap((id) => getFoodEntry(id).unverified ?? []);
   if (statedIds.includes('all')) return TRACKED_FOOD_IDS;
   // A recipe lists `animal_product` for honey or rennet, not as a general word for meat, milk and fish.
@@ -90,7 +90,7 @@ export function createComposition(fields: Composition): Composition {
   };
 }
 
-export const getComposition = memoise((foodId: string): Composition => {
+export const getComposition = memoiseByKey((foodId: string): Composition => {
   const certainIds = getCertainIds(foodId);
   const oftenConstituentIds = listOftenConstituentIds(foodId);
   const often = subtractIds(expandIdentities(oftenConstituentIds), certainIds);

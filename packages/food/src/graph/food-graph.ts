@@ -1,6 +1,6 @@
 import { CORE_FOOD_LOADERS, CUISINE_LOADERS } from '../data/data-loaders';
 import type { FoodEntries, FoodEntry } from '../data/data-schemas';
-import { createLazyGetter, memoise } from '../memoise';
+import { createLazyGetter, memoiseByKey } from '../memoise';
 
 function loadEntries(loaders: Record<string, () => FoodEntries>): ReadonlyMap<string, FoodEntry> {
   const entries = new Map<string, FoodEntry>();
@@ -41,7 +41,7 @@ export function collectReachableIds(
 }
 
 /** `foodId` followed by all its ancestors under the `is` relation. */
-export const getIdentityIds = memoise((foodId: string): readonly string[] =>
+export const getIdentityIds = memoiseByKey((foodId: string): readonly string[] =>
   collectReachableIds([foodId], (id) => getFoodEntry(id).is ?? []),
 );
 

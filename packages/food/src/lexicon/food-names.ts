@@ -3,9 +3,9 @@ import type { NameEntry } from '../data/data-schemas';
 import { getOwnValue } from '../data/get-own-value';
 import { findFoodEntry } from '../graph/food-graph';
 import { type LanguageCode, resolveLanguage } from '../languages';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 
-export const getNameEntries = memoise((language: LanguageCode) => NAME_LOADERS[language]());
+export const getNameEntries = memoiseByKey((language: LanguageCode) => NAME_LOADERS[language]());
 
 export function findNameEntry(foodId: string, language: LanguageCode): NameEntry | undefined {
   const entry = getOwnValue(getNameEntries(language), foodId);

@@ -2,7 +2,7 @@ import type { InflectionRule } from '../data/data-schemas';
 import { getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
 import { isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { combineMeanings, type Dictionary, type FoodSense, type Meaning } from './dictionary';
 
 /** A dictionary word of which a word in the text is a form. */
@@ -21,7 +21,7 @@ const MIN_INFLECTED_STOP_WORD_LENGTH = 4;
 const SYLLABIC_SCRIPTS = ['Japanese', 'Han', 'Hangul'];
 
 /** Every suffix of an ending is a key too, so a missing key means that no longer ending can match. */
-const getRulesByEnding = memoise((dictionary: Dictionary): Map<string, InflectionRule[]> => {
+const getRulesByEnding = memoiseByKey((dictionary: Dictionary): Map<string, InflectionRule[]> => {
   const rulesByEnding = new Map<string, InflectionRule[]>();
   for (const rule of dictionary.grammar.inflections) {
     const foldedRule = { ...rule, lemmaEnding: dictionary.foldText(rule.lemmaEnding) };

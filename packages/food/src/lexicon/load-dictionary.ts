@@ -2,14 +2,14 @@ import { GRAMMAR_LOADERS, STOP_WORD_LOADERS } from '../data/data-loaders';
 import type { MarkerId, NameEntry } from '../data/data-schemas';
 import { getCuisineEntries } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { Dictionary, type FoodSense, type Meaning, type NameList } from './dictionary';
 import { getNameEntries } from './food-names';
 
 /** The language whose food names, with every cuisine's international names, match on any menu. */
 export const LOAN_LANGUAGE = 'en';
 
-export const getGrammar = memoise((language: LanguageCode) => GRAMMAR_LOADERS[language]());
+export const getGrammar = memoiseByKey((language: LanguageCode) => GRAMMAR_LOADERS[language]());
 
 function appendNames(list: NameList, names: readonly string[], meaning: Meaning): void {
   names.forEach((name) => {
@@ -64,7 +64,7 @@ function isInternationalMeaning({ foods }: Meaning): boolean {
   return foods[0] !== undefined && !(foods[0].foodId in getNameEntries(LOAN_LANGUAGE));
 }
 
-export const getDictionary = memoise((language: LanguageCode): Dictionary => {
+export const getDictionary = memoiseByKey((language: LanguageCode): Dictionary => {
   const dictionary = new Dictionary(getGrammar(language));
   dictionary.addNames(listNativeNames(language));
   if (language === LOAN_LANGUAGE) dictionary.addNames(listInternationalNames(), isInternationalMeaning);

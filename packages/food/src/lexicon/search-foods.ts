@@ -1,6 +1,6 @@
 import { getCoreEntries, isKindOf, isMenuWord } from '../graph/food-graph';
 import { type LanguageCode, resolveLanguage } from '../languages';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { foldPhrase, removeAccents } from './fold-text';
 import { getNameEntries } from './food-names';
 import { LOAN_LANGUAGE } from './load-dictionary';
@@ -25,7 +25,7 @@ function createSearchKey(text: string): string {
   );
 }
 
-const getSearchEntries = memoise((language: LanguageCode): SearchEntry[] =>
+const getSearchEntries = memoiseByKey((language: LanguageCode): SearchEntry[] =>
   Object.entries(getNameEntries(language))
     .filter(([foodId, entry]) => getCoreEntries().has(foodId) && !entry.isOutputOnly)
     .filter(([foodId]) => !isMenuWord(foodId) && !isKindOf(foodId, 'dish'))

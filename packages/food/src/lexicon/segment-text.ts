@@ -1,4 +1,4 @@
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import type { Dictionary } from './dictionary';
 import type { PhraseState } from './find-phrase';
 import type { Lemma } from './lemmatise-word';
@@ -47,8 +47,8 @@ function createSegmentPart(
   return { end, meaning, isUncertain, nativeSteps, loanSteps, canStartPhrase, initialState: undefined };
 }
 
-const getWordResolver = memoise((dictionary: Dictionary) =>
-  memoise((tokenText: string): SegmentPart[] => {
+const getWordResolver = memoiseByKey((dictionary: Dictionary) =>
+  memoiseByKey((tokenText: string): SegmentPart[] => {
     const word = dictionary.createTokenKey(tokenText);
     const wholeWord = lookUpWord(word, dictionary);
     return resolveWord(word, wholeWord, dictionary).map((part, index, parts) => {
@@ -65,8 +65,8 @@ const getWordResolver = memoise((dictionary: Dictionary) =>
 );
 
 /** Numbers and punctuation match literally inside phrases such as "4 formaggi" and "St. Jacques". */
-const getLiteralResolver = memoise((dictionary: Dictionary) =>
-  memoise((tokenText: string): SegmentPart => {
+const getLiteralResolver = memoiseByKey((dictionary: Dictionary) =>
+  memoiseByKey((tokenText: string): SegmentPart => {
     const steps = createSteps([{ key: tokenText.toLowerCase() }], 1);
     return createSegmentPart(createUnknownPart(0, tokenText.length), steps, steps, dictionary);
   }, MAX_CACHED_WORD_COUNT),

@@ -1,5 +1,5 @@
 import { getCertainAllergens } from '../graph/composition';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import type { Dictionary, Meaning } from './dictionary';
 import { canEndInflectedForm, type Lemma, listLemmaCandidates, mergeMeanings } from './lemmatise-word';
 import { selectLoanMeaning, type WordLookup } from './look-up-word';
@@ -31,7 +31,7 @@ const UNKNOWN_CHARACTER_COST = 250;
 
 const COMBINING_MARK_PATTERN = /\p{M}/u;
 
-const getCompoundRules = memoise(({ grammar, foldText }: Dictionary) => ({
+const getCompoundRules = memoiseByKey(({ grammar, foldText }: Dictionary) => ({
   linkers: (grammar.linkers ?? []).map(foldText),
   shortParts: (grammar.shortCompoundParts ?? []).map(foldText),
 }));

@@ -1,6 +1,6 @@
 import { getFoodEntry } from '../graph/food-graph';
 import { findNameEntry } from '../lexicon/food-names';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import type { LanguageCode } from '../languages';
 import { createModifier, createNounPhrase } from './build-noun-phrase';
 import { paraphraseText } from './paraphrase-text';
@@ -42,8 +42,8 @@ function parseEnglishName(foodId: string, language: LanguageCode): NounPhrase | 
   return { quantity, nouns, adjectives, modifiers: [...modifiers, ...accompaniments] };
 }
 
-const getParser = memoise((language: LanguageCode) =>
-  memoise((foodId: string) => parseEnglishName(foodId, language) ?? null),
+const getParser = memoiseByKey((language: LanguageCode) =>
+  memoiseByKey((foodId: string) => parseEnglishName(foodId, language) ?? null),
 );
 
 function mapConjuncts(

@@ -1,5 +1,5 @@
 import type { Grammar } from '../data/data-schemas';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { compilePattern } from './inflect-name';
 import type { Word } from './syntax-tree';
 
@@ -17,7 +17,7 @@ export interface Template {
   cases: Partial<Record<SlotName, string>>;
 }
 
-export const parseTemplate = memoise((source: string): Template => {
+export const parseTemplate = memoiseByKey((source: string): Template => {
   const cases: Template['cases'] = {};
   const parts = source
     .split(/(\{[^}]*\})/)

@@ -1,6 +1,6 @@
 import type { FormRules, Grammar, NameEntry } from '../data/data-schemas';
 import { getOwnValue } from '../data/get-own-value';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 
 /** The grammatical features that select a form. An undefined `grammaticalCase` is the dictionary case. */
 export interface Features {
@@ -9,7 +9,7 @@ export interface Features {
   isPlural: boolean;
 }
 
-export const compilePattern = memoise((pattern: string): RegExp => new RegExp(pattern));
+export const compilePattern = memoiseByKey((pattern: string): RegExp => new RegExp(pattern));
 
 /** Form keys are `prefix.gender.plural`; the key with the gender takes precedence over the one without. */
 export function listFormKeys(prefix: string | undefined, { gender, isPlural }: Features): string[] {

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '../languages';
 import { matchTerms, type Term } from '../lexicon/match-terms';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 
 /** Plainer wordings in the same language, by lower-case source wording. The analyser never reads them. */
 interface Paraphrases {
@@ -41,10 +41,12 @@ export const PARAPHRASE_LOADERS: Partial<Record<LanguageCode, () => Paraphrases>
 
 const MAX_PHRASE_TERM_COUNT = 5;
 
-const getParaphrases = memoise((language: LanguageCode): Record<keyof Paraphrases, Map<string, string>> => {
-  const { wholeTexts = {}, phrases = {} } = PARAPHRASE_LOADERS[language]?.() ?? {};
-  return { wholeTexts: new Map(Object.entries(wholeTexts)), phrases: new Map(Object.entries(phrases)) };
-});
+const getParaphrases = memoiseByKey(
+  (language: LanguageCode): Record<keyof Paraphrases, Map<string, string>> => {
+    const { wholeTexts = {}, phrases = {} } = PARAPHRASE_LOADERS[language]?.() ?? {};
+    return { wholeTexts: new Map(Object.entries(wholeTexts)), phrases: new Map(Object.entries(phrases)) };
+  },
+);
 
 /** Matching whole terms keeps "our" in "ask our staff", which is one term. The longest phrase wins. */
 function findReplacements(text: string, terms: readonly Term[], language: LanguageCode): Replacement[] {

@@ -2,7 +2,7 @@ import type { Evidence } from '../facts/dish-facts';
 import { getCertainAllergens, getCertainIds, getComposition, listConstituentIds } from '../graph/composition';
 import { getIdentityIds } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
-import { memoise } from '../memoise';
+import { memoiseByKey } from '../memoise';
 import { TRACKED_FOOD_IDS } from '../restrictions';
 import type { Certainty, ReasonCode } from './reason';
 
@@ -23,7 +23,7 @@ export interface FoodQuery {
   coveringIds: readonly string[];
 }
 
-export const getFoodQuery = memoise((foodId: string): FoodQuery => {
+export const getFoodQuery = memoiseByKey((foodId: string): FoodQuery => {
   const isTracked = TRACKED_FOOD_IDS.includes(foodId);
   const relatedIds = getComposition(foodId).isComposite ? getIdentityIds(foodId) : getCertainIds(foodId);
   return {

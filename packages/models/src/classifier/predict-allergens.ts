@@ -1,5 +1,5 @@
 import { ALLERGEN_CODES, type LanguageCode, type WordPrediction } from '@menu/food';
-import { memoise } from '@menu/food/src/tooling';
+import { memoiseByKey } from '@menu/food/src/tooling';
 import { type ClassifierFile, parseClassifier } from './classifier-file';
 import { computeLogits } from './linear-model';
 import { type Classifier, WEIGHT_SCALE } from './train-classifier';
@@ -18,7 +18,7 @@ export function loadClassifierFile(language: LanguageCode): ClassifierFile {
   return require(`../../classifiers/${language}.json`) as ClassifierFile;
 }
 
-export const getClassifier = memoise((language: LanguageCode): Classifier =>
+export const getClassifier = memoiseByKey((language: LanguageCode): Classifier =>
   parseClassifier(loadClassifierFile(language)),
 );
 
