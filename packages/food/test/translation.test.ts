@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { LANGUAGE_CODES, type LanguageCode, matchTerms, translateText } from '../src';
-import { PARAPHRASE_LOADERS } from '../src/translation/paraphrase-text';
+import { PARAPHRASE_LOADERS } from '../src/data/data-loaders';
 import { PROPERTY_OPTIONS } from './arbitraries';
 import { summariseDish } from './dish-builders';
 

@@ -1,7 +1,7 @@
 // A require call with a literal path is the one form that Metro bundles and evaluates synchronously on first
 // use. The lexicon linter validates each file against the schema of its declared type.
 import type { LanguageCode } from '../languages';
-import type { CardSentences, FoodEntries, Grammar, NameEntries } from './data-schemas';
+import type { CardSentences, FoodEntries, Grammar, NameEntries, Paraphrases } from './data-schemas';
 
 export const CORE_FOOD_LOADERS: Record<string, () => FoodEntries> = {
   categories: () => require('../../data/foods/categories.json'),
@@ -179,4 +179,19 @@ export const CARD_LOADERS: Record<LanguageCode, () => CardSentences> = {
   ar: () => require('../../data/languages/ar/card.json'),
   he: () => require('../../data/languages/he/card.json'),
   hi: () => require('../../data/languages/hi/card.json'),
+};
+
+export const PARAPHRASE_LOADERS: Partial<Record<LanguageCode, () => Paraphrases>> = {
+  en: () => require('../../data/languages/en/paraphrases.json'),
+  fr: () => require('../../data/languages/fr/paraphrases.json'),
+  de: () => require('../../data/languages/de/paraphrases.json'),
+  es: () => require('../../data/languages/es/paraphrases.json'),
+  it: () => require('../../data/languages/it/paraphrases.json'),
+  pt: () => require('../../data/languages/pt/paraphrases.json'),
+  nl: () => require('../../data/languages/nl/paraphrases.json'),
+  pl: () => require('../../data/languages/pl/paraphrases.json'),
+  ru: () => require('../../data/languages/ru/paraphrases.json'),
+  el: () => require('../../data/languages/el/paraphrases.json'),
+  tr: () => require('../../data/languages/tr/paraphrases.json'),
+  ja: () => require('../../data/languages/ja/paraphrases.json'),
 };

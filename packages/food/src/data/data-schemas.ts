@@ -150,6 +150,15 @@ export const cardSentencesSchema = z.strictObject({
 
 export const stopWordsSchema = textListSchema;
 
+/** Plainer wordings in the same language, by lower-case source wording. The analyser never reads them. */
+export const paraphrasesSchema = z.strictObject({
+  /** Replaced only where they are the entire text, as a heading is. */
+  wholeTexts: z.record(z.string(), textSchema),
+  /** Replaced where they start and end at term boundaries. An empty value removes the phrase. */
+  phrases: z.record(z.string(), z.string()),
+});
+
+export type Paraphrases = z.infer<typeof paraphrasesSchema>;
 export type FoodEntry = z.infer<typeof foodEntrySchema>;
 export type FoodEntries = z.infer<typeof foodEntriesSchema>;
 export type NameEntry = z.infer<typeof nameEntrySchema>;

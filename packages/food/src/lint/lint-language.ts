@@ -1,10 +1,11 @@
-import { CARD_LOADERS, STOP_WORD_LOADERS } from '../data/data-loaders';
+import { CARD_LOADERS, PARAPHRASE_LOADERS, STOP_WORD_LOADERS } from '../data/data-loaders';
 import {
   cardSentencesSchema,
   type Grammar,
   grammarSchema,
   type MarkerId,
   nameEntriesSchema,
+  paraphrasesSchema,
   stopWordsSchema,
 } from '../data/data-schemas';
 import { findFoodEntry } from '../graph/food-graph';
@@ -77,6 +78,7 @@ export function lintLanguage(language: LanguageCode): string[] {
     ...listSchemaProblems('names.json', nameEntriesSchema, getNameEntries(language)),
     ...listSchemaProblems('grammar.json', grammarSchema, getGrammar(language)),
     ...listSchemaProblems('stop-words.json', stopWordsSchema, STOP_WORD_LOADERS[language]()),
+    ...listSchemaProblems('paraphrases.json', paraphrasesSchema.optional(), PARAPHRASE_LOADERS[language]?.()),
     ...listSchemaProblems('card.json', cardSentencesSchema, CARD_LOADERS[language]()),
   ];
   if (structuralProblems.length > 0) return structuralProblems;

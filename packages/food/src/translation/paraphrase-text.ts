@@ -1,14 +1,8 @@
+import { PARAPHRASE_LOADERS } from '../data/data-loaders';
+import type { Paraphrases } from '../data/data-schemas';
 import type { LanguageCode } from '../languages';
 import { matchTerms, type Term } from '../lexicon/match-terms';
 import { memoiseByKey } from '../memoise';
-
-/** Plainer wordings in the same language, by lower-case source wording. The analyser never reads them. */
-interface Paraphrases {
-  /** Replaced only where they are the entire text, as a heading is. */
-  wholeTexts: Record<string, string>;
-  /** Replaced where they start and end at term boundaries. An empty value removes the phrase. */
-  phrases: Record<string, string>;
-}
 
 /** The `text` that replaces the source text from `start` to `end`. */
 interface Replacement {
@@ -23,21 +17,6 @@ export interface ParaphrasedText {
   terms: Term[];
   replacements: Replacement[];
 }
-
-export const PARAPHRASE_LOADERS: Partial<Record<LanguageCode, () => Paraphrases>> = {
-  en: () => require('../../data/languages/en/paraphrases.json'),
-  fr: () => require('../../data/languages/fr/paraphrases.json'),
-  de: () => require('../../data/languages/de/paraphrases.json'),
-  es: () => require('../../data/languages/es/paraphrases.json'),
-  it: () => require('../../data/languages/it/paraphrases.json'),
-  pt: () => require('../../data/languages/pt/paraphrases.json'),
-  nl: () => require('../../data/languages/nl/paraphrases.json'),
-  pl: () => require('../../data/languages/pl/paraphrases.json'),
-  ru: () => require('../../data/languages/ru/paraphrases.json'),
-  el: () => require('../../data/languages/el/paraphrases.json'),
-  tr: () => require('../../data/languages/tr/paraphrases.json'),
-  ja: () => require('../../data/languages/ja/paraphrases.json'),
-};
 
 const MAX_PHRASE_TERM_COUNT = 5;
 

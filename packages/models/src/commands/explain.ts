@@ -5,10 +5,11 @@ import {
   computeVerdict,
   createAllergyItem,
   type LanguageCode,
+  matchTerms,
   resolveLanguage,
   summariseAllergens,
+  type Term,
 } from '@menu/food';
-import { matchTerms, type Term } from '@menu/food/src/tooling';
 import { predictAllergens } from '../classifier/predict-allergens';
 
 const USAGE =
