@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createI18n } from '../../src/i18n/create-i18n';
 import {
   answerDialog,
   createAllergenItem,
@@ -76,12 +77,41 @@ describe('profile editor', () => {
     expect(await saveAndReadItems(device)).toMatchObject([{ foodId: 'kiwi' }]);
   });
 
-  test('a typed list becomes one item for each food', async () => {
+  test.each(['cashews, soya', 'cashews and soya', 'cashews/soya'])(
+    'the typed list "%s" becomes one item for each food',
+    async (text) => {
+      const device = await openEditor();
+
+      await fillField('Add a food', text);
+
+      expect(await saveAndReadItems(device)).toMatchObject([{ foodId: 'cashew' }, { allergenCode: 'soy' }]);
+    },
+  );
+
+  test('a food inside a longer phrase is added beside that phrase', async () => {
     const device = await openEditor();
 
-    await fillField('Add a food', 'cashews, soya');
+    await fillField('Add a food', 'raw apple');
 
-    expect(await saveAndReadItems(device)).toMatchObject([{ foodId: 'cashew' }, { allergenCode: 'soy' }]);
+    expect(await saveAndReadItems(device)).toMatchObject([
+      { foodId: 'apple' },
+      { kind: 'custom', label: 'raw apple' },
+    ]);
+  });
+
+  test('the suggestion そば adds buckwheat, not only the noodles', async () => {
+    const translate = createI18n('ja').getFixedT(null, 'profile');
+    const device = await renderApp({ language: 'ja' });
+    await pressButton(translate('setAllergies'));
+    await fillField(translate('editor.addFood'), 'そば');
+
+    await pressButton('そば');
+    await pressButton(translate('common:actions.save'));
+
+    await screen.findByText(translate('checkedFor'));
+    expect((await device.readStoredProfile()).people[0].items).toContainEqual(
+      expect.objectContaining({ foodId: 'buckwheat' }),
+    );
   });
 
   test('the diner is told when the lexicon lacks a word', async () => {

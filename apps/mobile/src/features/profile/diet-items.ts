@@ -1,16 +1,8 @@
 import { getItemKey, type Person } from '@menu/contract';
-import {
-  findFoodIds,
-  isAllergenCode,
-  SEVERITIES,
-  type DietCode,
-  type DietItem,
-  type Severity,
-} from '@menu/food';
+import { isAllergenCode, SEVERITIES, type DietCode, type DietItem, type Severity } from '@menu/food';
 
 /** The id of an item that has not been saved. */
 const UNASSIGNED_ID = '';
-const LIST_SEPARATOR_PATTERN = /[,;\n、，；،]/;
 
 // `label` is English, because an app version that lacks the id searches menus for the label.
 export function createFoodItem(foodId: string): DietItem {
@@ -24,18 +16,8 @@ export function createDietItem(dietCode: DietCode): DietItem {
   return { id: UNASSIGNED_ID, kind: 'diet', dietCode, label: dietCode, severity: 'intolerance' };
 }
 
-/** Each phrase of `text` becomes the foods that it names, or a custom item if the lexicon lacks it. */
-export function parseTypedItems(text: string, language: string): DietItem[] {
-  const labels = text
-    .split(LIST_SEPARATOR_PATTERN)
-    .map((phrase) => phrase.trim())
-    .filter(Boolean);
-  return labels.flatMap((label) => {
-    const foodIds = findFoodIds(label, language);
-    return foodIds.length > 0
-      ? foodIds.map(createFoodItem)
-      : [{ id: UNASSIGNED_ID, kind: 'custom', label, severity: 'allergy' }];
-  });
+export function createCustomItem(label: string): DietItem {
+  return { id: UNASSIGNED_ID, kind: 'custom', label, severity: 'allergy' };
 }
 
 export function findItem(items: readonly DietItem[], item: DietItem): DietItem | undefined {

@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/language-provider';
 import { Chip, ChipGroup, Divider, IconButton, Row, Section, Text, TextField } from '../../ui';
-import { addItems, createFoodItem, parseTypedItems, toggleItem } from './diet-items';
+import { addItems, createFoodItem, toggleItem } from './diet-items';
+import { addHomonyms, parseTypedItems } from './parse-typed-items';
 import { LabelledFoodsRow } from './labelled-foods-row';
 import { SeverityChips, type ItemListProps } from './severity-chips';
 import { useProfileWording } from './use-profile-wording';
@@ -59,9 +60,7 @@ export function OtherFoodsSection({
   const { t } = useTranslation(['profile', 'common']);
   const language = useLanguage();
   const { getItemName } = useProfileWording();
-  const suggestedItems = searchFoods(typedText, language, MAX_SUGGESTIONS).map(({ foodId }) =>
-    createFoodItem(foodId),
-  );
+  const suggestions = searchFoods(typedText, language, MAX_SUGGESTIONS);
 
   function handleAdd(newItems: DietItem[]): void {
     itemList.onChange(addItems(itemList.items, newItems));
@@ -90,12 +89,12 @@ export function OtherFoodsSection({
         }
       />
       <ChipGroup>
-        {suggestedItems.map((item) => (
+        {suggestions.map(({ foodId, name }) => (
           <Chip
-            key={getItemKey(item)}
-            label={getItemName(item)}
+            key={foodId}
+            label={getItemName(createFoodItem(foodId))}
             icon={Plus}
-            onPress={() => handleAdd([item])}
+            onPress={() => handleAdd(addHomonyms([foodId], name, language).map(createFoodItem))}
           />
         ))}
       </ChipGroup>

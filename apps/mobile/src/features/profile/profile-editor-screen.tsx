@@ -22,7 +22,8 @@ import {
   useUnsavedChangesGuard,
 } from '../../ui';
 import { AllergenSection } from './allergen-section';
-import { addItems, assignItemIds, createDietItem, parseTypedItems } from './diet-items';
+import { addItems, assignItemIds, createDietItem } from './diet-items';
+import { parseTypedItems } from './parse-typed-items';
 import { ItemChips } from './item-chips';
 import { OtherFoodsSection } from './other-foods-section';
 import { useProfileState } from './profile-store';
