@@ -5,7 +5,14 @@ export const speech: Speech = {
   listVoiceLanguages: async () => (await getAvailableVoicesAsync()).map((voice) => voice.language),
   speakText: (text, language) =>
     new Promise((resolve, reject) => {
-      speak(text, { language, onDone: resolve, onStopped: resolve, onError: reject });
+      // On iOS the silent switch mutes the app's audio session, so speech gets a separate one.
+      speak(text, {
+        language,
+        useApplicationAudioSession: false,
+        onDone: resolve,
+        onStopped: resolve,
+        onError: reject,
+      });
     }),
   stopSpeech: stop,
 };

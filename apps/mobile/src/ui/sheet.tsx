@@ -30,6 +30,7 @@ export function Sheet({ title, isVisible, onClose, children, footer }: SheetProp
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>

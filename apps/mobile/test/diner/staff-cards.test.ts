@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { createI18n } from '../../src/i18n/create-i18n';
 import {
   advanceQueryTimers,
   createAllergenItem,
+  launchApp,
   navigateBack,
   pressButton,
   pressControl,
@@ -54,6 +57,14 @@ describe('waiter card', () => {
     expect(screen.getByRole('button', { name: 'Language: Spanish' })).toBeVisible();
   });
 
+  test('the language sheet supports landscape', async () => {
+    await showCard();
+
+    await pressButton(/^Language/);
+
+    expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
+  });
+
   test('an unsupported restaurant language gives an English card', async () => {
     const device = await renderApp({ items: [createAllergenItem('peanuts')] });
     interceptMenuResponses(device, (menu) => ({
@@ -100,11 +111,78 @@ describe('waiter card', () => {
 });
 
 describe('emergency card', () => {
-  test('a language of one country selects that country', async () => {
-    await renderApp();
+  const DAY_MS = 24 * 60 * 60 * 1000;
+
+  async function visitJapaneseMenu() {
+    const device = await renderApp();
     await scanMenu('SAKURA');
     await screen.findByText('Menu language: Japanese');
     await navigateBack();
+    return device;
+  }
+
+  async function selectCountry(countryName: string) {
+    const device = await renderApp();
+    await pressButton(/^Emergency card/);
+    await pressButton(/^Choose the country/);
+    await pressControl('radio', new RegExp(`^${countryName}`));
+    await screen.findByRole('button', { name: /^Call/ });
+    return device;
+  }
+
+  async function openCardAfterDays(device, dayCount: number) {
+    device.clockOffsetMs = dayCount * DAY_MS;
+    await launchApp(device);
+    await pressButton(/^Emergency card/);
+  }
+
+  test('a waiter card in the display language selects no country', async () => {
+    const translate = createI18n('ja').getFixedT(null, 'waiter');
+    await renderApp({ language: 'ja' });
+    await pressButton(new RegExp(`^${translate('title')}`));
+
+    await pressButton(translate('emergency.title'));
+
+    expect(await screen.findByRole('button', { name: translate('emergency.chooseCountry') })).toBeVisible();
+  });
+
+  test('a menu opened 60 days ago selects no country', async () => {
+    await openCardAfterDays(await visitJapaneseMenu(), 60);
+
+    expect(await screen.findByRole('button', { name: /^Choose the country/ })).toBeVisible();
+  });
+
+  test('a selected country is kept after 6 days', async () => {
+    await openCardAfterDays(await selectCountry('Australia'), 6);
+
+    expect(await screen.findByRole('button', { name: 'Call 000' })).toBeVisible();
+  });
+
+  test('a selected country has expired after 60 days', async () => {
+    const device = await selectCountry('Argentina');
+    device.clockOffsetMs = 60 * DAY_MS;
+    await launchApp(device);
+    await scanMenu('TAPAS');
+    await screen.findByText('Menu language: Spanish');
+    await pressButton('Waiter mode');
+
+    await pressButton('Emergency card');
+
+    expect(await screen.findByRole('button', { name: /^Choose the country/ })).toBeVisible();
+  });
+
+  test("changing the card's language keeps the number", async () => {
+    await visitJapaneseMenu();
+    await pressButton(/^Emergency card/);
+
+    await pressButton(/^Language/);
+    await pressControl('radio', /^Thai/);
+
+    expect(await screen.findByRole('button', { name: 'Call 119' })).toBeVisible();
+  });
+
+  test('a language of one country selects that country', async () => {
+    await visitJapaneseMenu();
 
     await pressButton(/^Emergency card/);
 

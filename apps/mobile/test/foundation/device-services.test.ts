@@ -3,6 +3,7 @@ import { isSQLCipher, openAsync } from '@op-engineering/op-sqlite';
 import NetInfo from '@react-native-community/netinfo';
 import { restoreSystemBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 import { printAsync } from 'expo-print';
+import { speak } from 'expo-speech';
 import { Alert, Platform } from 'react-native';
 import { createDeviceServices } from '../../src/device/create-device-services';
 
@@ -11,6 +12,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('expo-speech', () => ({ speak: jest.fn((_text, options) => options.onDone()) }));
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: async () => 0.3,
   setBrightnessAsync: jest.fn(),
@@ -70,6 +72,15 @@ test('stopping a presentation restores the brightness', async () => {
 
   if (Platform.OS === 'android') expect(restoreSystemBrightnessAsync).toHaveBeenCalled();
   else expect(setBrightnessAsync).toHaveBeenLastCalledWith(0.3);
+});
+
+test('speech uses a separate audio session', async () => {
+  await createServices().speech.speakText('Arachidi', 'it-IT');
+
+  expect(speak).toHaveBeenCalledWith(
+    'Arachidi',
+    expect.objectContaining({ useApplicationAudioSession: false }),
+  );
 });
 
 test('closing the print dialog is not an error', async () => {

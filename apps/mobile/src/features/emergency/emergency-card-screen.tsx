@@ -26,6 +26,7 @@ import {
   type Option,
 } from '../../ui';
 import { useSettings, useUpdateSettings } from '../settings/use-settings';
+import { isLocationHintCurrent } from '../waiter/location-hint';
 import { ReadAloudButton } from '../waiter/read-aloud-button';
 import { useStaffLanguage } from '../waiter/use-staff-language';
 import {
@@ -56,9 +57,9 @@ function useCountryOptions(cardLanguage: string): Option<CountryCode>[] {
 export function EmergencyCardScreen({ route }: ScreenProps<'EmergencyCard'>): ReactElement {
   const { t } = useTranslation(['waiter', 'common']);
   const styles = useStyles();
-  const { system } = useServices();
+  const { clock, system } = useServices();
   const displayLanguage = useLanguage();
-  const { emergencyCountry } = useSettings();
+  const { emergencyCountry, emergencyCountryChangedAt = 0 } = useSettings();
   const updateSettings = useUpdateSettings();
   const [staffLanguage, selectStaffLanguage] = useStaffLanguage(route.params?.language);
   const [selectedCountry, setSelectedCountry] = useState<CountryCode>();
@@ -68,9 +69,18 @@ export function EmergencyCardScreen({ route }: ScreenProps<'EmergencyCard'>): Re
   const dialling = useMutation({ mutationFn: (phoneNumber: string) => system.openDialer(phoneNumber) });
   usePresentationMode();
 
+  const storedCountry = isLocationHintCurrent(emergencyCountryChangedAt, clock.now())
+    ? emergencyCountry
+    : undefined;
   // The display language says where the diner is from, not where they are, so it selects no country.
-  const country = selectedCountry ?? findDefaultCountry(staffLanguage ?? '', emergencyCountry);
+  const country = selectedCountry ?? findDefaultCountry(staffLanguage ?? '', storedCountry);
   const number = country && getAmbulanceNumber(country);
+
+  /** Showing the card to a reader of another language must not change the number. */
+  function selectCardLanguage(language: string): void {
+    setSelectedCountry(country);
+    selectStaffLanguage(language);
+  }
 
   function selectCountry(countryCode: CountryCode): void {
     setSelectedCountry(countryCode);
@@ -79,7 +89,9 @@ export function EmergencyCardScreen({ route }: ScreenProps<'EmergencyCard'>): Re
         ? card.language
         : getMainLanguage(countryCode),
     );
-    updateSettings({ emergencyCountry: countryCode }).catch(console.warn);
+    updateSettings({ emergencyCountry: countryCode, emergencyCountryChangedAt: clock.now() }).catch(
+      console.warn,
+    );
   }
 
   return (
@@ -130,7 +142,7 @@ export function EmergencyCardScreen({ route }: ScreenProps<'EmergencyCard'>): Re
         icon={Languages}
         options={languageOptions}
         value={card.language}
-        onChange={selectStaffLanguage}
+        onChange={selectCardLanguage}
       />
     </Screen>
   );

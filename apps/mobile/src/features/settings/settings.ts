@@ -12,6 +12,7 @@ export const settingsSchema = z.object({
   staffLanguage: z.object({ language: z.string(), changedAt: z.number() }).optional(),
   /** ISO 3166-1 alpha-2. */
   emergencyCountry: z.string().optional(),
+  emergencyCountryChangedAt: z.number().optional(),
   /** The layout direction for which the app last restarted. */
   restartDirection: z.enum(['ltr', 'rtl']).optional(),
 });

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useServices } from '../../services/services-context';
 import { RECENT_MENUS_PAGE_SIZE, useRecentMenusQuery } from '../menu-cache/menu-queries';
 import { useSettings, useUpdateSettings } from '../settings/use-settings';
+import { isLocationHintCurrent } from './location-hint';
 
 /**
  * The language of a card that staff read. Without `initialLanguage` it is the language last chosen or that
- * of the last opened menu, whichever is more recent, and undefined when there is neither.
+ * of the last opened menu, whichever is more recent, and undefined when neither is current.
  */
 export function useStaffLanguage(
   initialLanguage: string | undefined,
@@ -22,6 +23,9 @@ export function useStaffLanguage(
   }
 
   const isMenuMoreRecent = lastMenu && lastMenu.openedAt > (lastChoice?.changedAt ?? 0);
-  const lastLanguage = isMenuMoreRecent ? lastMenu.staffLanguage : lastChoice?.language;
+  const hint = isMenuMoreRecent
+    ? { language: lastMenu.staffLanguage, changedAt: lastMenu.openedAt }
+    : lastChoice;
+  const lastLanguage = hint && isLocationHintCurrent(hint.changedAt, clock.now()) ? hint.language : undefined;
   return [selectedLanguage ?? lastLanguage, selectLanguage];
 }

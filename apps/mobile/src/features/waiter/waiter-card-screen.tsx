@@ -55,7 +55,8 @@ function ExportRows({ card }: { card: WaiterCard }): ReactElement {
 export function WaiterCardScreen({ route, navigation }: ScreenProps<'WaiterCard'>): ReactElement {
   const { t } = useTranslation('waiter');
   const displayLanguage = useLanguage();
-  const [staffLanguage = displayLanguage, selectStaffLanguage] = useStaffLanguage(route.params?.language);
+  const [knownStaffLanguage, selectStaffLanguage] = useStaffLanguage(route.params?.language);
+  const staffLanguage = knownStaffLanguage ?? displayLanguage;
   const [isOwnLanguageShown, setIsOwnLanguageShown] = useState(false);
   const people = useDiningParty()?.people ?? [];
   usePresentationMode();
@@ -99,7 +100,7 @@ export function WaiterCardScreen({ route, navigation }: ScreenProps<'WaiterCard'
           icon={Siren}
           title={t('emergency.title')}
           isDestructive
-          onPress={() => navigation.navigate('EmergencyCard', { language: staffLanguage })}
+          onPress={() => navigation.navigate('EmergencyCard', { language: knownStaffLanguage })}
         />
       </View>
     </Screen>
