@@ -48,6 +48,12 @@ function readPhoto(name: string) {
   return { jpeg: readFileSync(photoPath), thumbnailUri: `file://${photoPath}` };
 }
 
+async function openPhotosInLanguage(languageName: string) {
+  const device = await openPaperMenu();
+  await selectMenuLanguage(languageName);
+  return device;
+}
+
 async function takePhoto(device, name: string) {
   device.services.paperMenu.takePhoto.mockResolvedValueOnce([readPhoto(name)]);
   await pressButton('Take a photo');
@@ -159,10 +165,28 @@ describe('pasted text', () => {
 });
 
 describe('a photo', () => {
-  test('of an Italian menu gets its language and its red dish', async () => {
-    const device = await openPaperMenu();
+  test('is not offered before the menu language is known', async () => {
+    await openPaperMenu();
+    await screen.findByRole('button', { name: 'Menu language' });
+    expect(screen.queryByRole('button', { name: /Take a photo|Choose from the gallery/ })).toBeNull();
+  });
+
+  test('corrects the language that the waiter card suggested', async () => {
+    const device = await renderApp();
+    await pressButton(/^Waiter mode/);
+    await pressButton(/^Language/);
+    await pressControl('radio', /^Spanish/);
+    await navigateBack();
+    await pressButton('Paper menu');
     await takePhoto(device, 'italian');
-    await screen.findByRole('button', { name: 'Menu language, Italian' }, OCR_WAIT_OPTIONS);
+    expect(
+      await screen.findByRole('button', { name: 'Menu language, Italian' }, OCR_WAIT_OPTIONS),
+    ).toBeVisible();
+  });
+
+  test('of an Italian menu gets its red dish', async () => {
+    const device = await openPhotosInLanguage('Italian');
+    await takePhoto(device, 'italian');
     await openReview();
     await pressButton('Show the menu');
     await pressControl('checkbox', /Incompatible/);
@@ -170,8 +194,7 @@ describe('a photo', () => {
   });
 
   test('of a Japanese menu gets its red dish', async () => {
-    const device = await openPaperMenu();
-    await selectMenuLanguage('Japanese');
+    const device = await openPhotosInLanguage('Japanese');
     await takePhoto(device, 'japanese');
     await openReview();
     await pressButton('Show the menu');
@@ -180,12 +203,12 @@ describe('a photo', () => {
   });
 
   test('that is blurred gets a message', async () => {
-    await takePhoto(await openPaperMenu(), 'blurred');
+    await takePhoto(await openPhotosInLanguage('Italian'), 'blurred');
     expect(await screen.findByText(/take a sharper photo/, {}, OCR_WAIT_OPTIONS)).toBeVisible();
   });
 
   test('can be cancelled while it is read', async () => {
-    const device = await openPaperMenu();
+    const device = await openPhotosInLanguage('Italian');
     device.network.interceptRequests(() => new Promise(() => {}));
     await takePhoto(device, 'italian');
     await pressButton('Cancel, Page 1');
@@ -193,8 +216,7 @@ describe('a photo', () => {
   });
 
   test('can be sent again when the server is busy', async () => {
-    const device = await openPaperMenu();
-    await selectMenuLanguage('Italian');
+    const device = await openPhotosInLanguage('Italian');
     device.network.interceptRequests(() => createJsonResponse({ code: 'ocr_unavailable' }, { status: 503 }));
     await takePhoto(device, 'italian');
     await screen.findByText(/server is busy/);
@@ -210,14 +232,13 @@ describe('a photo', () => {
   });
 
   test('is not offered in a language without OCR', async () => {
-    await openPaperMenu();
-    await selectMenuLanguage('Russian');
+    await openPhotosInLanguage('Russian');
     await screen.findByText(/cannot be read in this language/);
     expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
   });
 
   test('without camera permission leads to the system settings', async () => {
-    const device = await openPaperMenu();
+    const device = await openPhotosInLanguage('Italian');
     device.services.paperMenu.requestCameraPermission.mockResolvedValue(false);
     await pressButton('Take a photo');
     await pressButton('Open settings');
@@ -226,8 +247,7 @@ describe('a photo', () => {
 });
 
 test('several pictures from the gallery form one menu', async () => {
-  const device = await openPaperMenu();
-  await selectMenuLanguage('Italian');
+  const device = await openPhotosInLanguage('Italian');
   stubOcrPages(device, [[{ text: 'Pollo con arachidi 9,00' }], [{ text: 'Torta di arachidi 6,00' }]]);
   device.services.paperMenu.choosePhotos.mockResolvedValueOnce([readPhoto('italian'), readPhoto('italian')]);
   await pressButton('Choose from the gallery');
@@ -238,8 +258,7 @@ test('several pictures from the gallery form one menu', async () => {
 
 describe('an unreadable line', () => {
   beforeEach(async () => {
-    const device = await openPaperMenu();
-    await selectMenuLanguage('Italian');
+    const device = await openPhotosInLanguage('Italian');
     stubOcrPages(device, [[{ text: 'Pollo 9,00' }, { text: 'c0n xqzw', isUnreadable: true }]]);
     await takePhoto(device, 'italian');
     await openReview();
@@ -272,5 +291,5 @@ test('a foreign QR code offers a paper menu', async () => {
   await scanQrCode('https://restaurant.example.test/menu.pdf');
   await screen.findByText('This code is not a menu of the app.');
   await pressButton('Paper menu');
-  expect(await screen.findByRole('button', { name: 'Take a photo' })).toBeVisible();
+  expect(await screen.findByText('No QR code? Photograph the menu.')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { isOcrLanguage } from '@menu/contract';
+import type { LanguageCode } from '@menu/food';
 import { classifyLines, PAPER_MENU_LIMITS } from '@menu/paper-menu';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
@@ -15,6 +16,7 @@ import { useServices } from '../../services/services-context';
 import { useIsOnline } from '../../services/use-is-online';
 import { Banner, Button, EmptyState, ErrorBanner, ListRow, Screen, useUnsavedChangesGuard } from '../../ui';
 import { createDraft } from './build-paper-menu';
+import { MenuLanguageButton } from './menu-language-button';
 import { MenuLanguageRow } from './menu-language-row';
 import { PhotoPageRow } from './photo-page-row';
 import type { MenuPhoto } from './services';
@@ -28,7 +30,10 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const hasPages = pages.length > 0;
   const remainingPageCount = PAPER_MENU_LIMITS.pageCount - pages.length;
-  const canAddPhotos = isOnline && isOcrLanguage(language) && remainingPageCount > 0;
+  const needsLanguage = isOnline && language === undefined;
+  const isLanguageUnsupported = language !== undefined && !isOcrLanguage(language);
+  const arePhotosAvailable = isOnline && !isLanguageUnsupported && remainingPageCount > 0;
+  const canAddPhotos = arePhotosAvailable && !needsLanguage;
   // Only while focused: saving the menu closes this screen from the one above it.
   useUnsavedChangesGuard(useIsFocused() && hasPages);
 
@@ -40,10 +45,10 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
   }
   const picker = useMutation({ mutationFn: pickPhotos, onSuccess: addPhotos, gcTime: 0 });
 
-  function openReview(): void {
+  function openReview(menuLanguage: LanguageCode): void {
     // Each page is classified alone, because its spacing and type sizes are measured against itself.
-    const lines = pages.flatMap(({ linesQuery }) => classifyLines(linesQuery.data ?? [], language));
-    navigation.navigate('PaperMenuReview', { draft: createDraft(lines, language) });
+    const lines = pages.flatMap(({ linesQuery }) => classifyLines(linesQuery.data ?? [], menuLanguage));
+    navigation.navigate('PaperMenuReview', { draft: createDraft(lines, menuLanguage) });
   }
 
   function openPasteText(): void {
@@ -52,6 +57,7 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
 
   const footer = (
     <>
+      {needsLanguage && <MenuLanguageButton onSelect={selectLanguage} />}
       {canAddPhotos && (
         <Button
           variant={hasPages ? 'secondary' : 'primary'}
@@ -61,7 +67,7 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
           onPress={() => picker.mutate('camera')}
         />
       )}
-      {!canAddPhotos && (
+      {!arePhotosAvailable && (
         <Button
           variant={hasPages ? 'secondary' : 'primary'}
           icon={ClipboardPaste}
@@ -69,11 +75,11 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
           onPress={openPasteText}
         />
       )}
-      {hasPages && (
+      {hasPages && language !== undefined && (
         <Button
           label={t('review.title')}
           isDisabled={!pages.every(({ linesQuery }) => linesQuery.isSuccess)}
-          onPress={openReview}
+          onPress={() => openReview(language)}
         />
       )}
     </>
@@ -82,7 +88,7 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
   return (
     <Screen footer={footer}>
       {!isOnline && <Banner tone="neutral" icon={WifiOff} message={t('photos.offline')} />}
-      {!isOcrLanguage(language) && <Banner tone="neutral" message={t('photos.unsupportedLanguage')} />}
+      {isLanguageUnsupported && <Banner tone="neutral" message={t('photos.unsupportedLanguage')} />}
       {isCameraDenied && (
         <Banner
           tone="yellow"
@@ -101,11 +107,13 @@ export function PhotosScreen({ navigation }: ScreenProps<'PaperMenuPhotos'>): Re
             onRemove={() => removePhoto(page.photo.id)}
           />
         ))}
-        <MenuLanguageRow value={language} onChange={selectLanguage} />
+        {!needsLanguage && <MenuLanguageRow value={language} onChange={selectLanguage} />}
         {canAddPhotos && (
           <ListRow icon={Images} title={t('photos.choose')} onPress={() => picker.mutate('gallery')} />
         )}
-        {canAddPhotos && <ListRow icon={ClipboardPaste} title={t('text.title')} onPress={openPasteText} />}
+        {arePhotosAvailable && (
+          <ListRow icon={ClipboardPaste} title={t('text.title')} onPress={openPasteText} />
+        )}
       </View>
     </Screen>
   );

@@ -5,7 +5,6 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { useState } from 'react';
 import { useApiClient } from '../../api/use-api-client';
-import { useLanguage } from '../../i18n/language-provider';
 import { useServices } from '../../services/services-context';
 import { useIsOnline } from '../../services/use-is-online';
 import { useStaffLanguage } from '../waiter/use-staff-language';
@@ -26,7 +25,8 @@ export interface PhotoPage {
 
 interface PhotoPages {
   pages: PhotoPage[];
-  language: LanguageCode;
+  /** Undefined until the diner selects one, unless a recent menu or waiter card suggests it. */
+  language: LanguageCode | undefined;
   selectLanguage(language: LanguageCode): void;
   addPhotos(photos: MenuPhoto[]): void;
   removePhoto(photoId: string): void;
@@ -37,13 +37,12 @@ export function usePhotoPages(): PhotoPages {
   const apiClient = useApiClient();
   const { createUuid } = useServices();
   const isOnline = useIsOnline();
-  const displayLanguage = useLanguage();
-  const [lastLanguage = displayLanguage] = useStaffLanguage(undefined);
+  const [lastLanguage = ''] = useStaffLanguage(undefined);
   const [photos, setPhotos] = useState<IdentifiedPhoto[]>([]);
   /** Selected by the diner, or else suggested by the first page that was read. */
   const [knownLanguage, setKnownLanguage] = useState<LanguageCode>();
   const [limitUploads] = useState(() => pLimit(MAX_CONCURRENT_UPLOADS));
-  const language = knownLanguage ?? (isOcrLanguage(lastLanguage) ? lastLanguage : 'en');
+  const language = knownLanguage ?? (isOcrLanguage(lastLanguage) ? lastLanguage : undefined);
 
   async function requestLines({ jpeg }: MenuPhoto, signal: AbortSignal): Promise<OcrLine[]> {
     const { lines } = await apiClient.requestJson({
@@ -66,7 +65,7 @@ export function usePhotoPages(): PhotoPages {
     queries: photos.map((photo) => ({
       queryKey: ['photo-lines', photo.id, language],
       queryFn: ({ signal }: { signal: AbortSignal }) => limitUploads(() => requestLines(photo, signal)),
-      enabled: isOnline && isOcrLanguage(language),
+      enabled: isOnline && language !== undefined && isOcrLanguage(language),
       // The camera puts the app in the background, and returning must not upload a rejected photo again.
       refetchOnWindowFocus: false,
       staleTime: Infinity,
