@@ -49,7 +49,7 @@ function createHttpError({ status, headers, text }: ApiResponse): ApiError {
   });
 }
 
-export function parseResponseBody<Body>(response: ApiResponse, schema: z.ZodType<Body>): Body {
+function parseResponseBody<Body>(response: ApiResponse, schema: z.ZodType<Body>): Body {
   const body = parseJson(response.text, schema);
   if (body === undefined) {
     throw new ApiError('malformed_response', 'The response body does not match its schema');

@@ -338,6 +338,17 @@ describe('a newer server', () => {
     expect(await findDishRow('Tomato salad', 'Compatible')).toBeOnTheScreen();
   });
 
+  test('a replacement that cannot be parsed removes the greens of the cached menu', async () => {
+    const { device, menuCode } = await openMenu();
+    await findDishRow('Tomato salad', 'Compatible');
+    interceptMenuResponses(device, (menu) => ({ ...menu, dishes: {} }));
+    await publishSaladChange(menuCode, { price: 8 });
+
+    await advanceQueryTimers(50_000);
+
+    expect(await findDishRow('Tomato salad', STALE_STATUS)).toBeVisible();
+  });
+
   test('an unknown facts format gives no green and keeps the red', async () => {
     await openMenuWithFacts((facts) => ({ ...facts, formatVersion: 1000 }));
     await findDishRow('Tomato salad', 'Check with staff');

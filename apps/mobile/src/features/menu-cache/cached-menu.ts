@@ -27,6 +27,8 @@ export const cachedMenuSchema = menuContentSchema.extend({
   etag: z.string().optional(),
   /** The server has reported that the menu no longer exists. */
   isWithdrawn: z.boolean().optional(),
+  /** The server has sent a replacement that this version of the app cannot parse. */
+  isSuperseded: z.boolean().optional(),
   /** The lines from which a paper menu was parsed. */
   paperSource: paperSourceSchema.optional(),
 });
@@ -52,7 +54,7 @@ export function getSourceLanguage(menu: CachedMenu): string {
 
 /** A negative age means that the clock was changed, so the true age is unknown. */
 export function isMenuStale(menu: CachedMenu, currentTime: number): boolean {
-  if (menu.isWithdrawn) return true;
+  if (menu.isWithdrawn || menu.isSuperseded) return true;
   const cacheAgeMs = currentTime - menu.confirmedAt;
   return !isPaperMenuId(menu.id) && (cacheAgeMs > MAX_CACHE_AGE_MS || cacheAgeMs < -CLOCK_TOLERANCE_MS);
 }

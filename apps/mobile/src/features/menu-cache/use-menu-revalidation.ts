@@ -1,15 +1,17 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { parseResponseBody, type ApiClient } from '../../api/api-client';
+import type { ApiClient } from '../../api/api-client';
 import { ApiError } from '../../api/api-error';
 import { useApiClient } from '../../api/use-api-client';
 import { useLanguage } from '../../i18n/language-provider';
 import type { Clock } from '../../services/app-services';
 import { useServices } from '../../services/services-context';
 import { useIsOnline } from '../../services/use-is-online';
+import { parseJson } from '../../storage/parse-json';
 import { isPaperMenuId, menuContentSchema, type CachedMenu } from './cached-menu';
 import { useMenuCache, type MenuCache } from './use-menu-cache';
 
 const REVALIDATION_INTERVAL_MS = 30_000;
+const menuVersionSchema = menuContentSchema.pick({ version: true });
 
 export type MenuRevalidation = UseQueryResult<{ isStored: boolean }>;
 
@@ -50,7 +52,13 @@ async function revalidateMenu(
       await menuCache.markConfirmed(menuCode).catch(console.warn);
       return { isStored: true };
     }
-    const content = parseResponseBody(response, menuContentSchema);
+    const content = parseJson(response.text, menuContentSchema);
+    if (!content) {
+      // A version distinguishes a newer server's menu from a captive portal's page.
+      if (cachedMenu && parseJson(response.text, menuVersionSchema))
+        await storeMenu(menuCache, { ...cachedMenu, isSuperseded: true, etag: undefined });
+      throw new ApiError('malformed_response', 'The menu response does not match its schema');
+    }
     const etag = response.headers.get('ETag') ?? undefined;
     return await storeMenu(menuCache, { ...content, id: menuCode, etag, confirmedAt: clock.now() });
   } catch (error) {
