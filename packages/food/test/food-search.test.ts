@@ -6,6 +6,7 @@ describe('searchFoods', () => {
     ['en', 'buckw', 'buckwheat'],
     ['en', 'Cashews', 'cashew'],
     ['fr', 'peche', 'peach'],
+    ['fr', 'noix', 'nut'],
     ['ja', 'きうい', 'kiwi'],
   ])('suggests for %s "%s" first %s', (language, query, expectedId) => {
     expect(searchFoods(query, language, 5)[0].foodId).toBe(expectedId);
@@ -19,6 +20,13 @@ describe('searchFoods', () => {
 describe('findFoodIds', () => {
   it('finds a food by a synonym', () => {
     expect(findFoodIds('Soya', 'en')).toEqual(['soy']);
+  });
+
+  it.each([
+    ['es', 'Nueces', ['walnut', 'nut']],
+    ['en', 'pepper', ['black_pepper', 'bell_pepper']],
+  ])('adds the broader meaning of %s "%s" as a restriction', (language, text, expectedIds) => {
+    expect(findFoodIds(text, language)).toEqual(expectedIds);
   });
 
   it('finds nothing when only part of the text is a name', () => {

@@ -64,6 +64,8 @@ const nameEntrySchema = z.strictObject({
   /** `name` is generated but not matched, because it is also the name of another food. */
   isOutputOnly: flagSchema,
   synonyms: textListSchema.optional(),
+  /** Words that mean this food only as a restriction: "noix" is walnut on a menu, but any nut in an allergy. */
+  restrictionSynonyms: textListSchema.optional(),
 });
 
 export const nameEntriesSchema = z.record(z.string(), nameEntrySchema);

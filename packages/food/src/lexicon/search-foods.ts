@@ -14,6 +14,7 @@ export interface FoodSuggestion {
 interface SearchEntry extends FoodSuggestion {
   nameKey: string;
   synonymKeys: string[];
+  restrictionKeys: string[];
 }
 
 const KATAKANA_OFFSET = 0x60;
@@ -29,17 +30,19 @@ const getSearchEntries = memoiseByKey((language: LanguageCode): SearchEntry[] =>
   Object.entries(getNameEntries(language))
     .filter(([foodId, entry]) => getCoreEntries().has(foodId) && !entry.isOutputOnly)
     .filter(([foodId]) => !isMenuWord(foodId) && !isKindOf(foodId, 'dish'))
-    .map(([foodId, { name, plural = name, synonyms = [] }]) => ({
+    .map(([foodId, { name, plural = name, synonyms = [], restrictionSynonyms = [] }]) => ({
       foodId,
       name,
       nameKey: createSearchKey(name),
       synonymKeys: [plural, ...synonyms].map(createSearchKey),
+      restrictionKeys: restrictionSynonyms.map(createSearchKey),
     })),
 );
 
 /** Lower is better; -1 is no match. */
-function computeMatchRank({ nameKey, synonymKeys }: SearchEntry, queryKey: string): number {
+function computeMatchRank({ nameKey, synonymKeys, restrictionKeys }: SearchEntry, queryKey: string): number {
   return [
+    restrictionKeys.includes(queryKey),
     nameKey === queryKey,
     synonymKeys.includes(queryKey),
     nameKey.startsWith(queryKey),
@@ -66,9 +69,20 @@ export function searchFoods(query: string, languageTag: string, limit: number): 
   return [...suggestionsByName.values()].slice(0, limit);
 }
 
-/** The foods of which the whole of `text` is a name, in the language or as a loan word. */
+const getFoodIdsByRestrictionSynonym = memoiseByKey(
+  (language: LanguageCode) =>
+    new Map(
+      Object.entries(getNameEntries(language)).flatMap(([foodId, { restrictionSynonyms = [] }]) =>
+        restrictionSynonyms.map((synonym): [string, string] => [foldPhrase(synonym), foodId]),
+      ),
+    ),
+);
+
+/** The foods that the whole of `text` names as a restriction, in the language or as a loan word. */
 export function findFoodIds(text: string, languageTag: string): string[] {
-  const terms = matchTerms(text, resolveLanguage(languageTag) ?? LOAN_LANGUAGE);
+  const language = resolveLanguage(languageTag) ?? LOAN_LANGUAGE;
+  const terms = matchTerms(text, language);
   const foodIds = terms.length === 1 ? terms.flatMap(({ foods }) => foods.map(({ foodId }) => foodId)) : [];
-  return foodIds.filter((foodId) => !isMenuWord(foodId));
+  const broaderId = getFoodIdsByRestrictionSynonym(language).get(foldPhrase(text));
+  return foodIds.filter((foodId) => !isMenuWord(foodId)).concat(broaderId ?? []);
 }
