@@ -7,5 +7,8 @@ export function subtractIds(ids: readonly string[], excludedIds: readonly string
 }
 
 export function hasCommonId(ids: readonly string[], otherIds: readonly string[]): boolean {
-  return ids.some((id) => otherIds.includes(id));
+  for (let index = 0; index < ids.length; index++) {
+    if (otherIds.includes(ids[index] as string)) return true;
+  }
+  return false;
 }

@@ -59,7 +59,9 @@ function findStrongestMatch(
   confirmedAbsentIds: readonly string[],
 ): EvidenceMatch | undefined {
   let strongestMatch: EvidenceMatch | undefined;
-  for (const query of queries) {
+  // This runs for every item and piece of evidence, and on Hermes `for…of` allocates an iterator each time.
+  for (let index = 0; index < queries.length; index++) {
+    const query = queries[index] as FoodQuery;
     const match = matchEvidence(evidence, query);
     if (!match) continue;
     if (isAnsweredByDeclaration(match, evidence) && hasCommonId(query.coveringIds, confirmedAbsentIds))
@@ -107,13 +109,15 @@ export function computeVerdict(
   }
   if (isStale) reasons.push(createDishReason('stale_menu', items));
 
+  if (reasons.length === 0) return { status: 'green', reasons, matchedItemIds: [] };
+
   // Array.prototype.sort is not stable on Hermes, and equally severe reasons must keep the menu's order.
   const sortedReasons = [0, 1, 2, 3].flatMap((rank) =>
     reasons.filter((reason) => getReasonRank(reason) === rank),
   );
   const matchedReasons = sortedReasons.filter((reason) => reason.certainty !== 'unknown');
   return {
-    status: sortedReasons[0]?.status ?? 'green',
+    status: sortedReasons[0]?.status ?? 'yellow',
     reasons: sortedReasons,
     matchedItemIds: removeDuplicates(matchedReasons.flatMap((reason) => reason.itemIds)),
   };
