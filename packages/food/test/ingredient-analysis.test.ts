@@ -111,6 +111,7 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'sauce (water, sugar, flavouring, citric acid)', 'milk', 'clear'],
     ['en', 'sauce (water, sugar, spices, citric acid)', 'mustard', 'unknown'],
     ['en', 'sauce (water, sugar, flavouring)', 'milk', 'unknown'],
+    ['en', 'sauce (70% cocoa, oil, sugar, water)', 'peanuts', 'unknown'],
     ['en', 'sauce (water, stock, citric acid)', 'milk', 'unknown'],
     ['en', 'sauce (water, citric acid, preservative (223))', 'sulphites', 'contains'],
   ],

@@ -6,7 +6,7 @@ import { getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode } from '../restrictions';
-import { hasPercentage, listBracketFoodIds } from './breakdown';
+import { listBracketFoodIds } from './breakdown';
 import type { Phrase } from './parse-phrases';
 
 const MIN_LABEL_LENGTH = 3;
@@ -21,10 +21,10 @@ export function hasAdditive(foodIds: readonly string[]): boolean {
   return foodIds.some((id) => isKindOf(id, 'additive') && !KITCHEN_ADDITIVE_IDS.includes(id));
 }
 
-/** Whether the phrase's brackets hold a manufacturer's ingredient list: one with an additive or a percentage. */
+/** Whether the phrase's brackets hold a manufacturer's list. A percentage is no sign of one: cooks write "70% cocoa". */
 export function hasProductLabel(phrase: Phrase): boolean {
   const foodIds = listBracketFoodIds(phrase);
-  return foodIds.length >= MIN_LABEL_LENGTH && (hasAdditive(foodIds) || hasPercentage(phrase));
+  return foodIds.length >= MIN_LABEL_LENGTH && hasAdditive(foodIds);
 }
 
 /** A class name ("flavouring", "starch", "extract") or a single ingredient, as opposed to a recipe ("stock"). */
