@@ -63,7 +63,10 @@ const nameEntrySchema = z.strictObject({
   isPortion: flagSchema,
   /** `name` is generated but not matched, because it is also the name of another food. */
   isOutputOnly: flagSchema,
+  /** Other names with the same meaning, so `name` translates them without loss. */
   synonyms: textListSchema.optional(),
+  /** Names of more specific kinds (a cultivar, species, cut or brand) with the same allergens. Translation keeps them. */
+  varieties: textListSchema.optional(),
   /** Words that mean this food only as a restriction: "noix" is walnut on a menu, but any nut in an allergy. */
   restrictionSynonyms: textListSchema.optional(),
 });

@@ -8,7 +8,9 @@ export interface FoodSense {
   isPlural?: boolean;
   /** The form modifies another noun: a relational adjective or a derived form. */
   isModifier?: boolean;
+  /** The text is a synonym or a variety, not a form of the entry's `name`. */
   isSynonym?: boolean;
+  isVariety?: boolean;
 }
 
 /** What a word or phrase means. A stop word has neither foods nor a marker. */

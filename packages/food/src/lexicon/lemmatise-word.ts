@@ -88,12 +88,14 @@ function removeRedundantRecipes(senses: readonly FoodSense[]): readonly FoodSens
   );
 }
 
-function applyRule({ foodId, isPlural, isModifier, isSynonym }: FoodSense, rule: InflectionRule): FoodSense {
+function applyRule(sense: FoodSense, rule: InflectionRule): FoodSense {
+  const { foodId, isPlural, isModifier, isSynonym, isVariety } = sense;
   return {
     foodId,
     isPlural: isPlural ?? rule.isPlural,
     isModifier: isModifier ?? rule.isModifier,
     isSynonym,
+    isVariety,
   };
 }
 

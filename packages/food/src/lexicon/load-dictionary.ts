@@ -43,6 +43,8 @@ function listNativeNames(language: LanguageCode): NameList {
   nameEntries.forEach((entry, foodId) => {
     if (!entry.isOutputOnly) appendDerivedForms(list, foodId, entry);
     if (entry.synonyms) appendNames(list, entry.synonyms, { foods: [{ foodId, isSynonym: true }] });
+    if (entry.varieties)
+      appendNames(list, entry.varieties, { foods: [{ foodId, isSynonym: true, isVariety: true }] });
   });
   for (const [marker, names] of Object.entries(getGrammar(language).markers)) {
     appendNames(list, names, { foods: [], marker: marker as MarkerId });

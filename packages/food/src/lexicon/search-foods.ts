@@ -30,11 +30,11 @@ const getSearchEntries = memoiseByKey((language: LanguageCode): SearchEntry[] =>
   Object.entries(getNameEntries(language))
     .filter(([foodId, entry]) => getCoreEntries().has(foodId) && !entry.isOutputOnly)
     .filter(([foodId]) => !isMenuWord(foodId) && !isKindOf(foodId, 'dish'))
-    .map(([foodId, { name, plural = name, synonyms = [], restrictionSynonyms = [] }]) => ({
+    .map(([foodId, { name, plural = name, synonyms = [], varieties = [], restrictionSynonyms = [] }]) => ({
       foodId,
       name,
       nameKey: createSearchKey(name),
-      synonymKeys: [plural, ...synonyms].map(createSearchKey),
+      synonymKeys: [plural, ...synonyms, ...varieties].map(createSearchKey),
       restrictionKeys: restrictionSynonyms.map(createSearchKey),
     })),
 );

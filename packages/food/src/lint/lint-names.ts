@@ -16,10 +16,11 @@ export function listMatchedNames({
   adjective,
   forms = {},
   synonyms = [],
+  varieties = [],
   isOutputOnly,
 }: NameEntry): string[] {
-  if (isOutputOnly) return synonyms;
-  return [name, plural, modifier, adjective, ...Object.values(forms), ...synonyms].filter(
+  if (isOutputOnly) return [...synonyms, ...varieties];
+  return [name, plural, modifier, adjective, ...Object.values(forms), ...synonyms, ...varieties].filter(
     (form) => form !== undefined,
   );
 }
