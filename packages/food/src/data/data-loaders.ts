@@ -181,7 +181,7 @@ export const CARD_LOADERS: Record<LanguageCode, () => CardSentences> = {
   hi: () => require('../../data/languages/hi/card.json'),
 };
 
-export const PARAPHRASE_LOADERS: Partial<Record<LanguageCode, () => Paraphrases>> = {
+export const PARAPHRASE_LOADERS: Record<LanguageCode, () => Paraphrases> = {
   en: () => require('../../data/languages/en/paraphrases.json'),
   fr: () => require('../../data/languages/fr/paraphrases.json'),
   de: () => require('../../data/languages/de/paraphrases.json'),
@@ -190,8 +190,26 @@ export const PARAPHRASE_LOADERS: Partial<Record<LanguageCode, () => Paraphrases>
   pt: () => require('../../data/languages/pt/paraphrases.json'),
   nl: () => require('../../data/languages/nl/paraphrases.json'),
   pl: () => require('../../data/languages/pl/paraphrases.json'),
-  ru: () => require('../../data/languages/ru/paraphrases.json'),
+  cs: () => require('../../data/languages/cs/paraphrases.json'),
+  sv: () => require('../../data/languages/sv/paraphrases.json'),
+  da: () => require('../../data/languages/da/paraphrases.json'),
+  fi: () => require('../../data/languages/fi/paraphrases.json'),
+  nb: () => require('../../data/languages/nb/paraphrases.json'),
   el: () => require('../../data/languages/el/paraphrases.json'),
   tr: () => require('../../data/languages/tr/paraphrases.json'),
+  ru: () => require('../../data/languages/ru/paraphrases.json'),
+  uk: () => require('../../data/languages/uk/paraphrases.json'),
+  ro: () => require('../../data/languages/ro/paraphrases.json'),
+  hu: () => require('../../data/languages/hu/paraphrases.json'),
+  hr: () => require('../../data/languages/hr/paraphrases.json'),
   ja: () => require('../../data/languages/ja/paraphrases.json'),
+  zh: () => require('../../data/languages/zh/paraphrases.json'),
+  'zh-Hant': () => require('../../data/languages/zh-Hant/paraphrases.json'),
+  ko: () => require('../../data/languages/ko/paraphrases.json'),
+  th: () => require('../../data/languages/th/paraphrases.json'),
+  vi: () => require('../../data/languages/vi/paraphrases.json'),
+  id: () => require('../../data/languages/id/paraphrases.json'),
+  ar: () => require('../../data/languages/ar/paraphrases.json'),
+  he: () => require('../../data/languages/he/paraphrases.json'),
+  hi: () => require('../../data/languages/hi/paraphrases.json'),
 };

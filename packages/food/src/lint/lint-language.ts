@@ -78,7 +78,7 @@ export function lintLanguage(language: LanguageCode): string[] {
     ...listSchemaProblems('names.json', nameEntriesSchema, getNameEntries(language)),
     ...listSchemaProblems('grammar.json', grammarSchema, getGrammar(language)),
     ...listSchemaProblems('stop-words.json', stopWordsSchema, STOP_WORD_LOADERS[language]()),
-    ...listSchemaProblems('paraphrases.json', paraphrasesSchema.optional(), PARAPHRASE_LOADERS[language]?.()),
+    ...listSchemaProblems('paraphrases.json', paraphrasesSchema, PARAPHRASE_LOADERS[language]()),
     ...listSchemaProblems('card.json', cardSentencesSchema, CARD_LOADERS[language]()),
   ];
   if (structuralProblems.length > 0) return structuralProblems;

@@ -22,7 +22,7 @@ const MAX_PHRASE_TERM_COUNT = 5;
 
 const getParaphrases = memoiseByKey(
   (language: LanguageCode): Record<keyof Paraphrases, Map<string, string>> => {
-    const { wholeTexts = {}, phrases = {} } = PARAPHRASE_LOADERS[language]?.() ?? {};
+    const { wholeTexts, phrases } = PARAPHRASE_LOADERS[language]();
     return { wholeTexts: new Map(Object.entries(wholeTexts)), phrases: new Map(Object.entries(phrases)) };
   },
 );
