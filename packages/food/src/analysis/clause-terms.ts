@@ -1,3 +1,4 @@
+import type { MarkerId } from '../data/data-schemas';
 import { getCertainAllergens, getComposition } from '../graph/composition';
 import { getFoodEntry, isMenuWord } from '../graph/food-graph';
 import type { Term } from '../lexicon/match-terms';
@@ -37,7 +38,7 @@ export function isStopWord(term: Term | undefined): boolean {
   return term?.type === 'known' && !term.marker && term.foods.length === 0;
 }
 
-export function isConjunction(term: Term | undefined): boolean {
+export function isConjunction(term: { marker?: MarkerId } | undefined): boolean {
   return term?.marker === 'and' || term?.marker === 'or';
 }
 
