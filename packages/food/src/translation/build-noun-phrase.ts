@@ -30,7 +30,7 @@ export function isPart(word: Word | undefined): boolean {
   return word?.foodId !== undefined && getFoodEntry(word.foodId).wordClass === 'part';
 }
 
-function isDish({ foodId }: Word): boolean {
+export function isDish({ foodId }: Word): boolean {
   return foodId !== undefined && (isKindOf(foodId, 'dish') || isKindOf(foodId, 'pasta'));
 }
 
@@ -74,9 +74,7 @@ function groupWords(words: readonly Word[], grammar: Grammar): NounPhrase[] {
       continue;
     }
     if (group && previousNoun && isApposition(previousNoun, word, grammar)) {
-      // In "queso payoyo" both words have one id, and the second names the variety.
-      const isVariety = word.isVariety || (word.foodId === previousNoun.foodId && /^[a-z]/i.test(word.text));
-      group.nouns.push({ ...word, isVariety });
+      group.nouns.push(word);
       group.adjectives.push(...pendingAdjectives);
     } else {
       groups.push(createNounPhrase([word], pendingAdjectives));

@@ -47,7 +47,7 @@ export function fillTemplate({ parts }: Template, slots: Record<SlotName, readon
       if (fragment.word) return fragment;
       let { text } = fragment;
       if (index === 0) text = text.replace(/^[\s,、，،(（]+/, '');
-      if (index === fragments.length - 1)
+      if (index === fragments.length - 1 && !slots.object.includes(fragment))
         text = text.replace(slots.head.length === 0 ? /[\s)）]+$/ : /\s+$/, '');
       return { text };
     })

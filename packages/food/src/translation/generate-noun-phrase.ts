@@ -1,5 +1,5 @@
 import type { Grammar, NameEntry } from '../data/data-schemas';
-import { isPart } from './build-noun-phrase';
+import { isDish, isPart } from './build-noun-phrase';
 import { fillTemplate, type Fragment, getLiteralText } from './fill-template';
 import {
   findHeadNoun,
@@ -10,7 +10,9 @@ import {
 } from './generation-context';
 import { inflectAdjective, inflectNoun } from './inflect-name';
 import { type ModifierPlan, planModifiers } from './plan-modifiers';
+import { findSharedName } from './resolve-variety';
 import type { Conjunct, NounPhrase, Word } from './syntax-tree';
+import { getUntranslatedName } from './target-name';
 
 type AdjectiveSlot = 'before_phrase' | 'after_noun' | 'after_phrase';
 
@@ -33,6 +35,24 @@ function generateNoun(word: Word, grammaticalCase: string | undefined, context: 
   return { word, text: inflectNoun(nameWord(word, context).entry, features, context.grammar) };
 }
 
+/** An untranslated name follows a dish ("pizza Zorblat"), and modifies any other food ("bomba rice"). */
+function orderNouns({ nouns }: NounPhrase, { modifierPosition }: Grammar): Word[] {
+  if (nouns.length === 1 || nouns.some(isDish)) return nouns;
+  const names = nouns.filter(({ foodId }) => !foodId);
+  const foods = nouns.filter(({ foodId }) => foodId);
+  return modifierPosition === 'before' ? [...names, ...foods] : [...foods, ...names];
+}
+
+/** Follows the general name of each variety with its own: "blue cheese (cabrales)". */
+function appendVarietyNames(fragments: readonly Fragment[], { languages }: GenerationContext): Fragment[] {
+  const notes = fragments.flatMap(({ word }): Fragment[] => {
+    if (!word?.isVariety || !word.foodId || findSharedName(word.text, word.foodId, languages.to)) return [];
+    const ownName: Word = { ...word, role: 'unknown', foodId: undefined, isVariety: false };
+    return [{ text: ' (' }, { word: ownName, text: getUntranslatedName(word, languages) }, { text: ')' }];
+  });
+  return [...fragments, ...notes];
+}
+
 /** The compound parts, the head noun and its appositions. */
 function generateNouns(
   nounPhrase: NounPhrase,
@@ -41,17 +61,18 @@ function generateNouns(
   context: GenerationContext,
 ): Fragment[] {
   const head = findHeadNoun(nounPhrase);
-  const nouns = nounPhrase.nouns.map((word, index) => {
+  const nouns = orderNouns(nounPhrase, context.grammar).map((word, index) => {
     const fragment = generateNoun(word, word === head ? grammaticalCase : undefined, context);
     const isBracketed = context.keepsNounsApart && index > 0 && word.foodId;
     return isBracketed ? [{ text: '(' }, fragment, { text: ')' }] : [fragment];
   });
   const stems = compoundParts.map(({ word }) => generateNoun(word, 'modifier', context));
-  return [...stems, ...joinWithSpaces(nouns, context.grammar)].map((fragment, index) => {
+  const fragments = [...stems, ...joinWithSpaces(nouns, context.grammar)].map((fragment, index) => {
     const previousStem = stems[index - 1];
     if (!previousStem || previousStem.text.endsWith('-')) return fragment;
     return { ...fragment, text: fragment.text.charAt(0).toLowerCase() + fragment.text.slice(1) };
   });
+  return appendVarietyNames(fragments, context);
 }
 
 /** A one-word adjective stays next to its noun ("risotto cremoso ai funghi") where a preposition follows. */
@@ -84,9 +105,9 @@ function generateNounPhrase(
     const text = head
       ? inflectAdjective(entry, getFeatures(head, grammaticalCase, context), grammar)
       : entry.name;
-    adjectives[head ? selectAdjectiveSlot(entry, head, plan, grammar) : 'after_phrase'].push([
-      { word, text },
-    ]);
+    adjectives[head ? selectAdjectiveSlot(entry, head, plan, grammar) : 'after_phrase'].push(
+      appendVarietyNames([{ word, text }], context),
+    );
   }
 
   const headCase = plan.templateModifiers[0]?.template.cases.head ?? grammaticalCase;

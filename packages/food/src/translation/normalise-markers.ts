@@ -1,4 +1,5 @@
-import { isComma, isConjunction, isContentWord, reorderSuffixMarkers } from './reorder-suffix-markers';
+import { isConjunction } from '../analysis/clause-terms';
+import { isComma, isContentWord, reorderSuffixMarkers } from './reorder-suffix-markers';
 import type { Word } from './syntax-tree';
 
 /** Drops articles, the colon after a marker, and the verb that closes "kann Spuren von Ei enthalten". */

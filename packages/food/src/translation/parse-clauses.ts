@@ -1,3 +1,4 @@
+import { isConjunction } from '../analysis/clause-terms';
 import type { Grammar } from '../data/data-schemas';
 import { getFoodEntry } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
@@ -11,7 +12,7 @@ import {
 import { buildNounPhrase, createModifier, createNounPhrase, isPart } from './build-noun-phrase';
 import { normaliseMarkers } from './normalise-markers';
 import { applyQuantity, isNumber, isUnit } from './quantities';
-import { isComma, isConjunction, isContentWord } from './reorder-suffix-markers';
+import { isComma, isContentWord } from './reorder-suffix-markers';
 import { rewriteModifiers } from './rewrite-modifiers';
 import type { Clause, Complement, Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
 

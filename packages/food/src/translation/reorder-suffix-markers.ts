@@ -1,3 +1,4 @@
+import { isConjunction } from '../analysis/clause-terms';
 import type { MarkerId } from '../data/data-schemas';
 import type { Word } from './syntax-tree';
 
@@ -20,10 +21,6 @@ export function isContentWord(word: Word | undefined): boolean {
 
 export function isComma(word: Word | undefined): boolean {
   return word?.role === 'punctuation' && /^[,，、،・･]$/.test(word.text);
-}
-
-export function isConjunction(word: Word | undefined): boolean {
-  return word?.marker === 'and' || word?.marker === 'or';
 }
 
 /** The index at which the object of a suffix marker starts, in the words that precede the marker. */

@@ -1,21 +1,15 @@
-import { getCertainAllergens, getComposition } from '../graph/composition';
+import { getCertainAllergens } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
-import { findNameEntry, getNameEntries } from '../lexicon/food-names';
+import { findNameEntry } from '../lexicon/food-names';
 import { matchSubterms, matchTerms, type Term } from '../lexicon/match-terms';
+import { describesVariety, findSharedName, isVariety } from './resolve-variety';
 import { PREPARATION_IDS } from './rewrite-modifiers';
 import type { Word } from './syntax-tree';
 import type { LanguagePair } from './tag-words';
-import { getRole, hasFoodSense, hasNounSense } from './word-roles';
-
-/** The adjectives that keep their meaning in the name of a recipe. The "French" of "French fries" does not. */
-// prettier-ignore
-const LITERAL_ADJECTIVE_IDS = new Set([
-  'artisan', 'crispy', 'dark', 'draught', 'fresh', 'green', 'grilled', 'homemade', 'house_style', 'mixed',
-  'of_the_day', 'red', 'rustic', 'salted', 'smoked', 'steamed', 'stuffed', 'toasted', 'wholegrain',
-]);
+import { hasNounSense } from './word-roles';
 
 export function isTranslatable(term: Term, language: LanguageCode): boolean {
   const hasName = ({ foodId }: FoodSense): boolean =>
@@ -109,26 +103,13 @@ export function describesDish(subterms: readonly Term[], { foodId, role }: Word)
   return !addsFood && !hidesRecipe && !namesOtherDish;
 }
 
-/** The food whose name would stand for the sense, if that name can be less specific than the source text. */
-function findGeneralId({ foodId, isSynonym }: FoodSense, language: LanguageCode): string | undefined {
-  const { translateAs, englishName } = getFoodEntry(foodId);
-  const hasOwnName = foodId in getNameEntries(language) || (language === 'en' && englishName !== undefined);
-  if (!hasOwnName) return translateAs;
-  return isSynonym ? foodId : undefined;
-}
-
-/** A synonym that adds a word to its food's name ("black olives", "jus au thym") would lose that word if translated whole. */
-export function splitSynonym(term: Term, text: string, languages: LanguagePair): Term[] {
-  const generalId = term.foods[0] && findGeneralId(term.foods[0], languages.to);
-  if (!generalId || isMenuWord(generalId)) return [term];
-  const isRecipe = getComposition(generalId).isComposite || generalId !== term.foods[0]?.foodId;
-  const isLiteralAdjective = (sense: FoodSense): boolean =>
-    isRecipe ? LITERAL_ADJECTIVE_IDS.has(sense.foodId) : getRole(sense) === 'adjective';
-  const subterms = splitName(term, text, languages);
-  const addedTerms = subterms.filter(({ foods }) => foods.every(({ foodId }) => foodId !== generalId));
-  const addsOnlyAdjectives = addedTerms.every(({ foods }) => foods.some(isLiteralAdjective));
-  const addsFlavour =
-    addedTerms[0]?.marker === 'flavoured' &&
-    (addedTerms.length === 1 ? !isRecipe : hasFoodSense(addedTerms[1]));
-  return addedTerms.length === subterms.length - 1 && (addsOnlyAdjectives || addsFlavour) ? subterms : [term];
+/** A variety that names its general food ("smoked paprika", "arroz bomba") is translated by its parts. */
+export function splitVariety(term: Term, text: string, languages: LanguagePair): Term[] {
+  const [sense] = term.foods;
+  if (!sense || term.marker || !isVariety(sense, languages.to)) return [term];
+  if (findSharedName(text.slice(term.start, term.end), sense.foodId, languages.to)) return [term];
+  const parts = listSubterms(term, text, languages.from);
+  if (parts.length === 1) return [term];
+  const splitParts = parts.flatMap((part) => splitVariety(part, text, languages));
+  return describesVariety(splitParts, sense.foodId) ? splitParts : [term];
 }

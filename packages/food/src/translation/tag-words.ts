@@ -1,21 +1,21 @@
 import { findCodeLists, isSingleLetter } from '../analysis/allergen-codes';
 import { assignScopes } from '../analysis/assign-scopes';
-import { getIdentityIds } from '../graph/food-graph';
-import { hasCommonId } from '../graph/id-lists';
+import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
 import { findNameEntry } from '../lexicon/food-names';
-import { getDictionary, getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
+import { getGrammar } from '../lexicon/load-dictionary';
 import type { Term } from '../lexicon/match-terms';
 import { getScriptLimits } from '../lexicon/script-limits';
 import type { ParaphrasedText } from './paraphrase-text';
+import { isVariety } from './resolve-variety';
 import {
   describesDish,
   isTranslatable,
   splitAtNumbers,
   splitName,
   splitOverlaps,
-  splitSynonym,
+  splitVariety,
 } from './split-terms';
 import type { Word } from './syntax-tree';
 import { getRole, hasNounSense } from './word-roles';
@@ -47,18 +47,6 @@ function determinePlural(
   return getGrammar(language).marksPlural && hasSingularForm ? false : undefined;
 }
 
-/** The foods whose varieties keep their names in every language. */
-const VARIETY_KIND_IDS = ['cheese', 'pasta', 'wine', 'spirits', 'liqueur'];
-
-/** A synonym that the loan language also has as a mere synonym is a proper name, not a common noun. */
-function isVarietyName(text: string, { foodId, isSynonym }: FoodSense): boolean {
-  const isVarietyKind = (id: string): boolean => hasCommonId(getIdentityIds(id), VARIETY_KIND_IDS);
-  if (!isSynonym || !isVarietyKind(foodId) || text.includes(' ')) return false;
-  const loanDictionary = getDictionary(LOAN_LANGUAGE);
-  const loanSense = loanDictionary.meanings.get(loanDictionary.foldText(text))?.foods[0];
-  return loanSense?.isSynonym === true && isVarietyKind(loanSense.foodId);
-}
-
 /** Sets every field, because words with one object shape are several times faster to copy and read. */
 function createWord(role: Word['role'], text: string, { start, end, marker }: Term, sense?: FoodSense): Word {
   return {
@@ -69,13 +57,13 @@ function createWord(role: Word['role'], text: string, { start, end, marker }: Te
     marker: role === 'marker' ? marker : undefined,
     foodId: sense?.foodId,
     isModifier: sense?.isModifier,
-    isVariety: sense && isVarietyName(text, sense),
+    isVariety: false,
     isPlural: undefined,
     isNegated: false,
   };
 }
 
-function tagTerm(term: Term, neighbour: Term | undefined, text: string, language: LanguageCode): Word {
+function tagTerm(term: Term, neighbour: Term | undefined, text: string, { from, to }: LanguagePair): Word {
   const { type, marker } = term;
   const termText = text.slice(term.start, term.end);
   if (type === 'number' || type === 'percentage' || /^[eеε][\s-]*\d{3}/i.test(termText))
@@ -87,26 +75,39 @@ function tagTerm(term: Term, neighbour: Term | undefined, text: string, language
   if (marker && !(sense && marker.startsWith('suggestion'))) return createWord('marker', termText, term);
   if (!sense) return createWord('unknown', termText, term);
   const word = createWord(getRole(sense), termText, term, sense);
-  word.isPlural = determinePlural(sense, language);
+  word.isPlural = determinePlural(sense, from);
+  word.isVariety = isVariety(sense, to);
   return word;
 }
 
 /** A compound with an unknown part stays whole, because a partial translation would be a guess. */
-function mergeUnknownCompounds(words: readonly Word[], text: string): Word[] {
-  if (words.every(({ role }) => role !== 'unknown')) return [...words];
-  const compounds: Word[][] = [];
-  for (const word of words) {
-    const isJoined = /^\p{L}{2}$/u.test(text.slice(Math.max(0, word.start - 1), word.start + 1));
+function mergeUnknownCompounds(terms: Term[], text: string): Term[] {
+  if (terms.every(({ type }) => type !== 'unknown')) return terms;
+  const compounds: Term[][] = [];
+  for (const term of terms) {
+    const isJoined = /^\p{L}{2}$/u.test(text.slice(Math.max(0, term.start - 1), term.start + 1));
     const compound =
-      isJoined && getScriptLimits(text.charAt(word.start)).isAlphabetic && compounds[compounds.length - 1];
-    if (compound) compound.push(word);
-    else compounds.push([word]);
+      isJoined && getScriptLimits(text.charAt(term.start)).isAlphabetic && compounds[compounds.length - 1];
+    if (compound) compound.push(term);
+    else compounds.push([term]);
   }
-  return compounds.flatMap((parts): Word[] => {
-    if (parts.length === 1 || parts.every(({ role }) => role !== 'unknown')) return parts;
-    const start = parts[0]?.start ?? 0;
-    const end = parts[parts.length - 1]?.end ?? 0;
-    return [{ role: 'unknown', text: text.slice(start, end), start, end }];
+  return compounds.flatMap((parts) => {
+    const unknownPart = parts.find(({ type }) => type === 'unknown');
+    if (!unknownPart) return parts;
+    return { ...unknownPart, start: parts[0]?.start ?? 0, end: parts[parts.length - 1]?.end ?? 0 };
+  });
+}
+
+/** Beside its general food ("queso cabrales"), a variety needs no general name of its own. */
+function keepVarietyNames(words: readonly Word[]): Word[] {
+  return words.map((word, index) => {
+    const { foodId } = word;
+    if (!word.isVariety || !foodId) return word;
+    const isGeneralFood = (other: Word | undefined): boolean =>
+      other?.foodId !== undefined && !other.isVariety && isKindOf(foodId, other.foodId);
+    return isGeneralFood(words[index - 1]) || isGeneralFood(words[index + 1])
+      ? { ...word, role: 'unknown', foodId: undefined, isVariety: false }
+      : word;
   });
 }
 
@@ -127,14 +128,14 @@ const CATEGORY_IDS = new Set<string | undefined>(['dessert', 'dish', 'drink', 'r
 
 export function tagWords({ text, terms: sourceTerms }: ParaphrasedText, languages: LanguagePair): TaggedText {
   const unnamedDishes: Word[] = [];
-  const disjointTerms = splitOverlaps(sourceTerms, text, languages.from);
+  const disjointTerms = splitOverlaps(mergeUnknownCompounds(sourceTerms, text), text, languages.from);
   const matchedTerms = markCodes(text, disjointTerms, languages.from).flatMap((term) =>
     splitAtNumbers(term, text, languages.from),
   );
   const terms = matchedTerms.flatMap((term) => {
     if (term.foods.length === 0) return [term];
-    if (isTranslatable(term, languages.to)) return splitSynonym(term, text, languages);
-    const dish = tagTerm(term, undefined, text, languages.from);
+    if (isTranslatable(term, languages.to)) return splitVariety(term, text, languages);
+    const dish = tagTerm(term, undefined, text, languages);
     const subterms = splitName(term, text, languages);
     if (subterms.length > 1 && describesDish(subterms, dish)) return subterms;
     unnamedDishes.push(dish);
@@ -144,7 +145,7 @@ export function tagWords({ text, terms: sourceTerms }: ParaphrasedText, language
   const { adjectivePosition } = getGrammar(languages.from);
   const words = terms.map((term, index) => {
     const nounIndex = adjectivePosition === 'before' ? index + 1 : index - 1;
-    const word = tagTerm(term, terms[nounIndex], text, languages.from);
+    const word = tagTerm(term, terms[nounIndex], text, languages);
     word.isNegated = scopes[index] === 'negated' || scopes[index] === 'possibly_negated';
     return word;
   });
@@ -152,5 +153,5 @@ export function tagWords({ text, terms: sourceTerms }: ParaphrasedText, language
   const isHeading =
     words.length === 1 || (otherWords.length === 0 && !getGrammar(languages.from).marksPlural);
   if (noun && isHeading && CATEGORY_IDS.has(noun.foodId)) noun.isPlural ??= true;
-  return { words: mergeUnknownCompounds(words, text), unnamedDishes };
+  return { words: keepVarietyNames(words), unnamedDishes };
 }

@@ -2,6 +2,7 @@ import type { NameEntry } from '../data/data-schemas';
 import { getFoodEntry } from '../graph/food-graph';
 import { findNameEntry } from '../lexicon/food-names';
 import { getGrammar } from '../lexicon/load-dictionary';
+import { findSharedName } from './resolve-variety';
 import type { Word } from './syntax-tree';
 import type { LanguagePair } from './tag-words';
 
@@ -17,13 +18,10 @@ export function getUntranslatedName({ foodId, text }: Word, { from, to }: Langua
 export function getTargetName(word: Word, languages: LanguagePair): NameEntry {
   if (!word.foodId) return { name: word.text, isInvariant: true };
   const entry = findNameEntry(word.foodId, languages.to);
-  if (entry && word.isVariety && getGrammar(languages.to).script === 'Latin') {
-    return {
-      name: word.text,
-      modifier: `${word.text}${getGrammar(languages.to).joinsCompounds ? '-' : ''}`,
-      gender: entry.gender,
-      isInvariant: true,
-    };
+  const sharedName = word.isVariety && findSharedName(word.text, word.foodId, languages.to);
+  if (entry && sharedName) {
+    const modifier = getGrammar(languages.to).joinsCompounds ? `${sharedName}-` : sharedName;
+    return { name: sharedName, modifier, gender: entry.gender, isInvariant: true };
   }
   if (entry) return entry;
 

@@ -10,7 +10,3 @@ export function getRole({ foodId }: FoodSense): 'noun' | 'adjective' | 'phrase' 
 export function hasNounSense(term: Term | undefined): boolean {
   return term?.foods.some((sense) => getRole(sense) === 'noun') ?? false;
 }
-
-export function hasFoodSense(term: Term | undefined): boolean {
-  return term?.foods.some(({ foodId }) => !isMenuWord(foodId)) ?? false;
-}
