@@ -14,8 +14,9 @@ const SPECIES_KIND_IDS = ['vegetable', 'fruit', 'mushroom', 'legume', 'herb', 's
 export function isVariety({ foodId, isVariety }: FoodSense, language: LanguageCode): boolean {
   if (!findNameEntry(foodId, language)) return false;
   if (isVariety) return true;
-  const { translateAs } = getFoodEntry(foodId);
-  return translateAs !== undefined && !(foodId in getNameEntries(language)) && isKindOf(foodId, translateAs);
+  const { translateAs, englishName } = getFoodEntry(foodId);
+  if (!translateAs || !englishName || foodId in getNameEntries(language)) return false;
+  return englishName !== findNameEntry(translateAs, 'en')?.name;
 }
 
 /** The spelling of `text` in `language`, if that language has the same word for the food. */

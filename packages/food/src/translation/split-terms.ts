@@ -109,7 +109,9 @@ export function splitVariety(term: Term, text: string, languages: LanguagePair):
   if (!sense || term.marker || !isVariety(sense, languages.to)) return [term];
   if (findSharedName(text.slice(term.start, term.end), sense.foodId, languages.to)) return [term];
   const parts = listSubterms(term, text, languages.from);
-  if (parts.length === 1) return [term];
+  const isFragment = ({ type, start, end }: Term): boolean =>
+    type === 'unknown' && /^[a-z]{1,3}$/.test(text.slice(start, end));
+  if (parts.length === 1 || parts.some(isFragment)) return [term];
   const splitParts = parts.flatMap((part) => splitVariety(part, text, languages));
   return describesVariety(splitParts, sense.foodId) ? splitParts : [term];
 }

@@ -1,4 +1,4 @@
-import { getFoodEntry, isMenuWord } from '../graph/food-graph';
+import { getFoodEntry } from '../graph/food-graph';
 import type { FoodSense } from '../lexicon/dictionary';
 import type { Term } from '../lexicon/match-terms';
 
