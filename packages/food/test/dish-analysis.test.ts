@@ -111,6 +111,57 @@ describe('a short ingredient list', () => {
   });
 });
 
+describe('a constituent of a food in the name', () => {
+  it('is only possible when the list has a version without the allergen', () => {
+    const ingredients = ['cod', 'mayonnaise (rapeseed oil, water, potato starch, salt)'];
+    expect(classifyAllergen({ name: 'Cod with tartare sauce', ingredients }, 'eggs')).toBe('possible');
+  });
+
+  it('is the fat of a sautéed dish when the list names one', () => {
+    const dish = { name: 'Sautéed spinach', ingredients: ['spinach', 'olive oil', 'garlic'] };
+    expect(classifyAllergen(dish, 'milk')).toBe('clear');
+  });
+});
+
+describe('a recipe export', () => {
+  const productLabel =
+    'patty (peas, carrot, onion, leek, potato, rice, garlic, thyme, cumin, paprika, sugar, water, salt, E461)';
+  const exportedIngredients = [productLabel, 'tomato', 'cucumber', 'lemon'];
+
+  it.each(['cod (Zorblatus quuxis)', 'Zorblat almonds (almonds)', 'jam (plum, sugar, zorblat (E425), E202)'])(
+    'explains the unknown words of "%s"',
+    (ingredient) => {
+      expect(classifyAllergen({ ingredients: [...exportedIngredients, ingredient] }, 'milk')).toBe('clear');
+    },
+  );
+
+  it.each([
+    'herbs (zorblat)',
+    'cod (with zorblat)',
+    'cod (zorblat, lemon)',
+    'zorblat almonds',
+    'tomato, zorblat',
+  ])('does not explain the unknown word of "%s"', (ingredient) => {
+    expect(classifyAllergen({ ingredients: [...exportedIngredients, ingredient] }, 'milk')).toBe('unknown');
+  });
+
+  it('is required for a bracket to count as a species', () => {
+    expect(classifyAllergen({ ingredients: ['cod (zorblat)'] }, 'milk')).toBe('unknown');
+  });
+
+  it('lists the sauce in the name by its ingredients', () => {
+    expect(classifyAllergen({ name: 'Patty with dip', ingredients: exportedIngredients }, 'milk')).toBe(
+      'clear',
+    );
+  });
+
+  it('does not cover the sauce in the name when it is a single product label', () => {
+    expect(classifyAllergen({ name: 'Patty with dip', ingredients: [productLabel] }, 'milk')).toBe(
+      'possible',
+    );
+  });
+});
+
 describe('menu codes in the name', () => {
   it.each([
     ['Rice (1 & 7)', 'contains'],
@@ -128,6 +179,7 @@ describe('menu codes in the name', () => {
     ['Rice 7,50 €', 'clear'],
     ['Rice (V, GF)', 'clear'],
     ['1/2 chicken', 'clear'],
+    ["Zorblat's", 'clear'],
   ])('"%s" classifies milk as %s', (name, expected) => {
     expect(classifyAllergen({ name, ingredients: ['rice'] }, 'milk')).toBe(expected);
   });

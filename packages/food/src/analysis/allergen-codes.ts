@@ -51,7 +51,11 @@ export function isSingleLetter({ start, end }: Term, text: string): boolean {
 function hasCodeShape(term: Term | undefined, text: string): boolean {
   if (term?.type === 'number')
     return NUMBER_CODE_PATTERN.test(normaliseCodes(text.slice(term.start, term.end)));
-  if (term?.type === 'unknown') return /^[a-zａ-ｚ]{1,3}$/i.test(text.slice(term.start, term.end));
+  if (term?.type === 'unknown')
+    return (
+      /^[a-zａ-ｚ]{1,3}$/i.test(text.slice(term.start, term.end)) &&
+      !/['’＇]/.test(text.charAt(term.start - 1))
+    );
   if (
     term?.type !== 'known' ||
     !isSingleLetter(term, text) ||

@@ -8,11 +8,13 @@ import { hasFood, type Phrase } from './parse-phrases';
 /** A summary lists the main ingredients; only a full list includes these. */
 const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar'];
 
-/** One entry fewer is enough where a percentage shows that the list is exact. */
 const MIN_BREAKDOWN_LENGTH = 3;
 
-/** A list in brackets of this length is full even without a minor ingredient. */
-const MIN_LONG_BREAKDOWN_LENGTH = 7;
+/** Applies to a mixture, and where a label, a percentage or water shows that the list is exact. */
+export const MIN_EXACT_BREAKDOWN_LENGTH = 2;
+
+/** A list of this length is no summary. */
+export const MIN_FULL_LIST_LENGTH = 7;
 
 const isMinorIngredient = memoiseByKey((foodId: string): boolean =>
   hasCommonId(getIdentityIds(foodId), MINOR_INGREDIENT_IDS),
@@ -56,7 +58,7 @@ export function hasSubstitute(allergen: string, ingredientIds: readonly string[]
   );
 }
 
-export function hasPercentage({ children }: Phrase): boolean {
+function hasPercentage({ children }: Phrase): boolean {
   return (
     children.some(({ terms }) => terms.some(({ term }) => term.type === 'percentage')) ||
     children.some(hasPercentage)
@@ -81,15 +83,22 @@ function hasAlternativeInBrackets({ children: [firstChild] }: Phrase): boolean {
   );
 }
 
+/** No summary lists water, except as in "tuna in water". */
+function isAddedWater({ foodIds, connective }: Phrase): boolean {
+  return foodIds.length === 1 && foodIds[0] === 'water' && connective !== 'in';
+}
+
 /** The foods in the phrase's brackets when those read as a full ingredient list, otherwise undefined. */
 export function findBreakdownIds(phrase: Phrase): string[] | undefined {
   const entryCount = collectFoodLists(phrase.children, []).length;
-  if (entryCount + Number(hasPercentage(phrase)) < MIN_BREAKDOWN_LENGTH || hasAlternativeInBrackets(phrase))
-    return undefined;
+  if (entryCount < MIN_EXACT_BREAKDOWN_LENGTH || hasAlternativeInBrackets(phrase)) return undefined;
   const foodIds = listBracketFoodIds(phrase);
+  if (phrase.labelLength > 0 || phrase.children.some(isAddedWater)) return foodIds;
+
   // German menus must print a sausage's additives, and list nothing else of it.
-  if (foodIds.every(isMinorIngredient) && !foodIds.includes('water')) return undefined;
-  return hasMinorIngredient(foodIds) || entryCount >= MIN_LONG_BREAKDOWN_LENGTH ? foodIds : undefined;
+  if (foodIds.every(isMinorIngredient)) return undefined;
+  if (entryCount < MIN_BREAKDOWN_LENGTH && !hasPercentage(phrase)) return undefined;
+  return hasMinorIngredient(foodIds) || entryCount >= MIN_FULL_LIST_LENGTH ? foodIds : undefined;
 }
 
 /** Whether the brackets state the kind or the source of a general word: "nuts (almonds)", "oil (rapeseed)". */
@@ -101,9 +110,6 @@ export function findBracketRelation(foodId: string, phrase: Phrase): 'kind' | 's
   const isStatedByAll = (isMatch: (childId: string) => boolean): boolean =>
     foodLists.every((childIds) => childIds.some((childId) => childId !== foodId && isMatch(childId)));
   if (isStatedByAll((childId) => isSourceOf(childId, foodId))) return 'source';
-  const isKind = (childId: string): boolean => childId !== foodId && isKindOf(childId, foodId);
-  // A list of spices also has herbs and dried vegetables.
-  const isSpiceList =
-    foodId === 'spice' && foodLists.length > 1 && foodLists.some((childIds) => childIds.some(isKind));
-  return isSpiceList || isStatedByAll(isKind) ? 'kind' : undefined;
+  const isMixtureList = getFoodEntry(foodId).isMixture && foodLists.length >= MIN_EXACT_BREAKDOWN_LENGTH;
+  return isMixtureList || isStatedByAll((childId) => isKindOf(childId, foodId)) ? 'kind' : undefined;
 }

@@ -3,15 +3,11 @@ import { type Composition, createComposition, isFried } from '../graph/compositi
 import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { DishInput } from './dish-input';
+import { type IngredientList, summariseIngredientList } from './ingredient-list';
 import type { FoodMention, Mention, UnknownMention } from './mention';
-import { listNamedFoods, parseDishTexts, type ParsedText } from './parse-dish-texts';
+import { parseDishTexts, type ParsedText } from './parse-dish-texts';
 import { createPredictedComposition, findEnclosingWord, type WordPredictor } from './predicted-evidence';
-import {
-  type IngredientList,
-  reconcileHeading,
-  reconcileWithList,
-  summariseIngredientList,
-} from './reconcile-with-list';
+import { reconcileHeading, reconcileWithList } from './reconcile-with-list';
 
 export interface TextEvidence {
   evidence: Evidence[];
@@ -86,10 +82,10 @@ function blocksGreen(
   list: IngredientList,
 ): boolean {
   if (field === 'section') return mention.isInStatement;
-  if (mention.isExplained) return false;
+  if (mention.isExplained || (mention.isProductDetail && list.isRecipeExport)) return false;
   if (field === 'ingredients' || mention.isIngredient) return true;
   // A description of mostly unknown words may be in another language.
-  return field === 'name' ? mention.mayNameDish && !list.isRecipeExport : unknowns.length > foods.length;
+  return field === 'name' ? mention.mayNameDish && !list.isDetailed : unknowns.length > foods.length;
 }
 
 function appendUnrecognisedEvidence(evidence: Evidence[], source: ParsedText, list: IngredientList): void {
@@ -143,7 +139,7 @@ export function collectEvidence(
 ): TextEvidence {
   const parsedTexts = parseDishTexts(dish, language);
   const ingredientTexts = parsedTexts.filter(({ field }) => field === 'ingredients');
-  const list = summariseIngredientList(listNamedFoods(ingredientTexts));
+  const list = summariseIngredientList(ingredientTexts);
 
   const evidence: Evidence[] = [];
   for (const source of parsedTexts) {

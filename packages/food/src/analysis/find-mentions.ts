@@ -7,7 +7,7 @@ import { listEllipsisMentions, listSharedHeadMentions } from './ellipses';
 import { appendFoodMentions, createFoodMention, type TextContext } from './food-mentions';
 import type { FoodMention, Mentions, UnknownMention } from './mention';
 import { parsePhrases, type Phrase } from './parse-phrases';
-import { hasProductLabel } from './product-label';
+import { isLabelText, markProductLabels } from './product-label';
 import {
   createUnknownStatement,
   isUnknownTerm,
@@ -29,7 +29,6 @@ let cachedCharacterCount = 0;
 function appendPhraseMentions(
   mentions: MentionLists,
   phrases: readonly Phrase[],
-  isOnLabel: boolean,
   context: TextContext,
 ): void {
   phrases.forEach((phrase, index) => {
@@ -37,14 +36,16 @@ function appendPhraseMentions(
       mentions.unknowns.push(...listUnknownMentions(phrases, index, context.text));
     if (phrase.isAlternative)
       mentions.foods.push(...listSharedHeadMentions(phrases[index - 1], phrase, context));
-    appendFoodMentions(mentions.foods, phrase, isOnLabel, context);
-    if (phrase.children.length > 0) {
-      appendPhraseMentions(mentions, phrase.children, isOnLabel || hasProductLabel(phrase), context);
-    }
+    appendFoodMentions(mentions.foods, phrase, context);
+    if (phrase.children.length > 0) appendPhraseMentions(mentions, phrase.children, context);
   });
 }
 
-function appendCodeMentions({ foods, unknowns }: MentionLists, { text, terms, language }: TextContext): void {
+function appendCodeMentions(
+  { foods, unknowns }: MentionLists,
+  phrases: readonly Phrase[],
+  { text, terms, language }: TextContext,
+): void {
   for (const codeList of findCodeLists(text, terms, getGrammar(language))) {
     const { start, end, isCertain } = codeList;
     for (const foodId of codeList.foodIds) {
@@ -58,17 +59,18 @@ function appendCodeMentions({ foods, unknowns }: MentionLists, { text, terms, la
         ),
       );
     }
-    const isSupplierName = unknowns.some((word) => word.start === start && word.phrase?.isLabelNote);
-    if (codeList.hasUnknownCode && !isSupplierName) unknowns.push(createUnknownStatement(start, end));
+    if (codeList.hasUnknownCode && !isLabelText(start, phrases))
+      unknowns.push(createUnknownStatement(start, end));
   }
 }
 
 function computeMentions(text: string, language: LanguageCode): Mentions {
   const context = { text, terms: matchTerms(text, language), language };
   const phrases = parsePhrases(text, context.terms);
+  markProductLabels(phrases, text);
   const mentions: MentionLists = { foods: [], unknowns: [] };
-  appendPhraseMentions(mentions, phrases, false, context);
-  appendCodeMentions(mentions, context);
+  appendPhraseMentions(mentions, phrases, context);
+  appendCodeMentions(mentions, phrases, context);
   mentions.unknowns.push(...listUnspecificWarnings(context.terms));
   return { foods: mentions.foods, unknowns: mentions.unknowns, ellipses: listEllipsisMentions(phrases) };
 }

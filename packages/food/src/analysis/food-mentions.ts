@@ -8,12 +8,13 @@ import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import type { Term } from '../lexicon/match-terms';
+import { listNumberedAdditives } from './additives';
 import { findClaim } from './claims';
 import { isFoodTerm } from './clause-terms';
 import type { FoodMention } from './mention';
 import { hasAdjacentProse, isContradicted } from './negation';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
-import { applyLabellingLaw, listNumberedAdditives } from './product-label';
+import { applyLabellingLaw } from './product-label';
 import { getPossibleComposition } from './refine-composition';
 import { resolveComposition } from './resolve-composition';
 
@@ -91,7 +92,6 @@ function findDoubtedClaim(
 export function appendFoodMentions(
   mentions: FoodMention[],
   phrase: Phrase,
-  isOnLabel: boolean,
   { text, terms, language }: TextContext,
 ): void {
   phrase.terms.forEach((scopedTerm, index) => {
@@ -110,8 +110,8 @@ export function appendFoodMentions(
       }
       if (senses.length > 1 && isUsedAsAdjective(foodId, phrase, index, language)) continue;
       const claim = findClaim(foodId, phrase, index, terms);
-      let composition = resolveComposition({ foodId, quote, language }, phrase, index, claim);
-      if (isOnLabel) composition = applyLabellingLaw(foodId, composition, language);
+      const ownComposition = resolveComposition({ foodId, quote, language }, phrase, index, claim);
+      const composition = applyLabellingLaw(foodId, ownComposition, phrase, language);
       mentions.push(
         findDoubtedClaim(foodId, scopedTerm, phrase, terms) ??
           createFoodMention(term, phrase, scope, foodId, composition),

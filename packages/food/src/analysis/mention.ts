@@ -19,6 +19,8 @@ export interface FoodMention extends Mention {
 export interface UnknownMention extends Mention {
   /** The text lists what the word consists of, or uses it as a supplier's name or in a note. */
   readonly isExplained: boolean;
+  /** In a supplier's specification the word would be the brand, origin or species of an identified ingredient. */
+  readonly isProductDetail: boolean;
   /** The text presents the word as something that the dish contains. */
   readonly isIngredient: boolean;
   /** The word follows or precedes a plain ingredient as the name of a recipe would: "chicken mafeh". */

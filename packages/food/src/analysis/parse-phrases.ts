@@ -27,6 +27,8 @@ export interface Phrase {
   /** The phrase follows "or". */
   isAlternative: boolean;
   sentenceIndex: number;
+  /** The number of entries of the manufacturer's list that encloses the phrase; 0 outside one. */
+  labelLength: number;
 }
 
 interface PhraseList {
@@ -77,6 +79,7 @@ function getOpenPhrase(list: PhraseList): Phrase {
       connective: list.connective,
       isAlternative: list.expectsAlternative,
       sentenceIndex: list.sentenceIndex,
+      labelLength: 0,
     };
     list.phrases.push(list.openPhrase);
     list.expectsAlternative = false;

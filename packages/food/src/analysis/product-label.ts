@@ -1,52 +1,99 @@
 import { type Composition, createComposition, getComposition } from '../graph/composition';
 import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
-import type { FoodSense } from '../lexicon/dictionary';
-import { getGrammar, LOAN_LANGUAGE } from '../lexicon/load-dictionary';
-import { matchTerms } from '../lexicon/match-terms';
+import { getGrammar } from '../lexicon/load-dictionary';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode } from '../restrictions';
-import { listBracketFoodIds } from './breakdown';
-import type { Phrase } from './parse-phrases';
+import { isAdditive, isAdditiveClass, isIndustrialAdditive } from './additives';
+import { listBracketFoodIds, listMissingAllergens, MIN_FULL_LIST_LENGTH } from './breakdown';
+import { hasFood, type Phrase } from './parse-phrases';
 
 const MIN_LABEL_LENGTH = 3;
 
-// prettier-ignore
-const KITCHEN_ADDITIVE_IDS = [
-  'baking_soda', 'cream_of_tartar', 'monosodium_glutamate', 'agar', 'pectin', 'xanthan_gum', 'vanillin', 'flavouring',
-];
-
-/** Whether the list has an additive that only a manufacturer would use. */
-export function hasAdditive(foodIds: readonly string[]): boolean {
-  return foodIds.some((id) => isKindOf(id, 'additive') && !KITCHEN_ADDITIVE_IDS.includes(id));
+/** A cook may write "thickener" or "pectin", but only a label has "thickener (pectin)". */
+function declaresAdditive(phrase: Phrase): boolean {
+  const { foodIds } = phrase;
+  if (foodIds.some(isIndustrialAdditive)) return true;
+  return (
+    foodIds.some(isAdditiveClass) &&
+    [...foodIds, ...listBracketFoodIds(phrase)].some((id) => isAdditive(id) && !isAdditiveClass(id))
+  );
 }
 
-/** Whether the phrase's brackets hold a manufacturer's list. A percentage is no sign of one: cooks write "70% cocoa". */
-export function hasProductLabel(phrase: Phrase): boolean {
-  const foodIds = listBracketFoodIds(phrase);
-  return foodIds.length >= MIN_LABEL_LENGTH && hasAdditive(foodIds);
+/** 0 unless the brackets hold a manufacturer's list. A label nested in them is no sign: a cook's recipe can quote one. */
+function computeLabelLength({ children }: Phrase): number {
+  if (!children.some(declaresAdditive)) return 0;
+  const entryCount = children.filter(hasFood).length;
+  return entryCount >= MIN_LABEL_LENGTH ? entryCount : 0;
 }
 
-/** A class name ("flavouring", "starch", "extract") or a single ingredient, as opposed to a recipe ("stock"). */
+/** In "fat blend/cooking cream (…)" both names belong to the label, if it has every allergen of the first. */
+function isAliasOfProduct(alias: Phrase, product: Phrase, text: string): boolean {
+  if (alias.children.length > 0 || !product.children[0]?.labelLength) return false;
+  const separator = text.slice(alias.terms[alias.terms.length - 1]?.term.end, product.terms[0]?.term.start);
+  if (separator.normalize('NFKC').trim() !== '/') return false;
+  const ingredientIds = listBracketFoodIds(product);
+  return alias.foodIds.every((id) => listMissingAllergens(id, ingredientIds).length === 0);
+}
+
+function assignLabelLengths(phrase: Phrase): void {
+  const labelLength = phrase.labelLength || computeLabelLength(phrase);
+  for (const child of phrase.children) {
+    child.labelLength = labelLength;
+    if (child.children.length > 0) assignLabelLengths(child);
+  }
+}
+
+function mergeProductAliases(phrases: Phrase[], text: string): void {
+  for (let index = phrases.length - 1; index >= 0; index--) {
+    const product = phrases[index] as Phrase;
+    const alias = phrases[index - 1];
+    mergeProductAliases(product.children, text);
+    if (!alias || !isAliasOfProduct(alias, product, text)) continue;
+    product.terms.unshift(...alias.terms);
+    product.foodIds.unshift(...alias.foodIds);
+    phrases.splice(--index, 1);
+  }
+}
+
+/** Sets `labelLength` on every phrase of a manufacturer's list, and makes one phrase of the names of its product. */
+export function markProductLabels(phrases: Phrase[], text: string): void {
+  for (const phrase of phrases) if (phrase.children.length > 0) assignLabelLengths(phrase);
+  if (/[/／]/.test(text)) mergeProductAliases(phrases, text);
+}
+
+/** Whether the term at `offset` is on a label or names its supplier. Letters there are not a restaurant's menu codes. */
+export function isLabelText(offset: number, phrases: readonly Phrase[]): boolean {
+  return phrases.some(({ terms, children, labelLength, isLabelNote }) =>
+    terms.some(({ term }) => term.start === offset)
+      ? labelLength > 0 || isLabelNote
+      : isLabelText(offset, children),
+  );
+}
+
+/** A class name ("flavouring", "starch", "spices") or a single ingredient, as opposed to a recipe ("stock"). */
 const isLabelTerm = memoiseByKey((foodId: string): boolean => {
-  if (isMenuWord(foodId) || isKindOf(foodId, 'additive') || foodId === 'spice' || foodId === 'spice_mix')
-    return true;
-  const { sources, always } = getFoodEntry(foodId);
+  const { sources, always, isMixture } = getFoodEntry(foodId);
+  if (isMenuWord(foodId) || isAdditive(foodId) || isMixture) return true;
   return (sources !== undefined && !always) || !getComposition(foodId).isComposite;
 });
 
 /** Annex II of EU 1169/2011 lists these; American laws do not. */
 const EU_ONLY_ALLERGENS = ['celery', 'mustard', 'lupin', 'molluscs'];
 
-/** European law requires a class name to state any allergen that it covers, so on a label it hides none. */
+/**
+ * European law requires a label to state each allergen, so a class name on one hides none. Nor does a recipe, unless
+ * the label is short enough to be a kitchen's summary of it.
+ */
 export function applyLabellingLaw(
   foodId: string,
   composition: Composition,
+  { labelLength }: Phrase,
   language: LanguageCode,
 ): Composition {
   const { unverified, unspecified, isComposite } = composition;
-  if (!unverified || !isLabelTerm(foodId) || getGrammar(language).allergenNumbers !== 'eu')
-    return composition;
+  if (labelLength === 0 || !unverified || getGrammar(language).allergenNumbers !== 'eu') return composition;
+  if (labelLength < MIN_FULL_LIST_LENGTH && !isLabelTerm(foodId)) return composition;
   // English, Spanish and Portuguese labels are also written outside Europe.
   const isEuropean = !['en', 'es', 'pt'].includes(language);
   const mayBeUnstated = (id: string): boolean =>
@@ -59,15 +106,4 @@ export function applyLabellingLaw(
     unspecified: isGeneralWord ? unspecified?.filter((id) => id !== foodId) : unspecified,
     isComposite: isComposite || isGeneralWord,
   });
-}
-
-/** Outside Europe a label writes "preservative (223)" for E223. */
-export function listNumberedAdditives(numberText: string, { foodIds, parent }: Phrase): readonly FoodSense[] {
-  const followsClassName = [...foodIds, ...(parent?.foodIds ?? [])].some((id) => isKindOf(id, 'additive'));
-  if (!followsClassName) return [];
-  const codes = numberText
-    .normalize('NFKC')
-    .split(',')
-    .filter((code) => /^\d{3,4}$/.test(code));
-  return codes.flatMap((code) => matchTerms(`e${code}`, LOAN_LANGUAGE)[0]?.foods ?? []);
 }

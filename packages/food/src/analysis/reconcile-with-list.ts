@@ -1,43 +1,21 @@
 import {
   type Composition,
   createComposition,
+  expandIdentities,
   getCertainAllergens,
   getComposition,
   listDefiningIds,
 } from '../graph/composition';
-import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
-import { removeDuplicates } from '../graph/id-lists';
+import { collectReachableIds, getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
+import { subtractIds } from '../graph/id-lists';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
-import { hasMinorIngredient } from './breakdown';
+import { isSourceOf, MIN_EXACT_BREAKDOWN_LENGTH } from './breakdown';
+import type { IngredientList } from './ingredient-list';
 import type { FoodMention } from './mention';
 import type { ParsedText } from './parse-dish-texts';
-import { hasAdditive } from './product-label';
 
 const MIN_RECIPE_LENGTH = 3;
-const MIN_SALAD_LENGTH = 2;
-
-/** A list of this many different foods, with minor ones among them, fully describes a general kind of dish. */
-const MIN_DETAILED_LIST_LENGTH = 7;
-
-/** A list this long, with additives, is generated from product labels, and lists a sauce by its ingredients. */
-const MIN_RECIPE_EXPORT_LENGTH = 15;
-
-export interface IngredientList {
-  foods: readonly FoodMention[];
-  /** Without duplicates. */
-  foodIds: readonly string[];
-  isRecipeExport: boolean;
-}
-
-export function summariseIngredientList(foods: readonly FoodMention[]): IngredientList {
-  const foodIds = removeDuplicates(foods.map(({ foodId }) => foodId));
-  return {
-    foods,
-    foodIds,
-    isRecipeExport: foodIds.length >= MIN_RECIPE_EXPORT_LENGTH && hasAdditive(foodIds),
-  };
-}
 
 const GENERAL_KIND_PARENT_IDS = ['dish', 'sauce'];
 
@@ -99,7 +77,8 @@ function isPlausibleRecipe({ foodId, composition }: FoodMention, list: Ingredien
     (id) => composition.always?.includes(id) && !isMenuWord(id) && !getFoodEntry(id).always,
   );
   return (
-    list.foodIds.length >= (foodId === 'salad' ? MIN_SALAD_LENGTH : MIN_RECIPE_LENGTH) &&
+    list.foodIds.length >=
+      (getFoodEntry(foodId).isMixture ? MIN_EXACT_BREAKDOWN_LENGTH : MIN_RECIPE_LENGTH) &&
     requiredIds.every((id) => isCertainInList(id, list.foods))
   );
 }
@@ -111,24 +90,41 @@ function selectTrackedIds(foodIds: readonly string[] = []): string[] {
 /** The more detailed the list and the less specific the dish, the less remains of what the dish often contains. */
 function applyListAsBreakdown(
   { foodId, composition }: FoodMention,
-  { foodIds }: IngredientList,
+  { foodIds, isDetailed, hasMinorIngredient }: IngredientList,
 ): Composition {
   const { is, always, often } = composition;
   const isGeneral = isGeneralKind(foodId);
-  if (isGeneral && hasMinorIngredient(foodIds) && foodIds.length >= MIN_DETAILED_LIST_LENGTH) {
+  if (isGeneral && isDetailed) {
     // Even a detailed list of a pie or a wrap can omit the dough.
     return createComposition({ is, always, unverified: often?.filter((id) => id === 'gluten') });
   }
-  // A short list omits the marinade of "marinated" and the coating of "crispy".
   const isMethod = getFoodEntry(foodId).wordClass === 'adjective';
+  // The list names the fat of "sautéed".
+  if (isMethod && foodIds.some((id) => isSourceOf(id, foodId))) return createComposition({ is, always });
+  // A short list omits the marinade of "marinated" and the coating of "crispy".
   if (isMethod)
     return createComposition({
       is,
       always,
       unverified: [...selectTrackedIds(often), ...(composition.unverified ?? [])],
     });
-  if (!isGeneral && !hasMinorIngredient(foodIds)) return composition;
+  if (!isGeneral && !hasMinorIngredient) return composition;
   return createComposition({ is, always, unverified: selectTrackedIds(often) });
+}
+
+/** Tartare sauce has egg through its mayonnaise. Where the list's mayonnaise has none, egg is only possible. */
+function applyListedConstituents({ foodId, composition }: FoodMention, list: IngredientList): Composition {
+  const { always = [], often = [] } = composition;
+  const unlistedIds = expandIdentities(
+    collectReachableIds([foodId], (id) => subtractIds(listDefiningIds(id), list.foodIds)),
+  );
+  const replacedIds = always.filter((id) => !unlistedIds.includes(id) && !isCertainInList(id, list.foods));
+  if (replacedIds.length === 0) return composition;
+  return createComposition({
+    ...composition,
+    always: subtractIds(always, replacedIds),
+    often: [...replacedIds, ...often],
+  });
 }
 
 /**
@@ -147,20 +143,20 @@ export function reconcileWithList(
   const isConfirmed = (id: string): boolean => isCertainInList(id, list.foods);
   if (isListed(foodId, list.foods))
     return createComposition({ is: is?.filter(isConfirmed), always: always.filter(isConfirmed) });
+  if (always.some((id) => isAllergenCode(id) && !isConfirmed(id)))
+    return applyListedConstituents(mention, list);
   if ((!composition.isComposite && !mention.isMenuWord) || isAllergenGroup(foodId)) return composition;
-  if (always.some((id) => isAllergenCode(id) && !isConfirmed(id))) return composition;
-  if (list.isRecipeExport || hasListedAncestor(foodId, list.foods)) return createComposition({ is, always });
-  const isBreakdown = isWholeDish(mention, source) && isPlausibleRecipe(mention, list);
-  return isBreakdown ? applyListAsBreakdown(mention, list) : composition;
-}
 
-/** These headings group unlike dishes, whereas every dish under "Wraps" is a wrap. */
-const COURSE_IDS = ['dish', 'dessert', 'soup', 'salad', 'snack', 'drink', 'sauce'];
+  const isDish = isWholeDish(mention, source);
+  const isInExport = isDish ? list.isRecipeExport : list.hasSubrecipes;
+  if (isInExport || hasListedAncestor(foodId, list.foods)) return createComposition({ is, always });
+  return isDish && isPlausibleRecipe(mention, list) ? applyListAsBreakdown(mention, list) : composition;
+}
 
 /** A heading suggests its own food. Beside an ingredient list, what that often contains is only unverified. */
 export function reconcileHeading({ foodId, composition }: FoodMention, list: IngredientList): Composition {
   const { is, always, often, unspecified } = composition;
   if (list.foods.length === 0) return createComposition({ is, always, often, unspecified });
-  const describesDish = !COURSE_IDS.includes(foodId) && !list.isRecipeExport;
+  const describesDish = !getFoodEntry(foodId).isCourse && !list.isRecipeExport;
   return createComposition({ is, always, unverified: describesDish ? selectTrackedIds(often) : undefined });
 }

@@ -11,19 +11,27 @@ import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchSubterms } from '../lexicon/match-terms';
 import { isAllergenCode } from '../restrictions';
-import { findBracketRelation, findBreakdownIds, hasSubstitute, listMissingAllergens } from './breakdown';
+import { isAdditiveClass, isIndustrialAdditive } from './additives';
+import {
+  findBracketRelation,
+  findBreakdownIds,
+  hasSubstitute,
+  listMissingAllergens,
+  MIN_FULL_LIST_LENGTH,
+} from './breakdown';
 import type { Claim } from './claims';
+import { hasSense } from './clause-terms';
 import type { Phrase } from './parse-phrases';
-import { hasAdditive } from './product-label';
 import {
   applyClaim,
   getCertainComposition,
   getIdentityComposition,
+  getPossibleComposition,
   getSourcedComposition,
 } from './refine-composition';
 import { hasSourceModifier } from './source-modifier';
 
-const MIN_FULL_LABEL_LENGTH = 7;
+const CONDIMENT_IDS = ['sauce', 'dressing', 'dip', 'seasoning', 'spice', 'spice_mix'];
 
 /** A food as one text spells it. */
 export interface FoodOccurrence {
@@ -50,7 +58,8 @@ export function applyBreakdown(
 ): Composition | undefined {
   const { removable = [] } = getFoodEntry(food.foodId);
   // A long manufacturer's list omits no allergen, but a list that lacks its flour is of a filling only.
-  const isFullLabel = ingredientIds.length >= MIN_FULL_LABEL_LENGTH && hasAdditive(ingredientIds);
+  const isFullLabel =
+    ingredientIds.length >= MIN_FULL_LIST_LENGTH && ingredientIds.some(isIndustrialAdditive);
   const mayBeAbsent = (allergen: string): boolean =>
     removable.includes(allergen) ||
     hasSubstitute(allergen, ingredientIds) ||
@@ -77,7 +86,7 @@ function isRawMaterialOfParent(foodId: string, { parent }: Phrase): boolean {
 
 /** In "salsa pesto" and "emulsifier E471" the next word says which kind of the general word is meant. */
 function isNextToOwnKind(foodId: string, { terms }: Phrase, index: number): boolean {
-  const classId = getFoodEntry(foodId).sources?.includes('additive') ? 'additive' : foodId;
+  const classId = isAdditiveClass(foodId) ? 'additive' : foodId;
   const namesKind = (neighbourIndex: number): boolean =>
     terms[neighbourIndex]?.scope === 'named' &&
     terms[neighbourIndex].term.foods.some(
@@ -87,11 +96,19 @@ function isNextToOwnKind(foodId: string, { terms }: Phrase, index: number): bool
 }
 
 function applyBrackets(food: FoodOccurrence, phrase: Phrase): Composition | undefined {
+  const breakdownIds = findBreakdownIds(phrase);
+  const listedComposition = breakdownIds && applyBreakdown(food, breakdownIds);
+  if (listedComposition && getComposition(food.foodId).isComposite) return listedComposition;
+
   const bracketRelation = findBracketRelation(food.foodId, phrase);
   if (bracketRelation === 'source') return getSourcedComposition(food.foodId);
-  if (bracketRelation === 'kind') return getCertainComposition(food.foodId);
-  const breakdownIds = findBreakdownIds(phrase);
-  return breakdownIds && applyBreakdown(food, breakdownIds);
+  return bracketRelation === 'kind' ? getCertainComposition(food.foodId) : listedComposition;
+}
+
+/** "Kebab sauce" is made for a kebab or in its style, and need not contain one. */
+function modifiesCondiment({ foodId, language }: FoodOccurrence, { terms }: Phrase, index: number): boolean {
+  const headIndex = getGrammar(language).modifierPosition === 'before' ? index + 1 : index - 1;
+  return hasSense(terms[headIndex]?.term, CONDIMENT_IDS) && isKindOf(foodId, 'dish');
 }
 
 function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: number): Composition {
@@ -101,6 +118,8 @@ function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: numbe
   }
   const bracketComposition = phrase.children.length > 0 ? applyBrackets(food, phrase) : undefined;
   if (bracketComposition) return bracketComposition;
+  if (phrase.terms.length > 1 && modifiesCondiment(food, phrase, index))
+    return getPossibleComposition(foodId);
   const isKindKnown = isRawMaterialOfParent(foodId, phrase) || isNextToOwnKind(foodId, phrase, index);
   return isKindKnown ? getCertainComposition(foodId) : getComposition(foodId);
 }

@@ -7,6 +7,7 @@ import { findBreakdownIds } from './breakdown';
 import { isFoodTerm, isStopWord, listClauseIndices } from './clause-terms';
 import type { UnknownMention } from './mention';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
+import { isProductDetail } from './product-details';
 
 // prettier-ignore
 const INGREDIENT_CONNECTIVES = new Set<MarkerId | undefined>([
@@ -63,6 +64,7 @@ export function listUnknownMentions(
     phrase,
     // A single letter is an initial, a vitamin or a size. Letter codes are found by `findCodeLists`.
     isExplained: isPhraseExplained || isSingleLetter(term, text),
+    isProductDetail: !isInStatement && isProductDetail(phrase),
     isIngredient:
       isIngredient ||
       term.marker === 'et_cetera' ||
@@ -78,6 +80,7 @@ export function createUnknownStatement(start: number, end: number): UnknownMenti
     end,
     phrase: undefined,
     isExplained: false,
+    isProductDetail: false,
     isIngredient: true,
     mayNameDish: false,
     isInStatement: true,

@@ -17,6 +17,12 @@ const foodEntrySchema = z.strictObject({
   isSimple: flagSchema,
   /** Cooked in a fryer, so a shared fryer's allergens apply. */
   isFried: flagSchema,
+  /** An additive that a cook uses or prints on a menu, so it is no sign of a manufacturer's label. */
+  isCulinary: flagSchema,
+  /** Consists only of what is mixed, so a list of two foods is its breakdown. */
+  isMixture: flagSchema,
+  /** As a heading it groups unlike dishes, whereas every dish under "Wraps" is a wrap. */
+  isCourse: flagSchema,
   isUsuallyPlural: flagSchema,
   /** Classes of food that replace this entry's recipe when one modifies it ("rice flour"). */
   sources: textListSchema.optional(),
