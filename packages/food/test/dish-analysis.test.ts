@@ -10,6 +10,10 @@ describe('ingredient list', () => {
     },
   );
 
+  it('does not understand an entry of stop words alone', () => {
+    expect(classifyAllergen({ ingredients: ['tomato', 'Devon'] }, 'milk')).toBe('unknown');
+  });
+
   it('locates evidence by its offsets in the original text', () => {
     const [, evidence] = analyseDish(createDish({ ingredients: ['rice', 'ﬁnely chopped Peanuts'] }), [
       'en',

@@ -61,7 +61,13 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'constructor', 'fish', 'unknown'],
     ['en', 'E9999', 'fish', 'unknown'],
   ],
-  'a dish that modifies a condiment': [
+  'doubtful allergens': [
+    ['en', 'glucose syrup (wheat)', 'gluten', 'possible'],
+    ['en', 'starch (wheat)', 'gluten', 'contains'],
+    ['en', 'oat quark', 'milk', 'possible'],
+    ['en', 'oat scone', 'milk', 'contains'],
+    ['en', 'yoghurt (coconut milk, water, sugar, rice starch, salt, lemon, E410)', 'milk', 'possible'],
+    ['en', 'milk (coconut, water, sugar, rice starch, salt, lemon, E410)', 'milk', 'contains'],
     ['en', 'lasagne seasoning', 'gluten', 'possible'],
     ['fr', 'lasagnes sauce potiron', 'gluten', 'contains'],
   ],
@@ -100,6 +106,8 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
   claims: [
     ['en', 'lactose-free milk', 'milk', 'contains'],
     ['en', 'gluten-free wheat flour', 'gluten', 'contains'],
+    ['en', 'oat flakes (gluten-free oats)', 'gluten', 'possible'],
+    ['en', 'oats (or gluten-free oats)', 'gluten', 'contains'],
     ['en', 'gluten-free spaghetti', 'gluten', 'possible'],
     ['fi', 'kasviperäinen juustovaihtoehto', 'milk', 'unknown'],
     ['en', 'vegan chicken', 'soy', 'possible'],
@@ -175,6 +183,8 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
   ellipses: [
     ['en', 'whole or almond milk', 'milk', 'possible'],
     ['en', 'lettuce, tomato, italian', 'mustard', 'unknown'],
+    ['en', 'lettuce, french', 'mustard', 'unknown'],
+    ['en', 'onion, finely chopped', 'mustard', 'clear'],
     ['en', 'tomato (italian)', 'mustard', 'clear'],
   ],
   codes: [

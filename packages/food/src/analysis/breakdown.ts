@@ -2,11 +2,12 @@ import { getCertainAllergens, getCertainIds, getComposition } from '../graph/com
 import { getFoodEntry, getIdentityIds, isKindOf } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import { memoiseByKey } from '../memoise';
+import { isIndustrialAdditive } from './additives';
 import { hasSense, isClaimTerm } from './clause-terms';
 import { hasFood, type Phrase } from './parse-phrases';
 
 /** A summary lists the main ingredients; only a full list includes these. */
-const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar'];
+const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar', 'starch', 'dextrose', 'glucose_syrup'];
 
 const MIN_BREAKDOWN_LENGTH = 3;
 
@@ -22,6 +23,11 @@ const isMinorIngredient = memoiseByKey((foodId: string): boolean =>
 
 export function hasMinorIngredient(foodIds: readonly string[]): boolean {
   return foodIds.some(isMinorIngredient);
+}
+
+/** A long manufacturer's list, which omits no allergen. */
+export function isFullLabel(ingredientIds: readonly string[]): boolean {
+  return ingredientIds.length >= MIN_FULL_LIST_LENGTH && ingredientIds.some(isIndustrialAdditive);
 }
 
 /** Appends the foods of each phrase and of its descendants, one list per phrase. */
@@ -58,7 +64,7 @@ export function hasSubstitute(allergen: string, ingredientIds: readonly string[]
   );
 }
 
-function hasPercentage({ children }: Phrase): boolean {
+export function hasPercentage({ children }: Phrase): boolean {
   return (
     children.some(({ terms }) => terms.some(({ term }) => term.type === 'percentage')) ||
     children.some(hasPercentage)

@@ -3,7 +3,8 @@ import { getFoodEntry, isMenuWord } from '../graph/food-graph';
 import type { Term } from '../lexicon/match-terms';
 import { isClaimTerm } from './clause-terms';
 import { isContradicted } from './negation';
-import type { Phrase, ScopedTerm } from './parse-phrases';
+import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
+import { isBareProductWord } from './source-modifier';
 
 /** What a phrase says that its food is free from. */
 export interface Claim {
@@ -22,8 +23,20 @@ function hasOnlyClaims({ terms, isAlternative, children }: Phrase): boolean {
   return !isAlternative && children.length === 0 && terms.every(isClaimOrMarker);
 }
 
+/** The claims of "pasta (gluten-free)" and of "oat flakes (gluten-free oats)". */
+function listBracketClaimTerms(foodId: string, { children }: Phrase): ScopedTerm[] {
+  if (children.every(hasOnlyClaims)) return children.flatMap(({ terms }) => terms);
+  const foodPhrases = children.filter(hasFood);
+  const isRestatedWithClaim = foodPhrases.every(
+    ({ foodIds, terms, connective }) => !connective && foodIds.includes(foodId) && terms.some(isClaimPart),
+  );
+  return isRestatedWithClaim ? (foodPhrases[0]?.terms.filter(isClaimPart) ?? []) : [];
+}
+
 function isRecipeTerm({ foods }: Term): boolean {
-  return foods.some(({ foodId }) => !isMenuWord(foodId) && getComposition(foodId).isComposite);
+  return foods.some(
+    ({ foodId }) => !isMenuWord(foodId) && !isBareProductWord(foodId) && getComposition(foodId).isComposite,
+  );
 }
 
 /** The claim that reaches the food at `phrase.terms[index]`. */
@@ -34,10 +47,7 @@ export function findClaim(
   terms: readonly Term[],
 ): Claim | undefined {
   if (phrase.terms.length === 1 && phrase.children.length === 0) return undefined;
-  const bracketTerms =
-    phrase.children.length > 0 && phrase.children.every(hasOnlyClaims)
-      ? phrase.children.flatMap((child) => child.terms)
-      : [];
+  const bracketTerms = phrase.children.length > 0 ? listBracketClaimTerms(foodId, phrase) : [];
   const phraseTerms = bracketTerms.length > 0 ? [...phrase.terms, ...bracketTerms] : phrase.terms;
 
   let claim: Claim | undefined;

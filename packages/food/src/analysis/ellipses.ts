@@ -1,7 +1,7 @@
 import { getFoodEntry } from '../graph/food-graph';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchSubterms } from '../lexicon/match-terms';
-import { isFoodTerm } from './clause-terms';
+import { isFoodTerm, isStopWord } from './clause-terms';
 import { createFoodMention, type TextContext } from './food-mentions';
 import type { EllipsisMention, FoodMention } from './mention';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
@@ -21,13 +21,33 @@ function impliesFood({ term, scope }: ScopedTerm): boolean {
   });
 }
 
+/** In "onion, finely chopped" the words after the comma can only describe the text's one food. */
+function describesOnlyFood({ terms, connective }: Phrase, phrases: readonly Phrase[]): boolean {
+  const isDescription = ({ term }: ScopedTerm): boolean =>
+    term.foods.every(
+      ({ foodId }) => !getFoodEntry(foodId).isOrigin && !PLACEHOLDER_NOUN_IDS.includes(foodId),
+    );
+  return !connective && terms.every(isDescription) && hasFood(phrases[0]) && !phrases.slice(1).some(hasFood);
+}
+
+/** As a whole ingredient, a maker or a place stands for its product. */
+function isOnlyStopWords(phrases: readonly Phrase[]): boolean {
+  return (
+    phrases.length === 1 &&
+    phrases.every(({ terms }) => terms.length > 0 && terms.every(({ term }) => isStopWord(term)))
+  );
+}
+
 /** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
 export function listEllipsisMentions(phrases: readonly Phrase[]): EllipsisMention[] {
   const mentions: EllipsisMention[] = [];
   phrases.forEach((phrase, index) => {
     const { terms, children, sentenceIndex, connective } = phrase;
     if (hasFood(phrase) || sentenceIndex > 0 || phrase.hasColon || children.some(hasFood)) return;
-    if (!terms.some(impliesFood) || terms.some(({ term }) => term.type === 'unknown')) return;
+    const omitsFood = terms.some(impliesFood)
+      ? !describesOnlyFood(phrase, phrases)
+      : isOnlyStopWords(phrases);
+    if (!omitsFood || terms.some(({ term }) => term.type === 'unknown')) return;
     mentions.push({
       start: terms[0]?.term.start ?? 0,
       end: terms[terms.length - 1]?.term.end ?? 0,

@@ -5,7 +5,7 @@ import { getGrammar } from '../lexicon/load-dictionary';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode } from '../restrictions';
 import { isAdditive, isAdditiveClass, isIndustrialAdditive } from './additives';
-import { listBracketFoodIds, listMissingAllergens, MIN_FULL_LIST_LENGTH } from './breakdown';
+import { hasPercentage, listBracketFoodIds, listMissingAllergens, MIN_FULL_LIST_LENGTH } from './breakdown';
 import { hasFood, type Phrase } from './parse-phrases';
 
 const MIN_LABEL_LENGTH = 3;
@@ -20,11 +20,16 @@ function declaresAdditive(phrase: Phrase): boolean {
   );
 }
 
+/** Cooks write "70% cocoa" or "flavouring", but not both in one list. */
+function hasPercentageAndFlavouring(phrase: Phrase): boolean {
+  return phrase.children.some(({ foodIds }) => foodIds.includes('flavouring')) && hasPercentage(phrase);
+}
+
 /** 0 unless the brackets hold a manufacturer's list. A label nested in them is no sign: a cook's recipe can quote one. */
-function computeLabelLength({ children }: Phrase): number {
-  if (!children.some(declaresAdditive)) return 0;
-  const entryCount = children.filter(hasFood).length;
-  return entryCount >= MIN_LABEL_LENGTH ? entryCount : 0;
+function computeLabelLength(phrase: Phrase): number {
+  const entries = phrase.children.filter(hasFood);
+  if (entries.length < MIN_LABEL_LENGTH) return 0;
+  return entries.some(declaresAdditive) || hasPercentageAndFlavouring(phrase) ? entries.length : 0;
 }
 
 /** In "fat blend/cooking cream (…)" both names belong to the label, if it has every allergen of the first. */

@@ -21,9 +21,9 @@ const GENERAL_KIND_PARENT_IDS = ['dish', 'sauce'];
 
 /** "Pad thai" implies one recipe. "Soup", "dip" and "creamy" imply none. */
 function isGeneralKind(foodId: string): boolean {
-  const { is = [], unverified = [], wordClass } = getFoodEntry(foodId);
+  const { is = [], unverified = [], wordClass, isCourse = false } = getFoodEntry(foodId);
   const isTopLevel = is.every((parentId) => GENERAL_KIND_PARENT_IDS.includes(parentId));
-  return wordClass !== undefined || (isTopLevel && unverified.includes('all'));
+  return wordClass !== undefined || isCourse || (isTopLevel && unverified.includes('all'));
 }
 
 function hasBreakdown({ foodId, composition }: FoodMention): boolean {

@@ -11,27 +11,27 @@ import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchSubterms } from '../lexicon/match-terms';
 import { isAllergenCode } from '../restrictions';
-import { isAdditiveClass, isIndustrialAdditive } from './additives';
+import { isAdditiveClass } from './additives';
 import {
   findBracketRelation,
   findBreakdownIds,
   hasSubstitute,
+  isFullLabel,
+  isSourceOf,
   listMissingAllergens,
-  MIN_FULL_LIST_LENGTH,
 } from './breakdown';
 import type { Claim } from './claims';
-import { hasSense } from './clause-terms';
+import { hasDoubtfulAllergens } from './doubtful-allergens';
 import type { Phrase } from './parse-phrases';
 import {
   applyClaim,
   getCertainComposition,
+  getDoubtfulComposition,
   getIdentityComposition,
   getPossibleComposition,
   getSourcedComposition,
 } from './refine-composition';
 import { hasSourceModifier } from './source-modifier';
-
-const CONDIMENT_IDS = ['sauce', 'dressing', 'dip', 'seasoning', 'spice', 'spice_mix'];
 
 /** A food as one text spells it. */
 export interface FoodOccurrence {
@@ -57,20 +57,19 @@ export function applyBreakdown(
   ingredientIds: readonly string[],
 ): Composition | undefined {
   const { removable = [] } = getFoodEntry(food.foodId);
-  // A long manufacturer's list omits no allergen, but a list that lacks its flour is of a filling only.
-  const isFullLabel =
-    ingredientIds.length >= MIN_FULL_LIST_LENGTH && ingredientIds.some(isIndustrialAdditive);
+  const isLabel = isFullLabel(ingredientIds);
+  // A label that lacks its flour is of a filling only.
   const mayBeAbsent = (allergen: string): boolean =>
     removable.includes(allergen) ||
     hasSubstitute(allergen, ingredientIds) ||
-    (isFullLabel && allergen !== 'gluten');
+    (isLabel && allergen !== 'gluten');
   const isReplaced = (allergen: string): boolean =>
     mayBeAbsent(allergen) && !listSpelledAllergens(food).includes(allergen);
   if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
   const { is, often, isComposite } = getComposition(food.foodId);
   if (!isComposite) return getCertainComposition(food.foodId);
   // "Dumplings (pork, cabbage, salt)" lists the filling and omits the wrapper.
-  const mayOmitDough = often?.includes('gluten') && !isFullLabel && !hasSubstitute('gluten', ingredientIds);
+  const mayOmitDough = often?.includes('gluten') && !isLabel && !hasSubstitute('gluten', ingredientIds);
   return mayOmitDough
     ? createComposition({ is, unverified: ['gluten'] })
     : getIdentityComposition(food.foodId);
@@ -105,21 +104,18 @@ function applyBrackets(food: FoodOccurrence, phrase: Phrase): Composition | unde
   return bracketRelation === 'kind' ? getCertainComposition(food.foodId) : listedComposition;
 }
 
-/** "Kebab sauce" is made for a kebab or in its style, and need not contain one. */
-function modifiesCondiment({ foodId, language }: FoodOccurrence, { terms }: Phrase, index: number): boolean {
-  const headIndex = getGrammar(language).modifierPosition === 'before' ? index + 1 : index - 1;
-  return hasSense(terms[headIndex]?.term, CONDIMENT_IDS) && isKindOf(foodId, 'dish');
-}
-
 function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: number): Composition {
   const { foodId, language } = food;
-  if (getFoodEntry(foodId).sources && hasSourceModifier(foodId, phrase.terms, index, getGrammar(language))) {
-    return getSourcedComposition(foodId);
-  }
+  const hasNamedSource =
+    getFoodEntry(foodId).sources &&
+    hasSourceModifier((id) => isSourceOf(id, foodId), phrase.terms, index, getGrammar(language));
+  if (hasNamedSource) return getSourcedComposition(foodId);
+
   const bracketComposition = phrase.children.length > 0 ? applyBrackets(food, phrase) : undefined;
+  const isRecipeReplaced = bracketComposition && getComposition(foodId).isComposite;
+  if (!isRecipeReplaced && hasDoubtfulAllergens(foodId, phrase, index, language))
+    return findBreakdownIds(phrase) ? getPossibleComposition(foodId) : getDoubtfulComposition(foodId);
   if (bracketComposition) return bracketComposition;
-  if (phrase.terms.length > 1 && modifiesCondiment(food, phrase, index))
-    return getPossibleComposition(foodId);
   const isKindKnown = isRawMaterialOfParent(foodId, phrase) || isNextToOwnKind(foodId, phrase, index);
   return isKindKnown ? getCertainComposition(foodId) : getComposition(foodId);
 }

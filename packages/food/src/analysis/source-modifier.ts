@@ -1,12 +1,11 @@
 import type { Grammar } from '../data/data-schemas';
 import { getFoodEntry, isMenuWord } from '../graph/food-graph';
 import { needsPreposition } from '../lexicon/word-order';
-import { isSourceOf } from './breakdown';
 import type { Direction } from './clause-terms';
 import type { ScopedTerm } from './parse-phrases';
 
 /** A word such as "juice" or "protein", which implies no food of its own. */
-function isBareProductWord(foodId: string): boolean {
+export function isBareProductWord(foodId: string): boolean {
   const { sources, is, always } = getFoodEntry(foodId);
   return sources !== undefined && !is && !always;
 }
@@ -16,7 +15,7 @@ const MAX_COMPOUND_FOOD_COUNT = 2;
 
 /** Scans outwards from the product word. Only the nearest food can be its source. */
 function isNearestFoodSource(
-  productId: string,
+  isSource: (foodId: string) => boolean,
   terms: readonly ScopedTerm[],
   index: number,
   direction: Direction,
@@ -42,7 +41,7 @@ function isNearestFoodSource(
     return senses.some(({ foodId, isModifier, isPlural }) => {
       const isBareModifier =
         acceptsBareNoun && !(isPlural && direction === -1 && term.end !== terms[next + 1]?.term.start);
-      return (hasPreposition || isModifier || isBareModifier) && isSourceOf(foodId, productId);
+      return (hasPreposition || isModifier || isBareModifier) && isSource(foodId);
     });
   }
   return false;
@@ -50,13 +49,13 @@ function isNearestFoodSource(
 
 /** Whether another food modifies the product word at `index` as its source: "rice flour", "farina di riso". */
 export function hasSourceModifier(
-  productId: string,
+  isSource: (foodId: string) => boolean,
   terms: readonly ScopedTerm[],
   index: number,
   grammar: Grammar,
 ): boolean {
   return (
-    isNearestFoodSource(productId, terms, index, -1, grammar) ||
-    isNearestFoodSource(productId, terms, index, 1, grammar)
+    isNearestFoodSource(isSource, terms, index, -1, grammar) ||
+    isNearestFoodSource(isSource, terms, index, 1, grammar)
   );
 }

@@ -17,7 +17,8 @@ export function listSchemaProblems(fileName: string, schema: z.ZodType, content:
 
 // prettier-ignore
 const REFERENCE_FIELDS = [
-  'is', 'always', 'often', 'sources', 'removable', 'substitutes', 'covers', 'freeFrom', 'translateAs',
+  'is', 'always', 'often', 'sources', 'exemptSources', 'imitatedWith', 'removable', 'substitutes', 'covers',
+  'freeFrom', 'translateAs',
 ] as const;
 
 function listReferenceProblems(foodId: string, entry: FoodEntry): string[] {
