@@ -1,16 +1,11 @@
-import { getComposition } from '../graph/composition';
-import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { foldText } from '../lexicon/fold-text';
 import { findNameEntry } from '../lexicon/food-names';
 import { getGrammar } from '../lexicon/load-dictionary';
+import { hasTrait } from './food-traits';
 import { inflectAdjective } from './inflect-name';
-import type { Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
-
-// prettier-ignore
-const COOKING_METHOD_IDS = new Set<string | undefined>([
-  'baked', 'braised', 'breaded', 'confit_cooked', 'fried', 'glazed', 'grilled', 'pan_fried', 'roasted', 'stewed',
-]);
+import { findHeadNoun, type NounModifier, type NounPhrase, type Word } from './syntax-tree';
+import { isFood, isStockPhrase } from './word-roles';
 
 /** Where either side has no noun ("鮭の塩焼き", "alla romana"), its adjectives join the other side. */
 export function attachModifier(head: NounPhrase, modifier: NounModifier): NounPhrase {
@@ -27,55 +22,50 @@ export function attachModifier(head: NounPhrase, modifier: NounModifier): NounPh
   };
 }
 
-function hasAgreement(adjective: Word, noun: Word | undefined, language: LanguageCode): boolean {
-  const adjectiveEntry = adjective.foodId && findNameEntry(adjective.foodId, language);
-  const nounEntry = noun?.foodId && findNameEntry(noun.foodId, language);
-  if (!adjectiveEntry || !nounEntry) return false;
+/** Whether the adjective's form rules the noun out. It cannot where either is a synonym, whose forms are unknown. */
+function lacksAgreement(adjective: Word, noun: Word, language: LanguageCode): boolean {
+  if (!adjective.foodId || !noun.foodId || adjective.isSynonym || noun.isSynonym) return false;
+  const adjectiveEntry = findNameEntry(adjective.foodId, language);
+  const nounEntry = findNameEntry(noun.foodId, language);
+  if (!adjectiveEntry || !nounEntry?.gender) return false;
   const features = { gender: nounEntry.gender, isPlural: nounEntry.isPlural ?? noun.isPlural ?? false };
   return (
-    foldText(inflectAdjective(adjectiveEntry, features, getGrammar(language))) === foldText(adjective.text)
+    foldText(inflectAdjective(adjectiveEntry, features, getGrammar(language))) !== foldText(adjective.text)
   );
 }
 
-/** In "quesos de oveja curados" the adjective follows the modifier but agrees with the head. */
-export function raiseAdjectives(head: NounPhrase, { conjuncts }: NounModifier, language: LanguageCode): void {
-  const lastPhrase = conjuncts[conjuncts.length - 1]?.nounPhrase;
-  if (!lastPhrase?.nouns.length || getGrammar(language).adjectivePosition !== 'after') return;
-  const isCutOfMeat = head.nouns.some(
-    ({ foodId }) => foodId && isMenuWord(foodId) && getFoodEntry(foodId).sources?.includes('meat'),
-  );
-  const belongsToHead = (adjective: Word): boolean =>
-    hasAgreement(adjective, head.nouns[0], language) &&
-    (adjective.text.includes(' ') ||
-      (isCutOfMeat && COOKING_METHOD_IDS.has(adjective.foodId)) ||
-      !hasAgreement(adjective, lastPhrase.nouns[0], language));
-  head.adjectives.push(...lastPhrase.adjectives.filter(belongsToHead));
-  lastPhrase.adjectives = lastPhrase.adjectives.filter((adjective) => !belongsToHead(adjective));
+/** Decides by agreement where it can ("quesos de oveja curados"), and otherwise by what the adjective can describe. */
+function describesHead(adjective: Word, head: Word, noun: Word, language: LanguageCode): boolean {
+  if (isStockPhrase(adjective)) return true;
+  if (lacksAgreement(adjective, head, language)) return false;
+  if (lacksAgreement(adjective, noun, language) || !isFood(noun)) return true;
+  if (hasTrait(adjective, 'origin') || head.entry.isPortion || hasTrait(head, 'assortment')) return false;
+  if (hasTrait(adjective, 'dish_quality')) return true;
+  const describesIngredient = hasTrait(adjective, 'ingredient_quality') && hasTrait(head, 'assembled');
+  return hasTrait(adjective, 'method') && !describesIngredient;
 }
 
-/** Whether the phrase could be one of several ingredients that name a dish. A side dish could not. */
-export function isPlainIngredient({ nouns, modifiers, quantity }: NounPhrase): boolean {
-  if (quantity || modifiers.length > 0 || nouns.length === 0) return false;
-  return nouns.every(({ foodId }) => foodId && !isMenuWord(foodId) && !isKindOf(foodId, 'dish'));
-}
-
-/** In "spinach and ricotta ravioli" the nouns before the last conjunct modify its head too. */
-export function mergeLeadingModifiers(conjuncts: Conjunct[]): Conjunct[] {
-  const leadingConjuncts = conjuncts.slice(0, -1);
-  const lastConjunct = conjuncts[conjuncts.length - 1];
-  const headId = lastConjunct?.nounPhrase.nouns[0]?.foodId;
-  const modifier = lastConjunct?.nounPhrase.modifiers.slice(-1)[0];
-  if (lastConjunct?.conjunction !== 'and' || !headId || !modifier || !getComposition(headId).isComposite)
-    return conjuncts;
-  const leadingPhrases = leadingConjuncts.map(({ nounPhrase }) => nounPhrase);
-  const leadingNouns = leadingPhrases.flatMap(({ nouns }) => nouns);
-  if (!leadingPhrases.every(isPlainIngredient) || leadingNouns.some(({ isPlural }) => isPlural))
-    return conjuncts;
-
-  for (const noun of leadingNouns) noun.isPlural = undefined;
-  modifier.conjuncts = [
-    ...leadingConjuncts,
-    ...modifier.conjuncts.map(({ nounPhrase }): Conjunct => ({ conjunction: 'and', nounPhrase })),
-  ];
-  return [lastConjunct];
+/** Moves the adjectives that follow the modifier but describe the head: "lomo de bacalao confitado". */
+export function raiseAdjectives(
+  headPhrase: NounPhrase,
+  modifier: NounModifier,
+  language: LanguageCode,
+): void {
+  const lastPhrase = modifier.conjuncts[modifier.conjuncts.length - 1]?.nounPhrase;
+  const head = findHeadNoun(headPhrase);
+  const noun = findHeadNoun(lastPhrase);
+  if (!head || !noun || !lastPhrase?.adjectives.length || getGrammar(language).adjectivePosition !== 'after')
+    return;
+  // A side ingredient is cooked by itself: "poulet aux légumes grillés".
+  const isSideIngredient = modifier.relation === 'flavoured' && !hasTrait(noun, 'seasoning');
+  const isRaised = (adjective: Word): boolean =>
+    adjective.start > noun.start &&
+    !(
+      isSideIngredient &&
+      hasTrait(adjective, 'ingredient_quality') &&
+      !lacksAgreement(adjective, noun, language)
+    ) &&
+    describesHead(adjective, head, noun, language);
+  headPhrase.adjectives.push(...lastPhrase.adjectives.filter(isRaised));
+  lastPhrase.adjectives = lastPhrase.adjectives.filter((adjective) => !isRaised(adjective));
 }

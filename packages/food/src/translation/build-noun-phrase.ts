@@ -1,79 +1,57 @@
 import type { Grammar } from '../data/data-schemas';
-import { getComposition } from '../graph/composition';
-import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
-import { hasCommonId } from '../graph/id-lists';
+import { getFoodEntry, isKindOf } from '../graph/food-graph';
+import type { LanguageCode } from '../languages';
+import { findNameEntry } from '../lexicon/food-names';
+import { getGrammar } from '../lexicon/load-dictionary';
 import { needsPreposition } from '../lexicon/word-order';
-import type { NounModifier, NounPhrase, Word } from './syntax-tree';
-
-/** Dishes that are assembled from prepared ingredients, and are not themselves grilled or smoked. */
-// prettier-ignore
-const ASSEMBLED_KIND_IDS = [
-  'salad', 'soup', 'sandwich', 'wrap', 'burger', 'taco', 'sauce', 'puree', 'risotto', 'pizza', 'pasta', 'pie',
-  'tart', 'dessert', 'pate',
-];
-
-// prettier-ignore
-const INGREDIENT_ADJECTIVE_IDS = new Set<string | undefined>([
-  'grilled', 'chargrilled', 'roasted', 'smoked', 'seared', 'braised', 'pulled', 'pickled', 'caramelised', 'candied',
-  'salted', 'sun_dried', 'aged', 'wild', 'red', 'green', 'black', 'white', 'blue',
-]);
-
-export function createNounPhrase(nouns: Word[], adjectives: Word[] = []): NounPhrase {
-  return { nouns, adjectives, modifiers: [] };
-}
-
-export function createModifier(relation: NounModifier['relation'], nounPhrase: NounPhrase): NounModifier {
-  return { relation, conjuncts: [{ conjunction: 'space', nounPhrase }] };
-}
-
-export function isPart(word: Word | undefined): boolean {
-  return word?.foodId !== undefined && getFoodEntry(word.foodId).wordClass === 'part';
-}
-
-export function isDish({ foodId }: Word): boolean {
-  return foodId !== undefined && (isKindOf(foodId, 'dish') || isKindOf(foodId, 'pasta'));
-}
-
-function isSimpleFood({ foodId }: Word): boolean {
-  return foodId !== undefined && !isMenuWord(foodId) && !getComposition(foodId).isComposite;
-}
-
-function isTopping({ foodId }: Word): boolean {
-  return (
-    foodId !== undefined && hasCommonId(getIdentityIds(foodId), ['meat', 'sausage', 'cured_meat', 'cheese'])
-  );
-}
-
-function isAssembledDish(word: Word | undefined): boolean {
-  return word?.foodId !== undefined && hasCommonId(getIdentityIds(word.foodId), ASSEMBLED_KIND_IDS);
-}
+import { hasTrait } from './food-traits';
+import {
+  createList,
+  createModifier,
+  createNounPhrase,
+  findHeadNoun,
+  type NounPhrase,
+  type Word,
+} from './syntax-tree';
+import { hasKind, isCompositeFood, isDish, isFood, isMeatOrSeafood, isPart } from './word-roles';
 
 /** In "pizza margherita" or "spaghetti carbonara" neither noun is what the other is made of. */
 function isApposition(first: Word, second: Word, grammar: Grammar): boolean {
   if (first.isModifier || second.isModifier) return false;
   if (!first.foodId || !second.foodId) return true;
-  if (isSimpleFood(first) && isDish(second)) return false;
-  if (isDish(first) && (isSimpleFood(second) || isTopping(second))) return false;
-  const isVariety = isKindOf(second.foodId, first.foodId) || isKindOf(first.foodId, 'pasta');
-  const isSeparateWord = first.end !== second.start;
+  const isRecipeName = isDish(second) || hasKind(second, 'sauce');
+  if (hasTrait(first, 'precedes_name') && isRecipeName && second.followsSpace)
+    return !hasTrait(second, 'generic') && !hasKind(second, 'salad');
+  if (!needsPreposition(grammar))
+    return isDish(first) && isKindOf(second.foodId, first.foodId) && second.followsSpace;
+  // Menus omit the preposition after a dish, a cut or a product: "glace vanille". Plain foods in a row are a list.
+  if (isDish(first) !== isDish(second)) return !isFood(second) && !isPart(second);
+  const takesModifier =
+    isPart(first) || isCompositeFood(first) || hasTrait(first, 'assembled') || hasKind(first, 'cheese');
+  return !takesModifier || !isFood(second) || isKindOf(second.foodId, first.foodId) || isDish(second);
+}
+
+/** Whether the adjective belongs to the noun before it, by the language's order or by its own. */
+function followsNoun({ foodId }: Word, language: LanguageCode): boolean {
+  const { adjectivePosition } = getGrammar(language);
   return (
-    (isDish(first) && isVariety && isSeparateWord && !isKindOf(second.foodId, 'salad')) ||
-    needsPreposition(grammar)
+    adjectivePosition === 'after' ||
+    (foodId !== undefined && findNameEntry(foodId, language)?.position === 'after')
   );
 }
 
 /** Groups a run of content words into nouns in apposition, each group with its own adjectives. */
-function groupWords(words: readonly Word[], grammar: Grammar): NounPhrase[] {
+function groupWords(words: readonly Word[], language: LanguageCode): NounPhrase[] {
   const groups: NounPhrase[] = [];
   let pendingAdjectives: Word[] = [];
   for (const word of words) {
     const group = groups[groups.length - 1];
-    const previousNoun = group?.nouns[group.nouns.length - 1];
     if (word.role === 'adjective') {
-      (group && grammar.adjectivePosition === 'after' ? group.adjectives : pendingAdjectives).push(word);
+      (group && followsNoun(word, language) ? group.adjectives : pendingAdjectives).push(word);
       continue;
     }
-    if (group && previousNoun && isApposition(previousNoun, word, grammar)) {
+    const previousNoun = group?.nouns[group.nouns.length - 1];
+    if (group && previousNoun && isApposition(previousNoun, word, getGrammar(language))) {
       group.nouns.push(word);
       group.adjectives.push(...pendingAdjectives);
     } else {
@@ -81,59 +59,90 @@ function groupWords(words: readonly Word[], grammar: Grammar): NounPhrase[] {
     }
     pendingAdjectives = [];
   }
-  return pendingAdjectives.length > 0 ? [...groups, createNounPhrase([], pendingAdjectives)] : groups;
+  if (pendingAdjectives.length > 0) groups.push(createNounPhrase([], pendingAdjectives));
+  return groups;
 }
 
 /** In "Kartoffel-Gurkensalat" the potato is a second ingredient of the salad, and does not modify the cucumber. */
-function isSecondIngredient(group: NounPhrase, modifiedGroup: NounPhrase, head: NounPhrase): boolean {
-  const isVegetable = ({ foodId }: Word): boolean => foodId !== undefined && isKindOf(foodId, 'vegetable');
-  return (
-    head.modifiers.length === 1 &&
-    head.nouns.some(isDish) &&
-    modifiedGroup.nouns.some(isVegetable) &&
-    group.nouns.every(isSimpleFood)
-  );
+function isSecondIngredient(
+  noun: Word | undefined,
+  ingredient: Word | undefined,
+  head: Word | undefined,
+): boolean {
+  if (!isFood(noun) || !ingredient?.foodId || !(isDish(head) || hasTrait(head, 'assembled'))) return false;
+  const isAnimalProduct =
+    isMeatOrSeafood(ingredient) || hasKind(ingredient, 'cheese') || hasKind(ingredient, 'eggs');
+  if (getFoodEntry(ingredient.foodId).sources && !hasTrait(noun, 'species')) return false;
+  if (isAnimalProduct) return hasTrait(noun, 'species') && !hasTrait(noun, 'seasoning');
+  return hasTrait(ingredient, 'species') || hasKind(ingredient, 'spice') || hasKind(ingredient, 'mustard');
+}
+
+/** Each noun of the chain modifies the one before it, except those that list the ingredients of the head. */
+function attachChain(head: NounPhrase, chain: readonly NounPhrase[], relation: 'of' | 'flavoured'): void {
+  let modifiedGroup = head;
+  for (const group of chain) {
+    // A noun that modifies by position has no number of its own: "mushroom soup" is "zuppa di funghi".
+    for (const noun of group.nouns) noun.isPlural ||= undefined;
+    const [modifier] = head.modifiers;
+    const ingredients = modifier?.conjuncts.map(({ nounPhrase }) => nounPhrase) ?? [];
+    const isListed =
+      ingredients.includes(modifiedGroup) &&
+      isSecondIngredient(findHeadNoun(group), findHeadNoun(modifiedGroup), findHeadNoun(head));
+    if (group.nouns[0]?.isModifier) {
+      head.modifiers.push(createModifier('of', group));
+      continue;
+    }
+    if (modifier && isListed) {
+      const getStart = ({ nouns }: NounPhrase): number => nouns[0]?.start ?? 0;
+      modifier.conjuncts = createList(
+        [...ingredients, group].sort((first, second) => getStart(first) - getStart(second)),
+      );
+    } else {
+      modifiedGroup.modifiers.push(createModifier(modifiedGroup === head ? relation : 'of', group));
+    }
+    modifiedGroup = group;
+  }
+}
+
+/** An adjective before a chain of nouns belongs to its head in "grilled beef fillet", but not in "grilled beef salad". */
+function detachOuterAdjectives(outerGroup: NounPhrase, head: NounPhrase, grammar: Grammar): Word[] {
+  const hasAssembledHead = hasTrait(findHeadNoun(head), 'assembled') && !grammar.joinsCompounds;
+  const isAttached = (adjective: Word): boolean =>
+    adjective.start > (outerGroup.nouns[0]?.start ?? 0) ||
+    (hasAssembledHead && hasTrait(adjective, 'ingredient_quality'));
+  const detachedAdjectives = outerGroup.adjectives.filter((adjective) => !isAttached(adjective));
+  outerGroup.adjectives = outerGroup.adjectives.filter(isAttached);
+  return detachedAdjectives;
 }
 
 /** Builds the noun phrase of a run of nouns, adjectives and unknown words, by the source language's order. */
-export function buildNounPhrase(words: readonly Word[], grammar: Grammar): NounPhrase {
-  const groups = groupWords(words, grammar);
-  const detachedAdjectives = groups
-    .filter(({ nouns }) => nouns.length === 0)
-    .flatMap(({ adjectives }) => adjectives);
-  const nounGroups = groups.filter(({ nouns }) => nouns.length > 0);
-  const isHeadFinal = grammar.modifierPosition === 'before';
-  // An adjective before a chain of nouns belongs to its head in "grilled beef fillet", but not in "grilled beef salad".
-  const outerGroup = grammar.adjectivePosition === 'before' ? nounGroups[0] : undefined;
-  if (outerGroup) {
-    const hasAssembledHead = isHeadFinal && isAssembledDish(nounGroups[nounGroups.length - 1]?.nouns[0]);
-    const isAttached = ({ foodId }: Word): boolean =>
-      hasAssembledHead && !grammar.joinsCompounds && INGREDIENT_ADJECTIVE_IDS.has(foodId);
-    detachedAdjectives.unshift(...outerGroup.adjectives.filter((adjective) => !isAttached(adjective)));
-    outerGroup.adjectives = outerGroup.adjectives.filter(isAttached);
-  }
+export function buildNounPhrase(words: readonly Word[], language: LanguageCode): NounPhrase {
+  const groups = groupWords(words, language);
+  const [firstGroup = createNounPhrase([])] = groups;
+  if (groups.length < 2) return firstGroup;
 
-  const chain = isHeadFinal ? nounGroups.reverse() : nounGroups;
+  const grammar = getGrammar(language);
+  const trailingAdjectives =
+    groups[groups.length - 1]?.nouns.length === 0 ? (groups.pop()?.adjectives ?? []) : [];
+  const [firstNoun, secondNoun] = groups.map(findHeadNoun);
   // Menus in any language put a dish and its main ingredient in either order: "gambas korma", "gnocchi speck".
-  const [firstNoun, secondNoun] = chain.map(({ nouns }) => nouns[0]);
-  const isShorthand = needsPreposition(grammar) && chain.length === 2 && !secondNoun?.isModifier;
-  if (isShorthand && firstNoun && secondNoun && !isDish(firstNoun) && isDish(secondNoun)) chain.reverse();
-  const relation = isShorthand && firstNoun && isDish(firstNoun) ? 'flavoured' : 'of';
-  const head = chain.find(({ nouns }) => !nouns[0]?.isModifier) ?? chain[0] ?? createNounPhrase([]);
-  head.adjectives.unshift(...detachedAdjectives);
-  let modifiedGroup = head;
-  for (const group of chain.filter((candidate) => candidate !== head)) {
-    if (group.nouns[0]?.isModifier) {
-      head.modifiers.push(createModifier('of', group));
-    } else if (isSecondIngredient(group, modifiedGroup, head)) {
-      head.modifiers[0]?.conjuncts.push({ conjunction: 'and', nounPhrase: group });
-    } else {
-      modifiedGroup.modifiers.push(createModifier(relation, group));
-      modifiedGroup = group;
-    }
-  }
-  // A noun that modifies by position has no number of its own: "mushroom soup" is "zuppa di funghi".
-  for (const noun of chain.flatMap((group) => (group === head ? [] : group.nouns)))
-    noun.isPlural ||= undefined;
+  const isShorthand = needsPreposition(grammar) && !secondNoun?.isModifier;
+  const isDishLast =
+    isShorthand && groups.length === 2 && isFood(firstNoun) && !isDish(firstNoun) && isDish(secondNoun);
+  const isDishFirst =
+    isDish(firstNoun) &&
+    (isShorthand ||
+      (grammar.joinsCompounds && isFood(secondNoun) && secondNoun?.followsSpace && !isDish(secondNoun)));
+  if ((grammar.modifierPosition === 'before' && !isDishFirst) || isDishLast) groups.reverse();
+
+  const head = groups.find(({ nouns }) => !nouns[0]?.isModifier) ?? groups[0] ?? firstGroup;
+  if (grammar.adjectivePosition === 'before' && firstGroup !== head)
+    head.adjectives.push(...detachOuterAdjectives(firstGroup, head, grammar));
+  head.adjectives.push(...trailingAdjectives);
+  attachChain(
+    head,
+    groups.filter((group) => group !== head),
+    isDishFirst ? 'flavoured' : 'of',
+  );
   return head;
 }

@@ -1,8 +1,19 @@
 import type { LanguageCode } from '../languages';
+import { findNameEntry } from '../lexicon/food-names';
 
 /** Upper-cases the first character and keeps the length, so that offsets into the text stay valid. */
 export function capitaliseText(text: string, language: LanguageCode): string {
   const firstCharacter = text.charAt(0);
   const upperCharacter = language === 'tr' && firstCharacter === 'i' ? 'İ' : firstCharacter.toUpperCase();
   return upperCharacter.length === 1 ? upperCharacter + text.slice(1) : text;
+}
+
+/** Capitalises a loan word in a language that capitalises its common nouns. */
+export function capitaliseNoun(noun: string, language: LanguageCode): string {
+  return /^\p{Lu}/u.test(findNameEntry('dish', language)?.name ?? '') ? capitaliseText(noun, language) : noun;
+}
+
+/** Removes the capital that a name has only because it starts its text. */
+export function removeInitialCapital(name: string): string {
+  return /^[A-ZÀ-Þ]\P{Lu}+$/u.test(name) ? name.toLowerCase() : name;
 }

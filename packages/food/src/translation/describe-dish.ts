@@ -1,43 +1,95 @@
-import { getCoreEntries, getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
-import { createNounPhrase } from './build-noun-phrase';
+import { listDefiningIds } from '../graph/composition';
+import { getCoreEntries, getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
+import { removeDuplicates } from '../graph/id-lists';
+import type { LanguageCode } from '../languages';
+import { findNameEntry } from '../lexicon/food-names';
+import { memoiseByKey } from '../memoise';
+import { containsName, findEnglishName, isTranslatable } from './english-names';
+import { parseEnglishName } from './expand-english-names';
 import { joinFragments } from './fill-template';
+import { hasTrait } from './food-traits';
 import { generateClauses } from './generate-clauses';
-import type { GenerationContext } from './generation-context';
-import type { Complement, Conjunct, NounPhrase, Word } from './syntax-tree';
+import { createGenerationContext } from './generation-context';
+import {
+  type Clause,
+  type Complement,
+  createList,
+  createNounPhrase,
+  createWord,
+  type Word,
+} from './syntax-tree';
+import { getRole } from './word-roles';
 
 const MAX_INGREDIENT_COUNT = 4;
+/** With fewer defining ingredients than this, a description goes on to the usual ones. */
+const MIN_INGREDIENT_COUNT = 2;
 
-function createWord(foodId: string, role: Word['role']): Word {
-  return { role, foodId, text: '', start: 0, end: 0 };
+function createFoodWord(foodId: string, language: LanguageCode): Word {
+  const word = createWord(getRole({ foodId }), '', 0, 0);
+  return { ...word, foodId, nameOrigin: 'target', entry: findNameEntry(foodId, language) ?? word.entry };
 }
 
-function createConjuncts(nounPhrases: readonly NounPhrase[]): Conjunct[] {
-  return nounPhrases.map((nounPhrase, index) => ({
-    conjunction: index === nounPhrases.length - 1 ? 'and' : 'comma',
-    nounPhrase,
-  }));
+function findCoreKindId(foodId: string): string | undefined {
+  return getIdentityIds(getFoodEntry(foodId).translateAs ?? foodId).find(
+    (id) => getCoreEntries().has(id) && !isMenuWord(id),
+  );
 }
 
-/** Says what a dish usually is from its graph entry: its kind, then its defining ingredients. */
-export function describeDish(foodId: string, context: GenerationContext): string {
-  const { always = [], often = [] } = getFoodEntry(foodId);
-  const isCore = (id: string): boolean => getCoreEntries().has(id);
-  const kindId = getIdentityIds(foodId).find((id) => isCore(id) && !isMenuWord(id));
-  const methodIds = always.filter((id) => isCore(id) && getFoodEntry(id).wordClass === 'adjective');
-  const ingredientIds = (always.length > 0 ? always : often).filter((id) => isCore(id) && !isMenuWord(id));
+/** The ingredients that say most about the dish: its own before those of its kind, and seasonings last. */
+function listMainIngredientIds(foodId: string, kindId: string | undefined): string[] {
+  const kindIngredientIds = kindId ? listDefiningIds(kindId) : [];
+  const isInformative = (id: string): boolean =>
+    id !== 'gluten' &&
+    id !== 'animal_product' &&
+    id !== 'dish' &&
+    !kindIngredientIds.includes(id) &&
+    !isKindOf(id, 'additive');
+  const listInformativeIds = (ids: readonly string[]): string[] =>
+    ids.flatMap((id) => findCoreKindId(id) ?? []).filter(isInformative);
+  const definingIds = listInformativeIds(listDefiningIds(foodId));
+  const usualIds = definingIds.length < MIN_INGREDIENT_COUNT ? (getFoodEntry(foodId).often ?? []) : [];
+  const ids = removeDuplicates([...definingIds, ...listInformativeIds(usualIds)]);
+  const specificIds = ids.filter((id) => !ids.some((otherId) => otherId !== id && isKindOf(otherId, id)));
+  const getRank = (id: string): number => Number(hasTrait({ foodId: id }, 'seasoning'));
+  return specificIds.slice(0, MAX_INGREDIENT_COUNT).sort((first, second) => getRank(first) - getRank(second));
+}
 
-  const complements: Complement[] = [];
-  if (kindId) {
-    const methods = methodIds.map((id) => createWord(id, 'adjective'));
-    complements.push({
-      conjuncts: createConjuncts([createNounPhrase([createWord(kindId, 'noun')], methods)]),
-    });
-  }
-  if (ingredientIds.length > 0) {
-    const ingredients = ingredientIds
-      .slice(0, MAX_INGREDIENT_COUNT)
-      .map((id) => createNounPhrase([createWord(id, 'noun')]));
-    complements.push({ connective: 'with', conjuncts: createConjuncts(ingredients) });
-  }
-  return joinFragments(generateClauses([{ complements }], '', context));
+/** The dish's kind, then its main ingredients. */
+function buildGraphDescription(foodId: string, language: LanguageCode): Clause[] {
+  const kindId = findCoreKindId(foodId);
+  const ingredients = listMainIngredientIds(foodId, kindId).map((id) =>
+    createNounPhrase([createFoodWord(id, language)]),
+  );
+  const methods = listDefiningIds(foodId)
+    .filter((id) => getCoreEntries().has(id) && getFoodEntry(id).wordClass === 'adjective')
+    .map((id) => createFoodWord(id, language));
+  if (kindId === 'dish' && ingredients.length + methods.length === 0) return [];
+
+  const kind = createNounPhrase(kindId ? [createFoodWord(kindId, language)] : [], methods);
+  const complements: Complement[] = kindId || methods.length > 0 ? [{ conjuncts: createList([kind]) }] : [];
+  if (ingredients.length > 0) complements.push({ connective: 'with', conjuncts: createList(ingredients) });
+  return [{ complements }];
+}
+
+function generateDescription(foodId: string, language: LanguageCode): string {
+  const englishName = findEnglishName(foodId);
+  const ownName = getFoodEntry(foodId).internationalNames?.[0];
+  const repeatsOwnName = englishName && ownName && containsName(englishName.text, ownName);
+  const isDescriptive = englishName && !repeatsOwnName && !englishName.foodIds.every(isMenuWord);
+  if (isDescriptive && language === 'en') return englishName.entry.name;
+  const clauses =
+    isDescriptive && isTranslatable(englishName, foodId, '')
+      ? parseEnglishName(foodId, language)
+      : buildGraphDescription(foodId, language);
+  const context = createGenerationContext({ from: 'en', to: language });
+  return joinFragments(generateClauses(clauses, englishName?.text ?? '', context));
+}
+
+const getDescriber = memoiseByKey((language: LanguageCode) =>
+  memoiseByKey((foodId: string) => generateDescription(foodId, language)),
+);
+
+/** Says what a dish usually is, from its English description or else from the graph. Empty if neither says. */
+export function describeDish(foodId: string, language: LanguageCode): string {
+  return getDescriber(language)(foodId);
 }

@@ -1,49 +1,57 @@
 import { getFoodEntry } from '../graph/food-graph';
-import { findNameEntry } from '../lexicon/food-names';
-import { memoiseByKey } from '../memoise';
 import type { LanguageCode } from '../languages';
-import { createModifier, createNounPhrase } from './build-noun-phrase';
-import { paraphraseText } from './paraphrase-text';
+import { memoiseByKey } from '../memoise';
+import { findEnglishName } from './english-names';
 import { parseClauses } from './parse-clauses';
-import type { Clause, Complement, Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
+import {
+  type Clause,
+  type Conjunct,
+  createModifier,
+  createNounPhrase,
+  findHeadNoun,
+  type NounModifier,
+  type NounPhrase,
+  type Word,
+} from './syntax-tree';
 import { tagWords } from './tag-words';
 
-const CONNECTIVES: readonly Complement['connective'][] = [undefined, 'with', 'in'];
-
-/** Parses a descriptive English name ("creamed leeks"), if `language` has a name for each of its words. */
-function parseEnglishName(foodId: string, language: LanguageCode): NounPhrase | undefined {
-  const { englishName, wordClass } = getFoodEntry(foodId);
-  if (!englishName || language === 'en' || findNameEntry(foodId, language)) return undefined;
-  const { words, unnamedDishes } = tagWords(paraphraseText(englishName, 'en'), {
-    from: 'en',
-    to: language,
-  });
-  // A single word is a synonym of something more general: "oolong" would become "tea".
-  if (words.length < 2) return undefined;
-  if (unnamedDishes.length > 0 || words.some(({ role }) => role === 'unknown')) return undefined;
-  const [clause, ...otherClauses] = parseClauses(words, 'en');
-  if (!clause?.complements.every(({ connective }) => CONNECTIVES.includes(connective))) return undefined;
-
-  const heads = clause.complements.flatMap(({ connective, conjuncts }) => (connective ? [] : conjuncts));
-  if (otherClauses.length > 0 || heads.length > 1) return undefined;
-  const { nouns = [], adjectives = [], modifiers = [], quantity } = heads[0]?.nounPhrase ?? {};
-  const accompaniments = clause.complements
-    .filter(({ connective }) => connective)
-    .map(({ conjuncts }): NounModifier => ({ relation: 'with', conjuncts }));
-  // The noun in the name of a way of cooking ("sake-steamed") is its means, and cannot replace the head noun.
-  if (wordClass === 'adjective' && nouns.length > 0) {
-    if (words[words.length - 1]?.role !== 'adjective') return undefined;
-    return {
-      nouns: [],
-      adjectives,
-      modifiers: [createModifier('with', { ...createNounPhrase(nouns), modifiers })],
-    };
-  }
-  return { quantity, nouns, adjectives, modifiers: [...modifiers, ...accompaniments] };
+/** Parses the English name of a cuisine's food, with its words named in `language`. */
+export function parseEnglishName(foodId: string, language: LanguageCode): Clause[] {
+  const { terms = [], text = '' } = findEnglishName(foodId) ?? {};
+  const words = tagWords(terms, text, { from: 'en', to: language });
+  for (const word of words) word.isProperName = word.role === 'unknown';
+  return parseClauses(words, 'en');
 }
 
-const getParser = memoiseByKey((language: LanguageCode) =>
-  memoiseByKey((foodId: string) => parseEnglishName(foodId, language) ?? null),
+/** The English name as one noun phrase. That of a way of cooking has no noun, so that it can join another's. */
+function buildDefinition(foodId: string, language: LanguageCode): NounPhrase {
+  const complements = parseEnglishName(foodId, language).flatMap((clause) => clause.complements);
+  const [firstConjunct, ...otherConjuncts] = complements[0]?.connective
+    ? []
+    : (complements.shift()?.conjuncts ?? []);
+  const modifiers = complements.map(({ connective = 'with', conjuncts }): NounModifier => ({
+    relation: connective,
+    conjuncts,
+  }));
+  if (otherConjuncts.length > 0) {
+    const isAlternative = otherConjuncts.some(({ conjunction }) => conjunction === 'or');
+    modifiers.unshift({ relation: isAlternative ? 'or' : 'and', conjuncts: otherConjuncts });
+  }
+
+  const head = firstConjunct?.nounPhrase ?? createNounPhrase([]);
+  if (getFoodEntry(foodId).wordClass !== 'adjective' || head.nouns.length === 0)
+    return { ...head, modifiers: [...head.modifiers, ...modifiers] };
+  // In "sake-steamed" the noun is the means, and only the adjectives before it are its own.
+  const isMethod = ({ start }: Word): boolean => start > (head.nouns[0]?.start ?? 0);
+  const means = { ...head, adjectives: head.adjectives.filter((adjective) => !isMethod(adjective)) };
+  return {
+    ...createNounPhrase([], head.adjectives.filter(isMethod)),
+    modifiers: [createModifier('flavoured', means), ...modifiers],
+  };
+}
+
+const getDefinitionBuilder = memoiseByKey((language: LanguageCode) =>
+  memoiseByKey((foodId: string) => buildDefinition(foodId, language)),
 );
 
 function mapConjuncts(
@@ -63,9 +71,15 @@ function mapModifiers(
   }));
 }
 
-/** Gives every word of the phrase the range of `sourceWord`, with which it is aligned. */
+/** Copies the phrase and gives every word the range of `sourceWord`, with which it is aligned. */
 function alignPhrase(phrase: NounPhrase, sourceWord: Word): NounPhrase {
-  const alignWord = (word: Word): Word => ({ ...word, start: sourceWord.start, end: sourceWord.end });
+  const alignWord = (word: Word): Word => ({
+    ...word,
+    start: sourceWord.start,
+    end: sourceWord.end,
+    adverb: word.adverb && alignWord(word.adverb),
+    coordinate: word.coordinate && { ...word.coordinate, word: alignWord(word.coordinate.word) },
+  });
   return {
     quantity: phrase.quantity && alignWord(phrase.quantity),
     nouns: phrase.nouns.map(alignWord),
@@ -74,29 +88,38 @@ function alignPhrase(phrase: NounPhrase, sourceWord: Word): NounPhrase {
   };
 }
 
+/** The definition of the word, whose main word takes over the word's number, variety and adverb. */
+function defineWord(word: Word, foodId: string, language: LanguageCode): NounPhrase {
+  const definition = alignPhrase(getDefinitionBuilder(language)(foodId), word);
+  const mainWord =
+    findHeadNoun(definition) ??
+    definition.adjectives[0] ??
+    findHeadNoun(definition.modifiers[0]?.conjuncts[0]?.nounPhrase);
+  if (!mainWord) return definition;
+  mainWord.varietyName ??= word.varietyName;
+  mainWord.isPlural ||= word.isPlural ?? mainWord.isPlural;
+  if (word.adverb)
+    definition.adjectives.push({ ...word.adverb, entry: { ...word.adverb.entry, isInvariant: true } });
+  return definition;
+}
+
 function expandPhrase(phrase: NounPhrase, language: LanguageCode): NounPhrase {
-  const expandedPhrase = {
-    ...phrase,
-    modifiers: mapModifiers(phrase, (modifier) => expandPhrase(modifier, language)),
-  };
-  for (const word of [...phrase.nouns.slice(0, 1), ...phrase.adjectives]) {
-    const description = word.foodId && getParser(language)(word.foodId);
-    if (!description) continue;
-    const { quantity, nouns, adjectives, modifiers } = alignPhrase(description, word);
-    const isOtherWord = (other: Word): boolean => other !== word;
+  const expandedPhrase: NounPhrase = { ...createNounPhrase([]), quantity: phrase.quantity };
+  const expandWord = (word: Word, words: Word[]): void => {
+    if (word.nameOrigin !== 'english' || !word.foodId) return void words.push(word);
+    const { quantity, nouns, adjectives, modifiers } = defineWord(word, word.foodId, language);
     expandedPhrase.quantity ??= quantity;
-    expandedPhrase.nouns = [...nouns, ...expandedPhrase.nouns.filter(isOtherWord)];
-    expandedPhrase.adjectives = [...adjectives, ...expandedPhrase.adjectives.filter(isOtherWord)];
-    expandedPhrase.modifiers = [
-      ...modifiers.filter(({ relation }) => relation !== 'with'),
-      ...expandedPhrase.modifiers,
-      ...modifiers.filter(({ relation }) => relation === 'with'),
-    ];
-  }
+    expandedPhrase.nouns.push(...nouns);
+    expandedPhrase.adjectives.push(...adjectives);
+    expandedPhrase.modifiers.push(...modifiers);
+  };
+  for (const noun of phrase.nouns) expandWord(noun, expandedPhrase.nouns);
+  for (const adjective of phrase.adjectives) expandWord(adjective, expandedPhrase.adjectives);
+  expandedPhrase.modifiers.push(...mapModifiers(phrase, (modifier) => expandPhrase(modifier, language)));
   return expandedPhrase;
 }
 
-/** Replaces each dish that has no name in `language` with the parse of its descriptive English name. */
+/** Replaces each word that is translated by way of its English name with the parse of that name. */
 export function expandEnglishNames(clauses: readonly Clause[], language: LanguageCode): Clause[] {
   return clauses.map(({ complements, terminator }) => ({
     terminator,

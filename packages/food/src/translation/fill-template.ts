@@ -15,6 +15,10 @@ export interface Template {
   parts: (string | { slot: SlotName })[];
   /** The grammatical case that each slot requires, from `{object:genitive}`. */
   cases: Partial<Record<SlotName, string>>;
+  /** The template's own text, without its slots. */
+  literalText: string;
+  startsWithObject: boolean;
+  endsWithObject: boolean;
 }
 
 export const parseTemplate = memoiseByKey((source: string): Template => {
@@ -28,30 +32,50 @@ export const parseTemplate = memoiseByKey((source: string): Template => {
       cases[slot] = grammaticalCase;
       return { slot } as const;
     });
-  return { parts, cases };
+  return {
+    parts,
+    cases,
+    literalText: parts.filter((part) => typeof part === 'string').join(''),
+    startsWithObject: source.startsWith('{object'),
+    endsWithObject: /\{object[^}]*\}$/.test(source),
+  };
 });
 
-export function getLiteralText({ parts }: Template): string {
-  return parts.filter((part) => typeof part === 'string').join('');
+export function joinFragments(fragments: readonly Fragment[]): string {
+  return fragments.reduce((joinedText, { text }) => joinedText + text, '');
 }
 
-export function joinFragments(fragments: readonly Fragment[]): string {
-  return fragments.map(({ text }) => text).join('');
+/** Latin-script words keep a space between them even in a language that writes none. */
+export function joinWithSpaces(groups: readonly Fragment[][], { wordSeparation }: Grammar): Fragment[] {
+  if (groups.length === 1) return groups[0] as Fragment[];
+  const fragments: Fragment[] = [];
+  for (const group of groups) {
+    const previousFragment = fragments[fragments.length - 1];
+    if (previousFragment && group[0]) {
+      const needsSpace =
+        wordSeparation !== 'none' || (/\w$/.test(previousFragment.text) && /^\w/.test(group[0].text));
+      if (needsSpace) fragments.push({ text: ' ' });
+    }
+    fragments.push(...group);
+  }
+  return fragments;
 }
 
 /** Text next to an empty slot loses its outer whitespace, and the brackets that would set it off from a head. */
 export function fillTemplate({ parts }: Template, slots: Record<SlotName, readonly Fragment[]>): Fragment[] {
-  const fragments = parts.flatMap((part) => (typeof part === 'string' ? [{ text: part }] : slots[part.slot]));
-  return fragments
-    .map((fragment, index) => {
-      if (fragment.word) return fragment;
-      let { text } = fragment;
-      if (index === 0) text = text.replace(/^[\s,、，،(（]+/, '');
-      if (index === fragments.length - 1 && !slots.object.includes(fragment))
-        text = text.replace(slots.head.length === 0 ? /[\s)）]+$/ : /\s+$/, '');
-      return { text };
-    })
-    .filter(({ text }) => text !== '');
+  const filledParts = parts.filter((part) => typeof part === 'string' || slots[part.slot].length > 0);
+  const fragments: Fragment[] = [];
+  filledParts.forEach((part, index) => {
+    if (typeof part !== 'string') {
+      for (const fragment of slots[part.slot]) fragments.push(fragment);
+      return;
+    }
+    let text = index === 0 ? part.replace(/^[\s,、，،(（]+/, '') : part;
+    if (index === filledParts.length - 1)
+      text = text.replace(slots.head.length === 0 ? /[\s)）]+$/ : /\s+$/, '');
+    if (text !== '') fragments.push({ text });
+  });
+  return fragments;
 }
 
 function matchesContext(pattern: string | undefined, fragment: Fragment | undefined): boolean {
@@ -61,10 +85,8 @@ function matchesContext(pattern: string | undefined, fragment: Fragment | undefi
 }
 
 /** Adapts template text to its neighbours: French "de" before a vowel, Korean particles after a consonant. */
-export function applyContractions(
-  fragments: readonly Fragment[],
-  { contractions = [] }: Grammar,
-): Fragment[] {
+export function applyContractions(fragments: Fragment[], { contractions }: Grammar): Fragment[] {
+  if (!contractions) return fragments;
   return fragments.map((fragment, index) => {
     if (fragment.word) return fragment;
     // A template's leading space is absent at the start of the text.

@@ -1,21 +1,14 @@
-import type { MarkerId } from '../data/data-schemas';
-import { applyContractions, fillTemplate, type Fragment, getLiteralText } from './fill-template';
+import { capitaliseText } from './capitalise-text';
+import { applyContractions, fillTemplate, type Fragment } from './fill-template';
 import { generateList } from './generate-noun-phrase';
-import { findTemplate, type GenerationContext } from './generation-context';
+import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
 import type { Clause, Complement, Word } from './syntax-tree';
-
-/** A noun-modifying marker that has no noun to modify is generated as a plain preposition. */
-const TEMPLATE_KEYS: Partial<Record<MarkerId, string[]>> = {
-  of: ['portion_of', 'of'],
-  of_suffix: [],
-  flavoured: ['with'],
-  served_with: ['served_with', 'with'],
-  stuffed_with: ['stuffed_with', 'with'],
-  topped_with: ['topped_with', 'with'],
-};
 
 /** Each template copies its head, so a limit far above any real clause keeps generation linear. */
 const MAX_HEAD_FRAGMENT_COUNT = 100;
+
+/** A full stop before a lower-case letter ends an abbreviation. */
+const SENTENCE_BOUNDARY_PATTERN = /^(?:[。！？।]|[.!?] [\p{Lu}\p{Lo}]|\n\p{Lu})/u;
 
 /** The marks of other scripts that NFKC does not map to ASCII. */
 const ASCII_PUNCTUATION: Record<string, string> = {
@@ -29,31 +22,51 @@ const ASCII_PUNCTUATION: Record<string, string> = {
   '】': ')',
 };
 
+/** A noun-modifying marker that has no noun to modify is generated as a plain preposition, or not at all. */
+function listTemplateKeys({ connective }: Complement, index: number): string[] {
+  if (connective === 'of') return index > 0 ? ['portion_of', 'of'] : [];
+  if (connective === 'flavoured') return ['with'];
+  return connective ? listConnectiveKeys(connective) : [];
+}
+
+/** Makes the "with" list of a single modified food one of its modifiers, which may join it: "mit Sardine und Tomate". */
+function attachAccompaniments(complements: readonly Complement[]): readonly Complement[] {
+  const [first, second] = complements;
+  const conjunct = first?.conjuncts.length === 1 && !first.connective ? first.conjuncts[0] : undefined;
+  if (!conjunct?.nounPhrase.modifiers.length || second?.connective !== 'with') return complements;
+  const modifiers = [
+    ...conjunct.nounPhrase.modifiers,
+    { relation: second.connective, conjuncts: second.conjuncts },
+  ];
+  return [
+    { conjuncts: [{ ...conjunct, nounPhrase: { ...conjunct.nounPhrase, modifiers } }] },
+    ...complements.slice(2),
+  ];
+}
+
 function generateComplements(complements: readonly Complement[], context: GenerationContext): Fragment[] {
+  const { grammar } = context;
   const completedFragments: Fragment[] = [];
   let head: Fragment[] = [];
-  for (const [index, { connective, conjuncts }] of complements.entries()) {
-    completedFragments.push(...head.splice(0, head.length - MAX_HEAD_FRAGMENT_COUNT));
+  attachAccompaniments(complements).forEach((complement, index) => {
+    const { connective, conjuncts } = complement;
+    if (head.length > MAX_HEAD_FRAGMENT_COUNT) {
+      for (const fragment of head.splice(0, head.length - MAX_HEAD_FRAGMENT_COUNT))
+        completedFragments.push(fragment);
+    }
     if (connective === 'et_cetera')
       head.push({
-        text: `${context.grammar.wordSeparation === 'none' ? '' : ' '}${context.grammar.markers.et_cetera?.[0] ?? ''}`,
+        text: `${grammar.wordSeparation === 'none' ? '' : ' '}${grammar.markers.et_cetera?.[0] ?? ''}`,
       });
-    const hasTemplate = connective && (connective !== 'of' || index > 0);
-    const template = findTemplate(
-      hasTemplate ? (TEMPLATE_KEYS[connective] ?? [connective]) : [],
+    const template = findTemplate(listTemplateKeys(complement, index), conjuncts, context);
+    const object = generateList(
       conjuncts,
-      context,
+      template.cases.object,
+      connective ? { ...context, isObject: true } : context,
     );
-    const object = generateList(conjuncts, template.cases.object, context);
-    // "Toast mit Sardine" continues with "und Tomate" rather than with a second "mit".
-    const repeatsPreposition =
-      connective === 'with' &&
-      index === 1 &&
-      !complements[0]?.connective &&
-      head.some(({ text }) => text === getLiteralText(template));
-    head = fillTemplate(repeatsPreposition ? findTemplate(['and'], [], context) : template, { head, object });
-  }
-  return applyContractions([...completedFragments, ...head], context.grammar);
+    head = index === 0 && !connective ? object : fillTemplate(template, { head, object });
+  });
+  return applyContractions(completedFragments.concat(head), grammar);
 }
 
 /** Keeps the source's spacing around the mark. A full-width mark, which needs no space, gains one as ASCII. */
@@ -65,8 +78,11 @@ function generatePunctuation(
   const normalisedMark = text.normalize('NFKC');
   const asciiMark = ASCII_PUNCTUATION[normalisedMark] ?? normalisedMark;
   const isUnspaced = context.grammar.wordSeparation === 'none';
-  if (asciiMark === ',' && (isUnspaced || sourceText.charAt(end) === ' '))
-    return getLiteralText(findTemplate(['comma'], [], context));
+  if (
+    asciiMark === ',' &&
+    (isUnspaced || text !== ',' || !/\w/.test(sourceText.charAt(end)) || start === end)
+  )
+    return findTemplate(['comma'], [], context).literalText;
   const mark = isUnspaced ? text : asciiMark;
   const needsSpace = mark !== text;
   const hasSpaceBefore = sourceText.charAt(start - 1) === ' ' || (needsSpace && mark === '(');
@@ -80,9 +96,17 @@ export function generateClauses(
   context: GenerationContext,
 ): Fragment[] {
   const fragments: Fragment[] = [];
+  let startsSentence = false;
   for (const { complements, terminator } of clauses) {
-    fragments.push(...generateComplements(complements, context));
+    const [firstFragment, ...otherFragments] = generateComplements(complements, context);
+    if (firstFragment) {
+      const text = startsSentence
+        ? capitaliseText(firstFragment.text, context.languages.to)
+        : firstFragment.text;
+      fragments.push({ text, word: firstFragment.word }, ...otherFragments);
+    }
     if (!terminator) continue;
+    startsSentence = SENTENCE_BOUNDARY_PATTERN.test(sourceText.slice(terminator.start, terminator.end + 2));
     const punctuation = generatePunctuation(terminator, sourceText, context);
     const followsSpace = fragments[fragments.length - 1]?.text.endsWith(' ');
     fragments.push({ text: followsSpace ? punctuation.replace(/^ /, '') : punctuation });

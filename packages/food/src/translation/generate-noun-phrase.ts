@@ -1,90 +1,36 @@
-import type { Grammar, NameEntry } from '../data/data-schemas';
-import { isDish, isPart } from './build-noun-phrase';
-import { fillTemplate, type Fragment, getLiteralText } from './fill-template';
-import {
-  findHeadNoun,
-  findTemplate,
-  type GenerationContext,
-  getFeatures,
-  nameWord,
-} from './generation-context';
-import { inflectAdjective, inflectNoun } from './inflect-name';
-import { type ModifierPlan, planModifiers } from './plan-modifiers';
-import { findSharedName } from './resolve-variety';
-import type { Conjunct, NounPhrase, Word } from './syntax-tree';
-import { getUntranslatedName } from './target-name';
+import { fillTemplate, type Fragment, joinWithSpaces } from './fill-template';
+import { hasTrait } from './food-traits';
+import { type AdjectiveSlot, generateAdjective, selectAdjectiveSlot } from './generate-adjectives';
+import { generateNouns } from './generate-nouns';
+import { findTemplate, type GenerationContext, getFeatures } from './generation-context';
+import { type Features, findByKeys, listFormKeys } from './inflect-name';
+import { planModifiers, type TemplateModifier } from './plan-modifiers';
+import { type Conjunct, findHeadNoun, type NounPhrase, type Word } from './syntax-tree';
+import { isPart } from './word-roles';
 
-type AdjectiveSlot = 'before_phrase' | 'after_noun' | 'after_phrase';
+/** The case of a template's object that has the case of the whole phrase, as the last noun of an Arabic construct does. */
+const INHERITED_CASE = 'inherited';
 
-/** Latin-script words keep a space between them even in a language that writes none. */
-function joinWithSpaces(groups: readonly (readonly Fragment[])[], { wordSeparation }: Grammar): Fragment[] {
-  const fragments: Fragment[] = [];
-  for (const group of groups) {
-    const previousFragment = fragments[fragments.length - 1];
-    if (previousFragment && group[0]) {
-      const boundary = previousFragment.text.slice(-1) + group[0].text.charAt(0);
-      if (wordSeparation !== 'none' || /^\w\w$/.test(boundary)) fragments.push({ text: ' ' });
-    }
-    fragments.push(...group);
-  }
-  return fragments;
-}
-
-function generateNoun(word: Word, grammaticalCase: string | undefined, context: GenerationContext): Fragment {
-  const features = getFeatures(word, grammaticalCase, context);
-  return { word, text: inflectNoun(nameWord(word, context).entry, features, context.grammar) };
-}
-
-/** An untranslated name follows a dish ("pizza Zorblat"), and modifies any other food ("bomba rice"). */
-function orderNouns({ nouns }: NounPhrase, { modifierPosition }: Grammar): Word[] {
-  if (nouns.length === 1 || nouns.some(isDish)) return nouns;
-  const names = nouns.filter(({ foodId }) => !foodId);
-  const foods = nouns.filter(({ foodId }) => foodId);
-  return modifierPosition === 'before' ? [...names, ...foods] : [...foods, ...names];
-}
-
-/** Follows the general name of each variety with its own: "blue cheese (cabrales)". */
-function appendVarietyNames(fragments: readonly Fragment[], { languages }: GenerationContext): Fragment[] {
-  const notes = fragments.flatMap(({ word }): Fragment[] => {
-    if (!word?.isVariety || !word.foodId || findSharedName(word.text, word.foodId, languages.to)) return [];
-    const ownName: Word = { ...word, role: 'unknown', foodId: undefined, isVariety: false };
-    return [{ text: ' (' }, { word: ownName, text: getUntranslatedName(word, languages) }, { text: ')' }];
-  });
-  return [...fragments, ...notes];
-}
-
-/** The compound parts, the head noun and its appositions. */
-function generateNouns(
-  nounPhrase: NounPhrase,
-  { compoundParts }: ModifierPlan,
-  grammaticalCase: string | undefined,
+function applyModifiers(
+  core: Fragment[],
+  modifiers: readonly TemplateModifier[],
+  phraseCase: string | undefined,
   context: GenerationContext,
 ): Fragment[] {
-  const head = findHeadNoun(nounPhrase);
-  const nouns = orderNouns(nounPhrase, context.grammar).map((word, index) => {
-    const fragment = generateNoun(word, word === head ? grammaticalCase : undefined, context);
-    const isBracketed = context.keepsNounsApart && index > 0 && word.foodId;
-    return isBracketed ? [{ text: '(' }, fragment, { text: ')' }] : [fragment];
-  });
-  const stems = compoundParts.map(({ word }) => generateNoun(word, 'modifier', context));
-  const fragments = [...stems, ...joinWithSpaces(nouns, context.grammar)].map((fragment, index) => {
-    const previousStem = stems[index - 1];
-    if (!previousStem || previousStem.text.endsWith('-')) return fragment;
-    return { ...fragment, text: fragment.text.charAt(0).toLowerCase() + fragment.text.slice(1) };
-  });
-  return appendVarietyNames(fragments, context);
+  return modifiers.reduce((head, { template, conjuncts }) => {
+    const isCoordination = ['and', 'or'].some((key) => template === findTemplate([key], [], context));
+    const objectCase =
+      isCoordination || template.cases.object === INHERITED_CASE ? phraseCase : template.cases.object;
+    return fillTemplate(template, { head, object: generateList(conjuncts, objectCase, context) });
+  }, core);
 }
 
-/** A one-word adjective stays next to its noun ("risotto cremoso ai funghi") where a preposition follows. */
-function selectAdjectiveSlot(
-  adjective: NameEntry,
-  head: Word | undefined,
-  plan: ModifierPlan,
-  grammar: Grammar,
-): AdjectiveSlot {
-  if ((adjective.position ?? grammar.adjectivePosition) === 'before') return 'before_phrase';
-  const isJuxtaposed = plan.templateModifiers.some(({ template }) => getLiteralText(template).trim() === '');
-  return isJuxtaposed || isPart(head) || adjective.name.includes(' ') ? 'after_phrase' : 'after_noun';
+/** A numeral agrees with its noun only by the forms that its entry lists. */
+function generateQuantity(quantity: Word, { grammaticalCase, gender }: Features): Fragment {
+  const formKeys = [grammaticalCase, undefined].flatMap((prefix) =>
+    listFormKeys(prefix, { gender, isPlural: false }),
+  );
+  return { text: findByKeys(quantity.entry.forms, formKeys) ?? quantity.entry.name, word: quantity };
 }
 
 function generateNounPhrase(
@@ -92,40 +38,78 @@ function generateNounPhrase(
   grammaticalCase: string | undefined,
   context: GenerationContext,
 ): Fragment[] {
-  const { grammar } = context;
+  const { quantity, adjectives, modifiers } = nounPhrase;
+  if (!quantity && adjectives.length + modifiers.length === 0)
+    return generateNouns(nounPhrase, [], grammaticalCase, context);
+
   const plan = planModifiers(nounPhrase, context);
   const head = findHeadNoun(nounPhrase);
-
-  const adjectives: Record<AdjectiveSlot, Fragment[][]> = {
+  const slots: Record<AdjectiveSlot, Fragment[][]> = {
     before_phrase: [],
+    before_noun: [],
     after_noun: [],
     after_phrase: [],
+    predicate: [],
   };
-  for (const { word, entry } of plan.adjectives) {
-    const text = head
-      ? inflectAdjective(entry, getFeatures(head, grammaticalCase, context), grammar)
-      : entry.name;
-    adjectives[head ? selectAdjectiveSlot(entry, head, plan, grammar) : 'after_phrase'].push(
-      appendVarietyNames([{ word, text }], context),
+  for (const adjective of plan.adjectives) {
+    const slot = selectAdjectiveSlot(adjective, head, plan, context);
+    const fragments = generateAdjective(
+      adjective,
+      slot === 'predicate' ? undefined : getFeatures(head, grammaticalCase),
+      context,
     );
+    if (slot === 'before_phrase' || slot === 'before_noun') slots[slot].unshift(fragments);
+    else slots[slot].push(fragments);
   }
+  if (quantity) slots.before_phrase.unshift([generateQuantity(quantity, getFeatures(head, grammaticalCase))]);
 
-  const headCase = plan.templateModifiers[0]?.template.cases.head ?? grammaticalCase;
-  let core = joinWithSpaces(
-    [generateNouns(nounPhrase, plan, headCase, context), ...adjectives.after_noun],
-    grammar,
+  const headCase = plan.attributes[0]?.template.cases.head ?? grammaticalCase;
+  const nouns = generateNouns(nounPhrase, plan.compoundParts, headCase, context);
+  const core = joinWithSpaces([...slots.before_noun, nouns, ...slots.after_noun], context.grammar);
+  const phrase = joinWithSpaces(
+    [
+      ...slots.before_phrase,
+      applyModifiers(core, plan.attributes, grammaticalCase, context),
+      ...slots.after_phrase,
+      ...slots.predicate,
+    ],
+    context.grammar,
   );
-  for (const { template, conjuncts } of plan.templateModifiers) {
-    core = fillTemplate(template, {
-      head: core,
-      object: generateList(conjuncts, template.cases.object, context),
-    });
-  }
-  const quantity = nounPhrase.quantity ? [generateNoun(nounPhrase.quantity, undefined, context)] : [];
-  return joinWithSpaces(
-    [quantity, ...adjectives.before_phrase.reverse(), core, ...adjectives.after_phrase],
-    grammar,
-  );
+  return applyModifiers(phrase, plan.complements, grammaticalCase, { ...context, isObject: true });
+}
+
+/** An adjective of a whole list moves to its first element if the target language puts it before the noun. */
+function moveListAdjectives(
+  conjuncts: readonly Conjunct[],
+  { grammar }: GenerationContext,
+): readonly Conjunct[] {
+  const [first, second] = conjuncts;
+  const isMoved = ({ scope, entry }: Word): boolean =>
+    scope === 'list' && (entry.position ?? grammar.adjectivePosition) === 'before';
+  if (!first || !second?.nounPhrase.adjectives.some(isMoved)) return conjuncts;
+  const { adjectives } = second.nounPhrase;
+  return [
+    {
+      ...first,
+      nounPhrase: {
+        ...first.nounPhrase,
+        adjectives: [...first.nounPhrase.adjectives, ...adjectives.filter(isMoved)],
+      },
+    },
+    {
+      ...second,
+      nounPhrase: { ...second.nounPhrase, adjectives: adjectives.filter((word) => !isMoved(word)) },
+    },
+    ...conjuncts.slice(2),
+  ];
+}
+
+/** Whether the conjunct measures the food before it, as in "parmigiano 24 mesi" and "餃子6個". */
+function isMeasure({ conjunction, nounPhrase }: Conjunct, previousPhrase: NounPhrase | undefined): boolean {
+  if (conjunction !== 'space' || !nounPhrase.quantity || nounPhrase.modifiers.length > 0) return false;
+  const unit = findHeadNoun(nounPhrase);
+  const followsNoun = findHeadNoun(previousPhrase)?.role === 'noun';
+  return followsNoun && nounPhrase.adjectives.length === 0 && (hasTrait(unit, 'unit') || isPart(unit));
 }
 
 export function generateList(
@@ -133,10 +117,25 @@ export function generateList(
   grammaticalCase: string | undefined,
   context: GenerationContext,
 ): Fragment[] {
-  return conjuncts.flatMap(({ conjunction, nounPhrase }, index) => {
-    const fragments = generateNounPhrase(nounPhrase, grammaticalCase, context);
-    return index === 0
-      ? fragments
-      : [{ text: getLiteralText(findTemplate([conjunction], [], context)) }, ...fragments];
+  // A language may join all the elements of "a, b and c" alike, by its `serial_` templates.
+  const isSerial =
+    conjuncts[1]?.conjunction === 'comma' && conjuncts[conjuncts.length - 1]?.conjunction === 'and';
+  const fragments: Fragment[] = [];
+  moveListAdjectives(conjuncts, context).forEach((conjunct, index) => {
+    const { conjunction, nounPhrase } = conjunct;
+    const phrase = generateNounPhrase(nounPhrase, grammaticalCase, context);
+    if (index === 0) {
+      fragments.push(...phrase);
+    } else if (isMeasure(conjunct, conjuncts[index - 1]?.nounPhrase)) {
+      fragments.push({ text: ' (' }, ...generateNounPhrase(nounPhrase, undefined, context), { text: ')' });
+    } else {
+      const template = findTemplate(
+        isSerial ? [`serial_${conjunction}`, conjunction] : [conjunction],
+        [],
+        context,
+      );
+      fragments.push({ text: template.literalText }, ...phrase);
+    }
   });
+  return fragments;
 }

@@ -11,20 +11,26 @@ export interface Features {
 
 export const compilePattern = memoiseByKey((pattern: string): RegExp => new RegExp(pattern));
 
+function joinKeys(first: string | undefined, second: string | undefined): string {
+  return first && second ? `${first}.${second}` : first || second || '';
+}
+
 /** Form keys are `prefix.gender.plural`; the key with the gender takes precedence over the one without. */
 export function listFormKeys(prefix: string | undefined, { gender, isPlural }: Features): string[] {
   const number = isPlural ? 'plural' : undefined;
-  return [
-    [prefix, gender, number],
-    [prefix, number],
-  ].map((parts) => parts.filter(Boolean).join('.'));
+  return [joinKeys(joinKeys(prefix, gender), number), joinKeys(prefix, number)];
 }
 
 export function findByKeys<Value>(
   record: Record<string, Value> | undefined,
   keys: readonly string[],
 ): Value | undefined {
-  return record && keys.map((key) => getOwnValue(record, key)).find((value) => value !== undefined);
+  if (!record) return undefined;
+  for (const key of keys) {
+    const value = getOwnValue(record, key);
+    if (value !== undefined) return value;
+  }
+  return undefined;
 }
 
 function applyRules(word: string, rules: FormRules[string]): string {

@@ -1,6 +1,7 @@
 import { isConjunction } from '../analysis/clause-terms';
-import { isComma, isContentWord, reorderSuffixMarkers } from './reorder-suffix-markers';
-import type { Word } from './syntax-tree';
+import { reorderSuffixMarkers } from './reorder-suffix-markers';
+import { createImpliedMarker, type Word } from './syntax-tree';
+import { isComma, isContentWord } from './word-roles';
 
 /** Drops articles, the colon after a marker, and the verb that closes "kann Spuren von Ei enthalten". */
 function removeRedundantWords(words: readonly Word[]): Word[] {
@@ -21,8 +22,8 @@ function removeRedundantWords(words: readonly Word[]): Word[] {
 }
 
 /** In "egg- and dairy-free" the egg has no marker of its own, and would be translated as an ingredient. */
-function restoreSharedNegations(words: readonly Word[]): Word[] {
-  if (!words.some(({ isNegated }) => isNegated)) return [...words];
+function restoreSharedNegations(words: Word[]): Word[] {
+  if (!words.some(({ isNegated }) => isNegated)) return words;
   return words.flatMap((word, index): Word[] => {
     const previousWord = words[index - 1];
     const continuesList =
@@ -33,7 +34,7 @@ function restoreSharedNegations(words: readonly Word[]): Word[] {
       [previousWord, words[index - 2]].some((other) => other?.marker === 'without')
     )
       return [word];
-    return [{ ...word, role: 'marker', marker: 'without', foodId: undefined, isNegated: false }, word];
+    return [createImpliedMarker('without', word), word];
   });
 }
 

@@ -1,24 +1,40 @@
 import { isConjunction } from '../analysis/clause-terms';
 import type { Grammar } from '../data/data-schemas';
-import { getFoodEntry } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
+import { attachModifier, raiseAdjectives } from './attach-modifiers';
+import { buildNounPhrase } from './build-noun-phrase';
+import { coordinateList, isPlainIngredient } from './coordinate-lists';
+import { hasTrait } from './food-traits';
+import { rewriteWords } from './rewrite-words';
 import {
-  attachModifier,
-  isPlainIngredient,
-  mergeLeadingModifiers,
-  raiseAdjectives,
-} from './attach-modifiers';
-import { buildNounPhrase, createModifier, createNounPhrase, isPart } from './build-noun-phrase';
-import { normaliseMarkers } from './normalise-markers';
-import { applyQuantity, isNumber, isUnit } from './quantities';
-import { isComma, isContentWord } from './reorder-suffix-markers';
-import { rewriteModifiers } from './rewrite-modifiers';
-import type { Clause, Complement, Conjunct, NounModifier, NounPhrase, Word } from './syntax-tree';
+  type Clause,
+  type Complement,
+  type Conjunct,
+  type Conjunction,
+  createModifier,
+  createNounPhrase,
+  findHeadNoun,
+  type NounModifier,
+  type NounPhrase,
+  type Word,
+} from './syntax-tree';
+import { hasKind, isComma, isContentWord, isFood, isMeatOrSeafood, isNumber, isPart } from './word-roles';
+
+/** `name`: the phrase opens its clause. `closed`: an "and" precedes it, so a further one is its own. */
+type ListPosition = 'name' | 'open' | 'closed';
 
 /** Longer runs and deeper chains are cut into separate phrases, which bounds the recursion depth. */
 const MAX_RUN_LENGTH = 8;
 const MAX_MODIFIER_DEPTH = 4;
+
+/** Digits before a food can be its number on the menu, so they make only a unit or a portion plural. */
+function applyQuantity(nounPhrase: NounPhrase, quantity: Word): NounPhrase {
+  const head = findHeadNoun(nounPhrase);
+  const isCountedByDigits = Number(quantity.text) > 1 && !isFood(head);
+  if (head && (isCountedByDigits || hasTrait(quantity, 'numeral'))) head.isPlural = true;
+  return { ...nounPhrase, quantity };
+}
 
 /** A recursive-descent parser. Every word except articles appears in its output. */
 class ClauseParser {
@@ -73,7 +89,7 @@ class ClauseParser {
   }
 
   /** The conjunction at the current index, if a noun phrase follows it. */
-  private peekConjunction(): Conjunct['conjunction'] | undefined {
+  private peekConjunction(): Conjunction | undefined {
     const word = this.peekWord();
     if (this.startsNounPhrase()) return 'space';
     if (!this.startsNounPhrase(1)) return undefined;
@@ -89,67 +105,67 @@ class ClauseParser {
       if (isNegated && conjunction !== 'space' && !this.peekWord(1)?.isNegated) break;
       if (conjunction === 'comma' && this.startsParticipleClause(1)) break;
       if (conjunction !== 'space') this.index++;
-      conjuncts.push({
-        conjunction,
-        nounPhrase: this.parseNounPhrase(isDishName && conjuncts.length === 0, 0),
-      });
+      const isClosed = conjunction === 'and' || conjunction === 'or';
+      const position = isDishName && conjuncts.length === 0 ? 'name' : isClosed ? 'closed' : 'open';
+      conjuncts.push({ conjunction, nounPhrase: this.parseNounPhrase(position, 0) });
     }
-    return isDishName && this.grammar.modifierPosition === 'before' && conjuncts.length === 2
-      ? mergeLeadingModifiers(conjuncts)
-      : conjuncts;
+    return coordinateList(conjuncts, isDishName, this.grammar);
   }
 
   private parseRun(): NounPhrase {
     const firstWord = this.words[this.index++] as Word;
-    const isQuantity = isNumber(firstWord) || (firstWord.role === 'phrase' && this.index === 1);
+    const isQuantity = isNumber(firstWord);
     if (!isContentWord(firstWord) && !(isQuantity && isContentWord(this.peekWord()))) {
       return createNounPhrase([firstWord]);
     }
     const run = isQuantity ? [] : [firstWord];
     // In "28 day aged ribeye" the number counts the unit, which does not modify the next noun.
-    const maxRunLength = isQuantity && isUnit(this.peekWord()) ? 1 : MAX_RUN_LENGTH;
+    const maxRunLength = isQuantity && hasTrait(this.peekWord(), 'unit') ? 1 : MAX_RUN_LENGTH;
     while (isContentWord(this.peekWord()) && run.length < maxRunLength)
       run.push(this.words[this.index++] as Word);
-    const nounPhrase = buildNounPhrase(run, this.grammar);
+    const nounPhrase = buildNounPhrase(run, this.language);
     return isQuantity ? applyQuantity(nounPhrase, firstWord) : nounPhrase;
   }
 
-  private parseNounPhrase(isDishName: boolean, depth: number): NounPhrase {
+  private parseNounPhrase(position: ListPosition, depth: number): NounPhrase {
     let nounPhrase = this.parseRun();
     // "Pizza mortadella e pistacchio" lists its toppings without a marker.
     const [firstModifier] = nounPhrase.modifiers;
-    if (isDishName && firstModifier?.relation === 'flavoured') this.extendModifierList(firstModifier);
+    if (
+      firstModifier &&
+      (this.grammar.modifierPosition === 'after' || firstModifier.relation === 'flavoured')
+    ) {
+      if (depth === 0) this.extendModifierList(nounPhrase, firstModifier, position);
+      raiseAdjectives(nounPhrase, firstModifier, this.language);
+    }
     for (
       let chainLength = depth;
       chainLength < MAX_MODIFIER_DEPTH && this.startsNounPhrase(1);
       chainLength++
     ) {
-      const marker = this.peekWord()?.marker;
+      const { marker, text } = this.peekWord() as Word;
+      // In "pizza senza mozzarella al pomodoro" the tomato is not denied.
+      const isFlavour = marker === 'flavoured' && depth === 0 && !findHeadNoun(nounPhrase)?.isNegated;
+      if (marker !== 'of' && marker !== 'of_suffix' && !isFlavour) break;
+      this.index++;
       if (marker === 'of_suffix') {
-        this.index++;
         nounPhrase = attachModifier(this.parseRun(), createModifier('of', nounPhrase));
-      } else if (marker === 'of' || (marker === 'flavoured' && depth === 0)) {
-        // A marker without text is implied by a compound ("maple glazed"), which names one food and no list.
-        const startsList = isDishName && this.peekWord()?.text !== '';
-        this.index++;
-        const modifier = createModifier(marker, this.parseNounPhrase(false, depth + 1));
-        if (startsList && (marker === 'flavoured' || !isPart(nounPhrase.nouns[0])))
-          this.extendModifierList(modifier);
-        raiseAdjectives(nounPhrase, modifier, this.language);
-        nounPhrase = attachModifier(nounPhrase, modifier);
-      } else {
-        break;
+        continue;
       }
+      const modifier = createModifier(
+        isFlavour ? 'flavoured' : 'of',
+        this.parseNounPhrase('open', depth + 1),
+      );
+      // A marker without text is implied by a compound ("maple glazed"), which names one food and no list.
+      if (text !== '' && depth === 0) this.extendModifierList(nounPhrase, modifier, position);
+      raiseAdjectives(nounPhrase, modifier, this.language);
+      nounPhrase = attachModifier(nounPhrase, modifier);
     }
     return nounPhrase;
   }
 
-  /** In "revuelto de setas y gambas" both nouns modify the dish. The list must be of bare nouns and end in a conjunction. */
-  private extendModifierList(modifier: NounModifier): void {
-    const firstId = modifier.conjuncts[0]?.nounPhrase.nouns[0]?.foodId;
-    // "Terrine de campagne, cornichons et pain" does not start a list of ingredients.
-    if (firstId && getFoodEntry(firstId).wordClass === 'noun') return;
-    const listStart = this.index;
+  /** Parses the rest of a list of bare ingredients, up to its conjunction. Empty if no such list follows. */
+  private parseIngredients(): Conjunct[] {
     const conjuncts: Conjunct[] = [];
     for (
       let conjunction = this.peekConjunction();
@@ -165,15 +181,44 @@ class ClauseParser {
         conjuncts.length > MAX_RUN_LENGTH
       )
         break;
-      if (conjunction !== 'comma') {
-        modifier.conjuncts.push(...conjuncts);
-        return;
-      }
+      if (conjunction !== 'comma') return conjuncts;
     }
-    this.index = listStart;
+    return [];
+  }
+
+  /** In "revuelto de setas y gambas" both nouns modify the dish. In "con puré de patata y gambas" they do not. */
+  private extendModifierList(nounPhrase: NounPhrase, modifier: NounModifier, position: ListPosition): void {
+    const head = findHeadNoun(nounPhrase);
+    const isAssortment = hasTrait(head, 'assortment');
+    // "Terrine de campagne, cornichons et pain" does not start a list of ingredients.
+    if (!isFood(findHeadNoun(modifier.conjuncts[0]?.nounPhrase))) return;
+    if (modifier.relation === 'of' && (isPart(head) || isMeatOrSeafood(head)) && !isAssortment) return;
+
+    const listStart = this.index;
+    const conjuncts = this.parseIngredients();
+    const isPair = conjuncts.length === 1;
+    // In "velouté de potiron, châtaignes et crème" the comma introduces the garnish.
+    const takesCommas =
+      isAssortment ||
+      modifier.relation === 'flavoured' ||
+      hasTrait(head, 'mixture') ||
+      conjuncts[conjuncts.length - 1]?.conjunction === 'or';
+    const isSeasonedSauce =
+      isPair && hasKind(head, 'sauce') && hasTrait(findHeadNoun(conjuncts[0]?.nounPhrase), 'seasoning');
+    const continuesOuterList =
+      isPair &&
+      (isComma(this.peekWord()) || isConjunction(this.peekWord())) &&
+      this.peekWord(1)?.role === 'noun';
+    if (
+      conjuncts.length > 0 &&
+      (isPair || takesCommas) &&
+      (position !== 'open' || isAssortment || isSeasonedSauce || continuesOuterList)
+    )
+      modifier.conjuncts.push(...conjuncts);
+    else this.index = listStart;
   }
 }
 
-export function parseClauses(words: readonly Word[], language: LanguageCode): Clause[] {
-  return new ClauseParser(rewriteModifiers(normaliseMarkers(words), language), language).parseClauses();
+export function parseClauses(words: Word[], language: LanguageCode): Clause[] {
+  return new ClauseParser(rewriteWords(words, language), language).parseClauses();
 }

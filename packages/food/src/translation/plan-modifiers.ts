@@ -1,129 +1,122 @@
-import { getIdentityIds, isKindOf } from '../graph/food-graph';
-import { hasCommonId } from '../graph/id-lists';
-import { getGrammar } from '../lexicon/load-dictionary';
-import { isPart } from './build-noun-phrase';
 import type { Template } from './fill-template';
+import { hasTrait } from './food-traits';
+import { findTemplate, type GenerationContext } from './generation-context';
+import { isAttributive, selectTemplate } from './select-template';
 import {
+  type Conjunct,
+  createList,
   findHeadNoun,
-  findTemplate,
-  type GenerationContext,
-  type NamedWord,
-  nameWord,
-} from './generation-context';
-import type { Conjunct, NounModifier, NounPhrase } from './syntax-tree';
+  type NounModifier,
+  type NounPhrase,
+  type Word,
+} from './syntax-tree';
+import { hasKind, isPart, isStockPhrase } from './word-roles';
+
+export interface TemplateModifier {
+  template: Template;
+  conjuncts: Conjunct[];
+}
 
 /** A noun phrase's modifiers, grouped by the construction that the target language uses for each. */
 export interface ModifierPlan {
   /** Ordered outwards from the noun, an order that languages share whichever side they use. */
-  adjectives: NamedWord[];
+  adjectives: Word[];
   /** Nouns that join the head in a closed compound, outermost first. */
-  compoundParts: NamedWord[];
-  templateModifiers: { template: Template; conjuncts: Conjunct[] }[];
+  compoundParts: Word[];
+  /** These bind to the noun more closely than its adjectives do: "of lamb". */
+  attributes: TemplateModifier[];
+  /** These enclose the noun with its adjectives: "with potatoes". */
+  complements: TemplateModifier[];
 }
 
-/** These are flavoured with a food rather than made of it: "glace à la vanille". */
-const FLAVOURED_KIND_IDS = [
-  'dessert',
-  'tart',
-  'risotto',
-  'pizza',
-  'pasta',
-  'omelette',
-  'sandwich',
-  'tea',
-  'yoghurt',
-];
-
-function listTemplateKeys(
-  nounPhrase: NounPhrase,
-  modifier: NounModifier,
-  context: GenerationContext,
-): string[] {
-  const head = findHeadNoun(nounPhrase);
-  if (context.keepsNounsApart || modifier.relation === 'with') return ['with'];
-  if (head && nameWord(head, context).entry.isPortion) return ['portion_of', 'part_of', 'of'];
-  const takesFlavour = head?.foodId && hasCommonId(getIdentityIds(head.foodId), FLAVOURED_KIND_IDS);
-  const { flavoured, with: withTemplate, of: ofTemplate } = context.grammar.templates;
-  if (modifier.relation === 'flavoured') {
-    if (takesFlavour && flavoured) return ['flavoured'];
-    // Before its head, a flavour reads well only when it is short and alone ("mushroom risotto"), and never with pasta.
-    const needsPreposition =
-      (head?.foodId !== undefined && isKindOf(head.foodId, 'pasta')) ||
-      nounPhrase.modifiers.length + nounPhrase.adjectives.length > 1 ||
-      modifier.conjuncts.length > 1 ||
-      modifier.conjuncts.some((conjunct) => conjunct.nounPhrase.modifiers.length > 0);
-    return needsPreposition && context.grammar.modifierPosition === 'before' ? ['with'] : ['flavoured', 'of'];
-  }
-  if (isPart(head)) return ['part_of', 'of'];
-  // A juxtaposed noun would modify the last word of a multi-word name instead of the whole name.
-  if (ofTemplate === '{head} {object}' && head && nameWord(head, context).entry.name.includes(' '))
-    return ['flavoured', 'of'];
-  const sourceMarksFlavour = getGrammar(context.languages.from).markers.flavoured !== undefined;
-  return takesFlavour &&
-    (!sourceMarksFlavour || isKindOf(head.foodId ?? '', 'dessert')) &&
-    flavoured !== withTemplate
-    ? ['flavoured', 'of']
-    : ['of'];
-}
+/** A longer compound of a dish and its flavour reads better with a preposition. */
+const MAX_FLAVOUR_COMPOUND_LENGTH = 20;
 
 /** The plan of a modifier that needs no template, with its own noun as the last compound part. */
 function flattenModifier({ conjuncts }: NounModifier, context: GenerationContext): ModifierPlan | undefined {
   const nounPhrase = conjuncts.length === 1 ? conjuncts[0]?.nounPhrase : undefined;
-  const [noun, ...appositions] = nounPhrase?.nouns ?? [];
-  if (!nounPhrase || !noun?.foodId || appositions.length > 0 || nounPhrase.quantity) return undefined;
+  const noun = nounPhrase?.nouns.length === 1 ? nounPhrase.nouns[0] : undefined;
+  if (!nounPhrase || !noun || nounPhrase.quantity) return undefined;
+  if (!context.grammar.joinsCompounds && !noun.entry.adjective) return undefined;
   const plan = planModifiers(nounPhrase, context);
-  if (plan.templateModifiers.length > 0) return undefined;
-  return { ...plan, compoundParts: [...plan.compoundParts, nameWord(noun, context)] };
+  if (plan.attributes.length + plan.complements.length > 0) return undefined;
+  plan.compoundParts.push(noun);
+  return plan;
 }
 
-function findRelationalAdjective({ adjectives, compoundParts }: ModifierPlan): NamedWord | undefined {
+function findRelationalAdjective({ adjectives, compoundParts }: ModifierPlan): Word | undefined {
   const [part] = compoundParts;
   if (!part?.entry.adjective || compoundParts.length > 1 || adjectives.length > 0) return undefined;
-  return { word: part.word, entry: { name: part.entry.adjective } };
+  return { ...part, entry: { name: part.entry.adjective } };
 }
 
-function canFormCompound(
-  head: NamedWord,
-  chain: ModifierPlan,
-  { relation }: NounModifier,
-  { grammar }: GenerationContext,
-): boolean {
-  if (!grammar.joinsCompounds || !head.word.foodId || head.entry.name.includes(' ')) return false;
-  if (relation === 'flavoured' && !isKindOf(head.word.foodId, 'dish') && !isKindOf(head.word.foodId, 'sauce'))
-    return false;
+function canFormCompound(head: Word, chain: ModifierPlan, { relation }: NounModifier): boolean {
+  const names = [...chain.compoundParts.map(({ entry }) => entry.modifier ?? entry.name), head.entry.name];
+  if (names.some((name) => name.includes(' '))) return false;
   // The adjectives of "fillet of smoked trout" can move to the head; those of "soup of smoked trout" cannot.
-  if (chain.adjectives.length > 0 && !isPart(head.word)) return false;
-  return chain.compoundParts.every(({ entry }) => !(entry.modifier ?? entry.name).includes(' '));
+  if (chain.adjectives.length > 0 && (!isPart(head) || hasTrait(head, 'assortment'))) return false;
+  const takesFlavour = hasKind(head, 'dish') || hasTrait(head, 'assembled') || hasTrait(head, 'seasoning');
+  return (
+    relation === 'of' ||
+    (takesFlavour && !hasKind(head, 'pasta') && names.join('').length <= MAX_FLAVOUR_COMPOUND_LENGTH)
+  );
+}
+
+function sortAdjectives(adjectives: readonly Word[], head: Word | undefined): Word[] {
+  const getRank = (word: Word): number => {
+    if (hasTrait(word, 'origin')) return 0;
+    return isStockPhrase(word) || word.scope === 'complement' ? 2 : 1;
+  };
+  const getDistance = ({ start }: Word): number => Math.abs(start - (head?.start ?? 0));
+  // The words of an English name share one source range, and are in English order.
+  return [...adjectives]
+    .reverse()
+    .sort((first, second) => getRank(first) - getRank(second) || getDistance(first) - getDistance(second));
+}
+
+function isPlainList(conjuncts: readonly Conjunct[]): boolean {
+  return conjuncts.slice(1).every(({ conjunction }) => conjunction === 'and' || conjunction === 'comma');
+}
+
+/** Joins "with ricotta" and "with butter and sage" into one list, unless either offers a choice. */
+function mergeModifier(modifiers: TemplateModifier[], { template, conjuncts }: TemplateModifier): void {
+  const previousModifier = modifiers[modifiers.length - 1];
+  if (
+    previousModifier?.template === template &&
+    isPlainList(previousModifier.conjuncts) &&
+    isPlainList(conjuncts)
+  )
+    previousModifier.conjuncts = createList(
+      [...previousModifier.conjuncts, ...conjuncts].map(({ nounPhrase }) => nounPhrase),
+    );
+  else modifiers.push({ template, conjuncts });
 }
 
 export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext): ModifierPlan {
-  const [firstNoun] = nounPhrase.nouns;
-  const head = firstNoun && nameWord(firstNoun, context);
-  const getDistance = ({ word }: NamedWord): number => Math.abs(word.start - (firstNoun?.start ?? 0));
-  const adjectives = nounPhrase.adjectives
-    .map((word) => nameWord(word, context))
-    .sort((first, second) => getDistance(first) - getDistance(second));
-  const plan: ModifierPlan = { adjectives, compoundParts: [], templateModifiers: [] };
+  const head = findHeadNoun(nounPhrase);
+  const adjectives = sortAdjectives(nounPhrase.adjectives, head);
+  const plan: ModifierPlan = { adjectives, compoundParts: [], attributes: [], complements: [] };
 
   for (const modifier of nounPhrase.modifiers) {
     const needsTemplate =
-      !head || head.entry.isPortion || context.keepsNounsApart || modifier.relation === 'with';
+      !head || head.entry.isPortion || context.keepsNounsApart || !isAttributive(modifier);
     const chain = needsTemplate ? undefined : flattenModifier(modifier, context);
     const relationalAdjective = chain && modifier.relation === 'of' && findRelationalAdjective(chain);
+    const isCompoundFree = context.grammar.joinsCompounds && plan.compoundParts.length === 0;
     if (relationalAdjective) {
       plan.adjectives.unshift(relationalAdjective);
-    } else if (
-      head &&
-      chain &&
-      plan.compoundParts.length === 0 &&
-      canFormCompound(head, chain, modifier, context)
-    ) {
+    } else if (head && chain && isCompoundFree && canFormCompound(head, chain, modifier)) {
       plan.adjectives.unshift(...chain.adjectives);
       plan.compoundParts = chain.compoundParts;
     } else {
       const { conjuncts } = modifier;
-      const template = findTemplate(listTemplateKeys(nounPhrase, modifier, context), conjuncts, context);
-      plan.templateModifiers.push({ template, conjuncts });
+      const template = selectTemplate(nounPhrase, modifier, context);
+      const isComplement =
+        !isAttributive(modifier) || template === findTemplate(['with'], conjuncts, context);
+      if (isComplement) mergeModifier(plan.complements, { template, conjuncts });
+      else if (modifier.relation === 'flavoured' && template.endsWithObject)
+        mergeModifier(plan.attributes, { template, conjuncts });
+      else plan.attributes.push({ template, conjuncts });
     }
   }
   return plan;

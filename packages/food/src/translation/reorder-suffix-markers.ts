@@ -1,6 +1,7 @@
 import { isConjunction } from '../analysis/clause-terms';
 import type { MarkerId } from '../data/data-schemas';
 import type { Word } from './syntax-tree';
+import { isComma, isContentWord } from './word-roles';
 
 const PREFIX_MARKERS: Partial<Record<MarkerId, MarkerId>> = {
   with_suffix: 'with',
@@ -15,14 +16,6 @@ const PREFIX_MARKERS: Partial<Record<MarkerId, MarkerId>> = {
 /** These markers state something about a whole list, and modify no following noun. */
 const STATEMENT_MARKERS: readonly MarkerId[] = ['contains', 'may_contain', 'suggestion', 'suitable_for'];
 
-export function isContentWord(word: Word | undefined): boolean {
-  return word?.role === 'noun' || word?.role === 'adjective' || word?.role === 'unknown';
-}
-
-export function isComma(word: Word | undefined): boolean {
-  return word?.role === 'punctuation' && /^[,，、،・･]$/.test(word.text);
-}
-
 /** The index at which the object of a suffix marker starts, in the words that precede the marker. */
 function findObjectStart(words: readonly Word[], marker: MarkerId, isClauseFinal: boolean): number {
   let start = words.length;
@@ -34,17 +27,25 @@ function findObjectStart(words: readonly Word[], marker: MarkerId, isClauseFinal
     const nextWord = words[start];
     const isSeparateNoun = word.role === 'noun' && isContentWord(nextWord) && word.end !== nextWord?.start;
     const continuesList =
-      isConjunction(word) || (isStatement && (isComma(word) || word.marker === 'of_suffix'));
+      isConjunction(word) ||
+      /^[・･]$/.test(word.text) ||
+      (isStatement && (isComma(word) || word.marker === 'of_suffix'));
     if (!continuesList && (!isContentWord(word) || (isSeparateNoun && !takesSeveralNouns))) break;
   }
   return start;
 }
 
 /** Rewrites "object MARKER head" and "head object MARKER" as "head MARKER object", the order that the parser reads. */
-export function reorderSuffixMarkers(sourceWords: readonly Word[]): Word[] {
+export function reorderSuffixMarkers(sourceWords: Word[]): Word[] {
+  if (!sourceWords.some(({ marker }) => marker && marker in PREFIX_MARKERS)) return sourceWords;
   const words: Word[] = [];
   let deferredWords: Word[] = [];
   for (const [index, word] of sourceWords.entries()) {
+    // The "free" of "free coffee" denies nothing.
+    if (word.marker === 'without_suffix' && words.length === 0 && isContentWord(sourceWords[index + 1])) {
+      words.push({ ...word, role: 'unknown', marker: undefined });
+      continue;
+    }
     const marker = word.marker && PREFIX_MARKERS[word.marker];
     if (marker) {
       const objectStart = findObjectStart(words, marker, !isContentWord(sourceWords[index + 1]));

@@ -1,22 +1,39 @@
-import type { MarkerId } from '../data/data-schemas';
+import type { MarkerId, NameEntry } from '../data/data-schemas';
 
-/** One source word or phrase, with its part of speech decided. */
+export type Conjunction = 'and' | 'or' | 'comma' | 'space';
+
+/** One source word or phrase, with its part of speech and its name in the target language. */
 export interface Word {
   role: 'noun' | 'adjective' | 'phrase' | 'unknown' | 'number' | 'marker' | 'punctuation';
-  /** The source text. It is the output too, where the target language has no name for `foodId`. */
   text: string;
   start: number;
   end: number;
-  foodId?: string;
-  marker?: MarkerId;
+  /** The target language's entry, or an invariant entry for a word that stays as written. */
+  entry: NameEntry;
+  /** `english`: translated by way of its English name. `source`: it keeps its own name. */
+  nameOrigin: 'target' | 'english' | 'source';
+  foodId: string | undefined;
+  marker: MarkerId | undefined;
+  isVariety: boolean;
+  /** The name of a variety, which follows the more general name of `entry` in brackets. */
+  varietyName: string | undefined;
   /** Undefined where the source does not mark number. */
-  isPlural?: boolean;
+  isPlural: boolean | undefined;
   /** A noun in a form that modifies another noun. */
-  isModifier?: boolean;
-  /** The name of a variety ("cabrales"), which the name of its kind ("blue cheese") would lose. */
-  isVariety?: boolean;
+  isModifier: boolean;
+  /** The text is not a form of the source entry's `name`, so that entry's gender may not apply. */
+  isSynonym: boolean;
+  /** An unknown word that names a place or a variety. */
+  isProperName: boolean;
   /** A "without" reaches this word, by the analyser's own rules. */
-  isNegated?: boolean;
+  isNegated: boolean;
+  followsSpace: boolean;
+  /** The adverb of an adjective. */
+  adverb: Word | undefined;
+  /** The next adjective of "mixed or green". */
+  coordinate: { conjunction: Conjunction; word: Word } | undefined;
+  /** `complement`: the adjective introduces the complement after it. `list`: it describes its whole list. */
+  scope: 'noun' | 'complement' | 'list';
 }
 
 export interface NounPhrase {
@@ -28,13 +45,14 @@ export interface NounPhrase {
 }
 
 export interface NounModifier {
-  relation: 'of' | 'flavoured' | 'with';
+  /** `of` and `flavoured` can be generated as compounds; any other connective has its own template. */
+  relation: MarkerId;
   conjuncts: Conjunct[];
 }
 
 /** An element of a list. `conjunction` joins it to the element before. */
 export interface Conjunct {
-  conjunction: 'and' | 'or' | 'comma' | 'space';
+  conjunction: Conjunction;
   nounPhrase: NounPhrase;
 }
 
@@ -48,4 +66,54 @@ export interface Complement {
 export interface Clause {
   complements: Complement[];
   terminator?: Word;
+}
+
+/** Creates a word that stays as written. All words have one object shape, which is several times faster to copy. */
+export function createWord(role: Word['role'], text: string, start: number, end: number): Word {
+  return {
+    role,
+    text,
+    start,
+    end,
+    entry: { name: text, isInvariant: true },
+    nameOrigin: 'source',
+    foodId: undefined,
+    marker: undefined,
+    isVariety: false,
+    varietyName: undefined,
+    isPlural: undefined,
+    isModifier: false,
+    isSynonym: false,
+    isProperName: false,
+    isNegated: false,
+    followsSpace: false,
+    adverb: undefined,
+    coordinate: undefined,
+    scope: 'noun',
+  };
+}
+
+/** Creates a marker that the source implies before `word`. */
+export function createImpliedMarker(marker: MarkerId, { start }: Word): Word {
+  return { ...createWord('marker', '', start, start), marker };
+}
+
+export function createNounPhrase(nouns: Word[], adjectives: Word[] = []): NounPhrase {
+  return { quantity: undefined, nouns, adjectives, modifiers: [] };
+}
+
+export function createModifier(relation: MarkerId, nounPhrase: NounPhrase): NounModifier {
+  return { relation, conjuncts: [{ conjunction: 'space', nounPhrase }] };
+}
+
+/** Joins the phrases by commas and a final "and". */
+export function createList(nounPhrases: readonly NounPhrase[]): Conjunct[] {
+  return nounPhrases.map((nounPhrase, index) => ({
+    conjunction: index === nounPhrases.length - 1 ? 'and' : 'comma',
+    nounPhrase,
+  }));
+}
+
+export function findHeadNoun(nounPhrase: NounPhrase | undefined): Word | undefined {
+  return nounPhrase?.nouns.find(({ foodId }) => foodId) ?? nounPhrase?.nouns[0];
 }

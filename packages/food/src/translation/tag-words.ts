@@ -1,40 +1,38 @@
-import { findCodeLists, isSingleLetter } from '../analysis/allergen-codes';
 import { assignScopes } from '../analysis/assign-scopes';
-import { isKindOf } from '../graph/food-graph';
+import { getFoodEntry } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
 import { findNameEntry } from '../lexicon/food-names';
 import { getGrammar } from '../lexicon/load-dictionary';
 import type { Term } from '../lexicon/match-terms';
-import { getScriptLimits } from '../lexicon/script-limits';
-import type { ParaphrasedText } from './paraphrase-text';
-import { isVariety } from './resolve-variety';
-import {
-  describesDish,
-  isTranslatable,
-  splitAtNumbers,
-  splitName,
-  splitOverlaps,
-  splitVariety,
-} from './split-terms';
-import type { Word } from './syntax-tree';
-import { getRole, hasNounSense } from './word-roles';
+import { removeInitialCapital } from './capitalise-text';
+import { hasTrait } from './food-traits';
+import type { LanguagePair } from './language-pair';
+import { mergeNames } from './merge-names';
+import { shiftTerms } from './normalise-terms';
+import { type NameRendering, selectRendering } from './select-rendering';
+import { createWord, type Word } from './syntax-tree';
+import { getRole, hasNounSense, isFood } from './word-roles';
 
-export interface LanguagePair {
-  from: LanguageCode;
-  to: LanguageCode;
+interface TaggedTerm {
+  term: Term;
+  word: Word;
 }
 
-export interface TaggedText {
-  words: Word[];
-  /** The dishes that the target language has no name for. */
-  unnamedDishes: Word[];
-}
+const E_NUMBER_PATTERN = /^[eеε][\s-]*\d{3}/i;
 
 /** A word that is both noun and adjective ("arrosto") is an adjective where a noun is next to it. */
-function selectSense(term: Term, neighbour: Term | undefined): FoodSense | undefined {
-  const preferredRole = hasNounSense(neighbour) ? 'adjective' : 'noun';
-  return term.foods.find((sense) => getRole(sense) === preferredRole) ?? term.foods[0];
+function selectSense(terms: readonly Term[], index: number, language: LanguageCode): FoodSense | undefined {
+  const { foods, marker } = terms[index] as Term;
+  // A suggestion marker that is also a menu word ("optional") has an exact translation as that word.
+  if (marker && !marker.startsWith('suggestion')) return undefined;
+  if (foods.length < 2) return foods[0];
+  const measureSense =
+    terms[index - 1]?.type === 'number' && foods.find((sense) => !isFood(sense) && getRole(sense) === 'noun');
+  if (measureSense) return measureSense;
+  const nounIndex = getGrammar(language).adjectivePosition === 'before' ? index + 1 : index - 1;
+  const preferredRole = hasNounSense(terms[nounIndex]) ? 'adjective' : 'noun';
+  return foods.find((sense) => getRole(sense) === preferredRole) ?? foods[0];
 }
 
 function determinePlural(
@@ -47,111 +45,83 @@ function determinePlural(
   return getGrammar(language).marksPlural && hasSingularForm ? false : undefined;
 }
 
-/** Sets every field, because words with one object shape are several times faster to copy and read. */
-function createWord(role: Word['role'], text: string, { start, end, marker }: Term, sense?: FoodSense): Word {
-  return {
-    role,
-    text,
-    start,
-    end,
-    marker: role === 'marker' ? marker : undefined,
-    foodId: sense?.foodId,
-    isModifier: sense?.isModifier,
-    isVariety: false,
-    isPlural: undefined,
-    isNegated: false,
-  };
-}
-
-function tagTerm(term: Term, neighbour: Term | undefined, text: string, { from, to }: LanguagePair): Word {
-  const { type, marker } = term;
-  const termText = text.slice(term.start, term.end);
-  if (type === 'number' || type === 'percentage' || /^[eеε][\s-]*\d{3}/i.test(termText))
-    return createWord('number', termText, term);
-  if ((type !== 'known' && type !== 'unknown') || /^[.…]/.test(termText))
-    return createWord('punctuation', termText, term);
-  const sense = selectSense(term, neighbour);
-  // A suggestion marker that is also a menu word ("optional") has an exact translation as that word.
-  if (marker && !(sense && marker.startsWith('suggestion'))) return createWord('marker', termText, term);
-  if (!sense) return createWord('unknown', termText, term);
-  const word = createWord(getRole(sense), termText, term, sense);
-  word.isPlural = determinePlural(sense, from);
-  word.isVariety = isVariety(sense, to);
+function createFoodWord(
+  term: Term,
+  text: string,
+  sense: FoodSense,
+  rendering: NameRendering,
+  language: LanguageCode,
+): Word {
+  const word = createWord(getRole(sense), text, term.start, term.end);
+  word.foodId = sense.foodId;
+  word.entry = rendering.entry;
+  word.nameOrigin = rendering.nameOrigin;
+  word.varietyName = rendering.varietyName;
+  word.isPlural = determinePlural(sense, language);
+  word.isModifier = sense.isModifier ?? false;
+  word.isVariety = sense.isVariety ?? rendering.varietyName !== undefined;
+  word.isSynonym = sense.isSynonym ?? false;
   return word;
 }
 
-/** A compound with an unknown part stays whole, because a partial translation would be a guess. */
-function mergeUnknownCompounds(terms: Term[], text: string): Term[] {
-  if (terms.every(({ type }) => type !== 'unknown')) return terms;
-  const compounds: Term[][] = [];
-  for (const term of terms) {
-    const isJoined = /^\p{L}{2}$/u.test(text.slice(Math.max(0, term.start - 1), term.start + 1));
-    const compound =
-      isJoined && getScriptLimits(text.charAt(term.start)).isAlphabetic && compounds[compounds.length - 1];
-    if (compound) compound.push(term);
-    else compounds.push([term]);
-  }
-  return compounds.flatMap((parts) => {
-    const unknownPart = parts.find(({ type }) => type === 'unknown');
-    if (!unknownPart) return parts;
-    return { ...unknownPart, start: parts[0]?.start ?? 0, end: parts[parts.length - 1]?.end ?? 0 };
-  });
+function createOtherWord({ type, marker, start, end }: Term, text: string): Word {
+  if (type === 'number' || type === 'percentage' || E_NUMBER_PATTERN.test(text))
+    return createWord('number', text, start, end);
+  if ((type !== 'known' && type !== 'unknown') || /^[.…]/.test(text))
+    return createWord('punctuation', text, start, end);
+  const word = createWord(marker ? 'marker' : 'unknown', text, start, end);
+  word.marker = marker;
+  return word;
 }
 
-/** Beside its general food ("queso cabrales"), a variety needs no general name of its own. */
-function keepVarietyNames(words: readonly Word[]): Word[] {
-  return words.map((word, index) => {
-    const { foodId } = word;
-    if (!word.isVariety || !foodId) return word;
-    const isGeneralFood = (other: Word | undefined): boolean =>
-      other?.foodId !== undefined && !other.isVariety && isKindOf(foodId, other.foodId);
-    return isGeneralFood(words[index - 1]) || isGeneralFood(words[index + 1])
-      ? { ...word, role: 'unknown', foodId: undefined, isVariety: false }
-      : word;
+/** Tags each term, or its parts where its name is translated by them. */
+function tagTerms(terms: readonly Term[], text: string, languages: LanguagePair): TaggedTerm[] {
+  const taggedTerms: TaggedTerm[] = [];
+  terms.forEach((term, index) => {
+    const termText = text.slice(term.start, term.end);
+    const sense = E_NUMBER_PATTERN.test(termText) ? undefined : selectSense(terms, index, languages.from);
+    const rendering =
+      sense &&
+      selectRendering(term.start === 0 ? removeInitialCapital(termText) : termText, sense, languages);
+    if (!rendering) {
+      taggedTerms.push({ term, word: createOtherWord(term, termText) });
+    } else if ('parts' in rendering) {
+      const taggedParts = tagTerms(shiftTerms(rendering.parts, term.start), text, languages);
+      for (const { word } of taggedParts) word.isProperName = word.role === 'unknown';
+      taggedTerms.push(...taggedParts);
+    } else {
+      taggedTerms.push({ term, word: createFoodWord(term, termText, sense, rendering, languages.from) });
+    }
   });
+  return taggedTerms;
 }
 
-/** Menu codes stay as written, as numbers do: the G of "(A, G)" is not a gram. */
-function markCodes(text: string, terms: Term[], language: LanguageCode): Term[] {
-  const codeLists = findCodeLists(text, terms, getGrammar(language));
-  if (codeLists.length === 0) return terms;
-  return terms.map((term) => {
-    const isCode =
-      isSingleLetter(term, text) &&
-      codeLists.some(({ start, end }) => term.start >= start && term.end <= end);
-    return isCode ? { ...term, type: 'number', foods: [], marker: undefined } : term;
-  });
+function canNegate({ term }: TaggedTerm): boolean {
+  return term.marker?.startsWith('without') || term.foods.some(({ foodId }) => getFoodEntry(foodId).freeFrom);
 }
 
-/** Alone, each of these is a heading, which is plural even where the source does not mark number. */
-const CATEGORY_IDS = new Set<string | undefined>(['dessert', 'dish', 'drink', 'rice_dish', 'soft_drink']);
-
-export function tagWords({ text, terms: sourceTerms }: ParaphrasedText, languages: LanguagePair): TaggedText {
-  const unnamedDishes: Word[] = [];
-  const disjointTerms = splitOverlaps(mergeUnknownCompounds(sourceTerms, text), text, languages.from);
-  const matchedTerms = markCodes(text, disjointTerms, languages.from).flatMap((term) =>
-    splitAtNumbers(term, text, languages.from),
-  );
-  const terms = matchedTerms.flatMap((term) => {
-    if (term.foods.length === 0) return [term];
-    if (isTranslatable(term, languages.to)) return splitVariety(term, text, languages);
-    const dish = tagTerm(term, undefined, text, languages);
-    const subterms = splitName(term, text, languages);
-    if (subterms.length > 1 && describesDish(subterms, dish)) return subterms;
-    unnamedDishes.push(dish);
-    return [term];
-  });
+function markNegations(taggedTerms: readonly TaggedTerm[], text: string): void {
+  if (!taggedTerms.some(canNegate)) return;
+  const terms = taggedTerms.map(({ term }) => term);
   const scopes = assignScopes(text, terms);
-  const { adjectivePosition } = getGrammar(languages.from);
-  const words = terms.map((term, index) => {
-    const nounIndex = adjectivePosition === 'before' ? index + 1 : index - 1;
-    const word = tagTerm(term, terms[nounIndex], text, languages);
+  taggedTerms.forEach(({ word }, index) => {
     word.isNegated = scopes[index] === 'negated' || scopes[index] === 'possibly_negated';
-    return word;
   });
-  const [noun, ...otherWords] = words.filter(({ role }) => role !== 'adjective');
-  const isHeading =
-    words.length === 1 || (otherWords.length === 0 && !getGrammar(languages.from).marksPlural);
-  if (noun && isHeading && CATEGORY_IDS.has(noun.foodId)) noun.isPlural ??= true;
-  return { words: keepVarietyNames(words), unnamedDishes };
+}
+
+function markHeading(words: readonly Word[], language: LanguageCode): void {
+  const noun = words.find(({ role }) => role !== 'adjective');
+  if (!noun || !hasTrait(noun, 'heading')) return;
+  const hasOnlyAdjectives = words.every((word) => word === noun || word.role === 'adjective');
+  if (words.length === 1 || (hasOnlyAdjectives && !getGrammar(language).marksPlural)) noun.isPlural ??= true;
+}
+
+/** Decides the part of speech and the target name of each term. */
+export function tagWords(terms: readonly Term[], text: string, languages: LanguagePair): Word[] {
+  const taggedTerms = tagTerms(terms, text, languages);
+  markNegations(taggedTerms, text);
+  const words = taggedTerms.map(({ word }) => word);
+  for (const word of words) word.followsSpace = word.start > 0 && text.charAt(word.start - 1).trim() === '';
+  markHeading(words, languages.from);
+  return mergeNames(words, text, languages);
 }

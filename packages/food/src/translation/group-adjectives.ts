@@ -1,0 +1,78 @@
+import { isConjunction } from '../analysis/clause-terms';
+import type { Grammar } from '../data/data-schemas';
+import { hasTrait } from './food-traits';
+import type { Word } from './syntax-tree';
+import { isContentWord, isFood, isNumber } from './word-roles';
+
+/** Beside a noun, a stock phrase ("of your choice") is an invariant adjective that follows it. */
+function convertStockPhrases(words: readonly Word[]): void {
+  words.forEach((word, index) => {
+    if (
+      word.role !== 'phrase' ||
+      isNumber(word) ||
+      hasTrait(word, 'approximator') ||
+      hasTrait(word, 'adverb')
+    )
+      return;
+    const followsMeasure = isNumber(words[index - 2]) && !isFood(words[index - 1]);
+    if (followsMeasure || !(isContentWord(words[index - 1]) || isContentWord(words[index + 1]))) return;
+    word.role = 'adjective';
+    word.entry = { position: 'after', ...word.entry, isInvariant: true };
+  });
+}
+
+/** Moves each adverb into the adjective after it, or else into the one before it: "finely cut", "tagliato fine". */
+function attachAdverbs(words: readonly Word[]): Word[] {
+  return words.filter((word, index) => {
+    if (!hasTrait(word, 'adverb')) return true;
+    const adjective = [words[index + 1], words[index - 1]].find(
+      (other) => other?.role === 'adjective' && !other.adverb,
+    );
+    if (adjective) adjective.adverb = word;
+    return !adjective;
+  });
+}
+
+/** One that is translated by way of English may become a complement, which cannot be coordinated. */
+function canCoordinate(word: Word | undefined): word is Word {
+  return word?.role === 'adjective' && word.nameOrigin !== 'english';
+}
+
+/** Links the adjectives of "insalata mista o verde", which the parser would read as two items of a list. */
+function linkCoordinates(words: readonly Word[], { adjectivePosition }: Grammar): Word[] {
+  const linkedWords: Word[] = [];
+  for (let index = 0; index < words.length; index++) {
+    const word = words[index] as Word;
+    const first = words[index - 1];
+    const second = words[index + 1];
+    // A noun on the far side has the adjective for itself: "pain grillé et petits légumes".
+    const farWord = words[adjectivePosition === 'after' ? index + 2 : index - 2];
+    const nearWord = words[adjectivePosition === 'after' ? index - 2 : index + 2];
+    const hasTwoNouns = farWord?.role !== 'adjective' && isContentWord(farWord) && isContentWord(nearWord);
+    if (isConjunction(word) && canCoordinate(first) && canCoordinate(second) && !hasTwoNouns) {
+      first.coordinate = { conjunction: word.marker === 'or' ? 'or' : 'and', word: second };
+      index++;
+    } else {
+      linkedWords.push(word);
+    }
+  }
+  return linkedWords;
+}
+
+/** Marks the participle of "chicken wrapped in ham", which must stay next to its complement. */
+function markComplementScopes(words: readonly Word[]): void {
+  words.forEach((word, index) => {
+    const marker = words[index + 1]?.marker;
+    const hasComplement = marker === 'with' || marker === 'in' || marker === 'on';
+    if (hasComplement && hasTrait(word, 'takes_complement')) word.scope = 'complement';
+  });
+}
+
+/** Reduces each adjective phrase to one word, which holds its adverb and its coordinates. */
+export function groupAdjectives(sourceWords: Word[], grammar: Grammar): Word[] {
+  if (sourceWords.every(({ role }) => role !== 'adjective' && role !== 'phrase')) return sourceWords;
+  const words = linkCoordinates(attachAdverbs(sourceWords), grammar);
+  markComplementScopes(words);
+  convertStockPhrases(words);
+  return words;
+}

@@ -1,0 +1,75 @@
+import type { Grammar } from '../data/data-schemas';
+import type { LanguageCode } from '../languages';
+import { findNameEntry } from '../lexicon/food-names';
+import { getGrammar } from '../lexicon/load-dictionary';
+import { needsPreposition } from '../lexicon/word-order';
+import { hasTrait } from './food-traits';
+import { createImpliedMarker, createWord, type Word } from './syntax-tree';
+import { hasKind, isContentWord, isDish, isFood, isMeatOrSeafood, isPart } from './word-roles';
+
+/** The most nouns that modify a sauce in "ロースカツ おろしポン酢" or "steak red wine shallot sauce". */
+const MAX_SAUCE_MODIFIER_COUNT = 2;
+
+/** Whether a named sauce starts at `index` and ends the run. "Sauce" alone is the sauce for the dish before it. */
+function startsFinalSauce(words: readonly Word[], index: number): boolean {
+  for (let sauceIndex = index; sauceIndex <= index + MAX_SAUCE_MODIFIER_COUNT; sauceIndex++) {
+    const word = words[sauceIndex];
+    if (!word || !isContentWord(word) || isDish(word) || hasTrait(word, 'method')) return false;
+    if (!isContentWord(words[sauceIndex + 1]))
+      return hasKind(word, 'sauce') && (sauceIndex > index || !hasTrait(word, 'generic'));
+  }
+  return false;
+}
+
+/** Whether a sauce accompanies the food before it: "filet de bœuf sauce au poivre", "チキンカツタルタルソース". */
+function startsAccompaniment(words: readonly Word[], index: number, grammar: Grammar): boolean {
+  const previousWord = words[index - 1];
+  const followsMethod =
+    hasTrait(previousWord, 'method') &&
+    (words[index - 2]?.role === 'noun' || words[index - 2]?.marker === 'of_suffix');
+  const followsDish = isDish(previousWord) || followsMethod;
+  if (needsPreposition(grammar))
+    return (
+      hasKind(words[index], 'sauce') &&
+      (hasKind(previousWord, 'dish') || followsMethod || isMeatOrSeafood(previousWord))
+    );
+  return (
+    grammar.modifierPosition === 'before' &&
+    !grammar.marksPlural &&
+    followsDish &&
+    startsFinalSauce(words, index)
+  );
+}
+
+/** Where words are written without spaces, a space after a complete noun phrase separates two items. */
+function startsNewItem(words: readonly Word[], index: number, { wordSeparation }: Grammar): boolean {
+  const word = words[index];
+  if (wordSeparation !== 'none' || !word?.followsSpace || /^[a-z]/i.test(word.text)) return false;
+  const previousWord = words[index - 1];
+  return isFood(previousWord) || isPart(previousWord) || (hasTrait(previousWord, 'method') && index > 1);
+}
+
+function findImpliedWord(words: readonly Word[], index: number, language: LanguageCode): Word | undefined {
+  const word = words[index];
+  const previousId = words[index - 1]?.foodId;
+  if (!word || !previousId || !isContentWord(word)) return undefined;
+  const grammar = getGrammar(language);
+  const followsPortion =
+    grammar.joinsCompounds && word.followsSpace && findNameEntry(previousId, language)?.isPortion;
+  if (followsPortion && !isFood(words[index - 2])) return createImpliedMarker('of', word);
+  if (!word.isNegated && startsAccompaniment(words, index, grammar)) return createImpliedMarker('with', word);
+  return startsNewItem(words, index, grammar)
+    ? createWord('punctuation', ',', word.start, word.start)
+    : undefined;
+}
+
+/** Adds the connectives and commas that menus omit, as in "eine Kugel Vanilleeis". */
+export function insertImpliedMarkers(words: readonly Word[], language: LanguageCode): Word[] {
+  const completedWords: Word[] = [];
+  words.forEach((word, index) => {
+    const impliedWord = findImpliedWord(words, index, language);
+    if (impliedWord) completedWords.push(impliedWord);
+    completedWords.push(word);
+  });
+  return completedWords;
+}

@@ -1,0 +1,6 @@
+import type { LanguageCode } from '../languages';
+
+export interface LanguagePair {
+  from: LanguageCode;
+  to: LanguageCode;
+}

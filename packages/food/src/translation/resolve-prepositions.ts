@@ -1,0 +1,52 @@
+import type { LanguageCode } from '../languages';
+import { foldText } from '../lexicon/fold-text';
+import { findNameEntry } from '../lexicon/food-names';
+import { getGrammar } from '../lexicon/load-dictionary';
+import { memoiseByKey } from '../memoise';
+import { parseTemplate } from './fill-template';
+import type { Word } from './syntax-tree';
+
+/** A preposition that means "with" before one case and "of" before another. */
+interface SharedPreposition {
+  text: string;
+  /** The endings of the case that makes it mean "with". */
+  withEndings: string[];
+}
+
+const findSharedPreposition = memoiseByKey((language: LanguageCode): SharedPreposition | null => {
+  const { templates, nounForms = {}, adjectiveForms = {} } = getGrammar(language);
+  const ofTemplate = parseTemplate(templates.of ?? '');
+  const { literalText, cases } = parseTemplate(templates.with ?? '');
+  if (literalText !== ofTemplate.literalText || cases.object === ofTemplate.cases.object) return null;
+  const withEndings = [...Object.entries(nounForms), ...Object.entries(adjectiveForms)]
+    .filter(([formKey]) => formKey.split('.')[0] === cases.object)
+    .flatMap(([, rules]) => rules.map(([, replacement]) => replacement.replace(/.*\$\d/, '')));
+  return { text: literalText.trim(), withEndings: withEndings.filter(Boolean) };
+});
+
+function isGenitive(
+  word: Word | undefined,
+  { withEndings }: SharedPreposition,
+  language: LanguageCode,
+): boolean {
+  if (!word?.foodId) return false;
+  const text = foldText(word.text);
+  const { name = '', synonyms = [], varieties = [] } = findNameEntry(word.foodId, language) ?? {};
+  const isUninflected =
+    !name || [name, ...synonyms, ...varieties].some((spelling) => foldText(spelling) === text);
+  return (
+    !isUninflected && !text.split(' ').some((token) => withEndings.some((ending) => token.endsWith(ending)))
+  );
+}
+
+/** Reads the preposition of "pierś z kaczki" as "of", by the case of its object. */
+export function resolvePrepositions(words: Word[], language: LanguageCode): Word[] {
+  const preposition = findSharedPreposition(language);
+  if (!preposition) return words;
+  return words.map((word, index) => {
+    // A euphonic variant has one more letter: "ze", "із".
+    const isShared = word.text.includes(preposition.text) && word.text.length <= preposition.text.length + 1;
+    const meansOf = word.marker === 'with' && isShared && isGenitive(words[index + 1], preposition, language);
+    return meansOf ? { ...word, marker: 'of' } : word;
+  });
+}

@@ -1,0 +1,104 @@
+import { getGrammar } from '../lexicon/load-dictionary';
+import { findEnglishName } from './english-names';
+import { type Template } from './fill-template';
+import { hasTrait } from './food-traits';
+import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
+import { findHeadNoun, type NounModifier, type NounPhrase, type Word } from './syntax-tree';
+import { hasKind, isDish, isFood, isMeatOrSeafood, isPart } from './word-roles';
+
+export function isAttributive({ relation }: NounModifier): boolean {
+  return relation === 'of' || relation === 'flavoured';
+}
+
+/** Whether words follow the phrase's noun, so that it cannot stand directly before another noun. */
+function hasTrailingWords({ quantity, nouns, adjectives, modifiers }: NounPhrase): boolean {
+  return (
+    [...nouns, ...adjectives].some(
+      ({ entry, scope }) => entry.position === 'after' || scope === 'complement',
+    ) ||
+    nouns.some(({ entry }) => entry.isPortion && !quantity) ||
+    !modifiers.every(isAttributive)
+  );
+}
+
+function isDescribedDish(head: Word): boolean {
+  return (
+    head.nameOrigin === 'english' &&
+    isDish(head) &&
+    findEnglishName(head.foodId ?? '')?.isDescription === true
+  );
+}
+
+/** Before its head, a flavour reads well only when it is short and alone ("mushroom risotto"), and never with pasta. */
+function isShortFlavour(nounPhrase: NounPhrase, head: Word, { conjuncts }: NounModifier): boolean {
+  const flavour = conjuncts.length === 1 ? conjuncts[0]?.nounPhrase : undefined;
+  if (!flavour || flavour.modifiers.length > 0 || hasKind(head, 'pasta')) return false;
+  const isOneWord = flavour.adjectives.length === 0 && !findHeadNoun(flavour)?.entry.name.includes(' ');
+  const isAlone =
+    nounPhrase.modifiers.length === 1 && !nounPhrase.adjectives.some((word) => hasTrait(word, 'method'));
+  return isAlone && (isOneWord || hasTrait(head, 'flavoured') || hasTrait(head, 'assembled'));
+}
+
+function listFlavourKeys(
+  nounPhrase: NounPhrase,
+  head: Word,
+  modifier: NounModifier,
+  { grammar }: GenerationContext,
+): string[] {
+  if (grammar.modifierPosition === 'after' || isShortFlavour(nounPhrase, head, modifier))
+    return ['flavoured', 'of'];
+  return hasTrait(head, 'flavoured') && nounPhrase.modifiers.length === 1 ? ['flavoured', 'with'] : ['with'];
+}
+
+function listMaterialKeys(head: Word, modifier: NounModifier, context: GenerationContext): string[] {
+  const { flavoured, with: withTemplate, of: ofTemplate } = context.grammar.templates;
+  const noun = findHeadNoun(modifier.conjuncts[0]?.nounPhrase);
+  // Where "of" is generated as "with", it must not be used for a place, or for the animal that a food comes from.
+  if (ofTemplate === withTemplate && hasTrait(head, 'dishware')) return ['of'];
+  const isAnimal =
+    isMeatOrSeafood(noun) && modifier.conjuncts.length === 1 && !isDish(head) && !hasTrait(head, 'assembled');
+  const isSource = isAnimal || (!isFood(noun) && !isPart(noun));
+  if (isPart(head) || (ofTemplate === withTemplate && isSource)) return ['part_of', 'of'];
+  if (!isFood(noun)) return ['of'];
+  // A juxtaposed noun would modify the last word of a multi-word name instead of the whole name.
+  if (ofTemplate === '{head} {object}' && head.entry.name.includes(' ')) return ['flavoured', 'of'];
+  const sourceMarksFlavour = getGrammar(context.languages.from).markers.flavoured !== undefined;
+  const isFlavour = hasTrait(head, 'flavoured') && (!sourceMarksFlavour || hasKind(head, 'dessert'));
+  return isFlavour && flavoured !== withTemplate ? ['flavoured', 'of'] : ['of'];
+}
+
+function listTemplateKeys(
+  nounPhrase: NounPhrase,
+  modifier: NounModifier,
+  context: GenerationContext,
+): string[] {
+  const head = findHeadNoun(nounPhrase);
+  if (!isAttributive(modifier)) return listConnectiveKeys(modifier.relation);
+  if (!head || context.keepsNounsApart) return ['with'];
+  if (head.entry.isPortion) return ['portion_of', 'part_of', 'of'];
+
+  const isPlainPrefix =
+    context.grammar.modifierPosition === 'before' && findTemplate(['of'], [], context).literalText === ' ';
+  const hasLongSide =
+    isDescribedDish(head) || modifier.conjuncts.some((conjunct) => hasTrailingWords(conjunct.nounPhrase));
+  if (isPlainPrefix && hasLongSide) return isFood(head) ? ['with'] : ['portion_of', 'of'];
+  if (isPlainPrefix && hasTrait(head, 'assortment') && modifier.conjuncts.length > 1)
+    return ['portion_of', 'of'];
+  return modifier.relation === 'flavoured'
+    ? listFlavourKeys(nounPhrase, head, modifier, context)
+    : listMaterialKeys(head, modifier, context);
+}
+
+/** Selects the template that joins a modifier to its head. */
+export function selectTemplate(
+  nounPhrase: NounPhrase,
+  modifier: NounModifier,
+  context: GenerationContext,
+): Template {
+  const keys = listTemplateKeys(nounPhrase, modifier, context);
+  const template = findTemplate(keys, modifier.conjuncts, context);
+  // A postposition inside the object of another would be doubled: "クリーム添え添え".
+  const isPostposition = typeof template.parts[template.parts.length - 1] === 'string';
+  const isNested = keys[0] === 'with' && isPostposition && context.isObject && !context.keepsNounsApart;
+  return isNested ? findTemplate(['flavoured', 'with'], modifier.conjuncts, context) : template;
+}
