@@ -55,6 +55,7 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
   'unrecognised text': [
     ['en', 'tomato zorblat', 'fish', 'unknown'],
     ['de', 'Zorblattomaten', 'fish', 'unknown'],
+    ['de', 'Qtomaten', 'fish', 'unknown'],
     ['de', 'Zorblaterdnüsse', 'peanuts', 'contains'],
     ['en', 'tomato 🥜', 'peanuts', 'unknown'],
     ['en', 'tomato 落花生', 'peanuts', 'unknown'],
@@ -98,6 +99,7 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
   ],
   'precautionary statements': [
     ['en', 'rice (may contain peanuts, sesame and milk)', 'milk', 'possible'],
+    ['pl', 'ryż. Może zawierać: mleko (łącznie z laktozą), seler i sezam', 'celery', 'possible'],
     ['en', 'rice (may contain peanuts), milk', 'milk', 'contains'],
     ['en', 'rice. May contain peanuts. Contains milk', 'milk', 'contains'],
     ['en', 'rice, not suitable for a peanut allergy', 'peanuts', 'possible'],

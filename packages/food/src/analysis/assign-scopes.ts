@@ -34,6 +34,13 @@ const DIET_CLAIM_IDS = ['vegan', 'vegetarian', 'plant_based'];
 // prettier-ignore
 const LIST_MARKERS: readonly (MarkerId | undefined)[] = [undefined, 'and', 'or', 'article', 'of', 'of_suffix'];
 
+/** Whether a bracket encloses `terms[index]` but not the marker: "may contain milk (with lactose), egg". */
+function isInInnerBracket(terms: readonly Term[], markerIndex: number, index: number): boolean {
+  const termsBetween = terms.slice(Math.min(markerIndex, index), Math.max(markerIndex, index));
+  const countTerms = (type: Term['type']): number => termsBetween.filter((term) => term.type === type).length;
+  return countTerms('open_bracket') !== countTerms('close_bracket');
+}
+
 /** The indices of a statement's list: any foods up to a conjunction that completes it, and otherwise only allergens. */
 function listStatementIndices(terms: readonly Term[], index: number, direction: Direction): number[] {
   const clauseIndices = listClauseIndices(terms, index, direction);
@@ -42,7 +49,9 @@ function listStatementIndices(terms: readonly Term[], index: number, direction: 
 
   const listIndices = takeWhile(
     clauseIndices.slice(firstFoodPosition + 1),
-    (next) => LIST_MARKERS.includes(terms[next]?.marker) && terms[next]?.type !== 'colon',
+    (next) =>
+      (LIST_MARKERS.includes(terms[next]?.marker) && terms[next]?.type !== 'colon') ||
+      isInInnerBracket(terms, index, next),
   );
   const conjunctionIndex =
     direction === 1 ? listIndices.find((next) => isConjunction(terms[next])) : undefined;

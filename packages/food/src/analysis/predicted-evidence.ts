@@ -15,7 +15,7 @@ interface TextRange {
 }
 
 /** Latin letters and katakana. */
-const WORD_CHARACTER_PATTERN = /[A-Za-z\u00c0-\u024f\u30a1-\u30fa\u30fc]/;
+const WORD_CHARACTER_PATTERN = /[A-Za-zＡ-Ｚａ-ｚ\u00c0-\u024f\u30a1-\u30fa\u30fc]/;
 
 const MAX_EXTENSION_LENGTH = 40;
 

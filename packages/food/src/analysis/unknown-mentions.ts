@@ -7,6 +7,7 @@ import { findBreakdownIds } from './breakdown';
 import { isFoodTerm, isStopWord, listClauseIndices } from './clause-terms';
 import type { UnknownMention } from './mention';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
+import { findEnclosingWord } from './predicted-evidence';
 import { isProductDetail } from './product-details';
 
 // prettier-ignore
@@ -39,6 +40,13 @@ function isSupplierOrNote(phrase: Phrase, isInStatement: boolean): boolean {
   return phrase.sentenceIndex > 0 && countStopWords(phrase) >= MIN_NOTE_STOP_WORD_COUNT;
 }
 
+/** An initial, a vitamin or a size. Letter codes are found by `findCodeLists`. */
+function isOneLetterWord(term: Term, text: string): boolean {
+  if (!isSingleLetter(term, text)) return false;
+  const { start, end } = findEnclosingWord(text, term);
+  return end - start === 1;
+}
+
 /** "Etc." stands for ingredients that are as unknown as an unknown word. */
 export function isUnknownTerm({ term, scope }: ScopedTerm): boolean {
   return (term.type === 'unknown' || term.marker === 'et_cetera') && scope !== 'negated';
@@ -62,8 +70,7 @@ export function listUnknownMentions(
     start: term.start,
     end: term.end,
     phrase,
-    // A single letter is an initial, a vitamin or a size. Letter codes are found by `findCodeLists`.
-    isExplained: isPhraseExplained || isSingleLetter(term, text),
+    isExplained: isPhraseExplained || isOneLetterWord(term, text),
     isProductDetail: !isInStatement && isProductDetail(phrase),
     isIngredient:
       isIngredient ||
