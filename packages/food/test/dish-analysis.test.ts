@@ -38,6 +38,19 @@ describe('name, description and section', () => {
     ).toBe('clear');
   });
 
+  it('uses the list as the breakdown of a sauce that is the whole name', () => {
+    const dish = { name: 'Harissa', ingredients: ['chilli', 'garlic', 'olive oil', 'salt'] };
+    expect(classifyAllergen(dish, 'mustard')).toBe('clear');
+  });
+
+  it.each([
+    ['marinated chicken (chicken, lemon, salt)', 'clear'],
+    ['marinated olives (olives, lemon, salt)', 'unknown'],
+  ])('for "Marinated chicken" with "%s" classifies soy as %s', (ingredient, expected) => {
+    const dish = { name: 'Marinated chicken', ingredients: [ingredient, 'chicken'] };
+    expect(classifyAllergen(dish, 'soy')).toBe(expected);
+  });
+
   it('keeps what a named dish often contains when its list is a summary', () => {
     expect(
       classifyAllergen({ name: 'Pad thai', ingredients: ['rice noodles', 'tofu', 'lime'] }, 'peanuts'),

@@ -80,6 +80,8 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['it', 'farina e lenticchie', 'gluten', 'contains'],
     ['en', 'vegetable oil', 'peanuts', 'unknown'],
     ['en', 'vegetable oil (rapeseed)', 'peanuts', 'clear'],
+    ['en', 'carrot juice (pure juice)', 'celery', 'clear'],
+    ['en', 'juice (pure juice)', 'celery', 'unknown'],
     ['en', 'basil oil', 'peanuts', 'unknown'],
     ['en', 'broad bean pasta', 'gluten', 'unknown'],
   ],

@@ -11,9 +11,11 @@ import { subtractIds } from '../graph/id-lists';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
 import { isSourceOf, MIN_EXACT_BREAKDOWN_LENGTH } from './breakdown';
+import { hasSense } from './clause-terms';
 import type { IngredientList } from './ingredient-list';
 import type { FoodMention } from './mention';
 import type { ParsedText } from './parse-dish-texts';
+import { hasFood } from './parse-phrases';
 
 const MIN_RECIPE_LENGTH = 3;
 
@@ -52,6 +54,17 @@ function isListed(foodId: string, listedFoods: readonly FoodMention[]): boolean 
   );
 }
 
+/** The "breaded" of "breaded cod", where the list has breaded cod too. */
+function isListedModifier({ foodId, phrase }: FoodMention, listedFoods: readonly FoodMention[]): boolean {
+  const isListedWithModifier = (modifiedId: string): boolean =>
+    listedFoods.some(
+      (listedFood) =>
+        listedFood.foodId === modifiedId &&
+        listedFood.phrase?.terms.some(({ term }) => hasSense(term, [foodId])),
+    );
+  return phrase !== undefined && hasFood(phrase) && phrase.foodIds.every(isListedWithModifier);
+}
+
 /** A breakdown of bread in the list also describes the "toast" in the name. */
 function hasListedAncestor(foodId: string, listedFoods: readonly FoodMention[]): boolean {
   return listedFoods.some(
@@ -62,20 +75,24 @@ function hasListedAncestor(foodId: string, listedFoods: readonly FoodMention[]):
   );
 }
 
+/** The plain ingredients that define the food. A list can name a processed one in too many ways. */
+function listRequiredIds(foodId: string): string[] {
+  return listDefiningIds(foodId).filter((id) => !isMenuWord(id) && !getFoodEntry(id).always);
+}
+
 /** Whether the mention is the dish itself, or a way of cooking it, rather than one of its parts. */
 function isWholeDish({ foodId, phrase }: FoodMention, source: ParsedText): boolean {
   if (isMenuWord(foodId) || isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink')) return true;
   const isOnlyPhraseOfName =
     source.field === 'name' && source.foods.every((other) => other.phrase === phrase);
-  return isOnlyPhraseOfName && isGeneralKind(foodId);
+  const isNamedRecipe = source.foods.length === 1 && listRequiredIds(foodId).length > 0;
+  return isOnlyPhraseOfName && (isGeneralKind(foodId) || isNamedRecipe);
 }
 
 /** A curry's list must have a spice. "Plate" and "dish" imply no recipe, so any list describes them. */
 function isPlausibleRecipe({ foodId, composition }: FoodMention, list: IngredientList): boolean {
   if (foodId === 'dish' || getFoodEntry(foodId).wordClass === 'part') return list.foodIds.length > 0;
-  const requiredIds = listDefiningIds(foodId).filter(
-    (id) => composition.always?.includes(id) && !isMenuWord(id) && !getFoodEntry(id).always,
-  );
+  const requiredIds = listRequiredIds(foodId).filter((id) => composition.always?.includes(id));
   return (
     list.foodIds.length >=
       (getFoodEntry(foodId).isMixture ? MIN_EXACT_BREAKDOWN_LENGTH : MIN_RECIPE_LENGTH) &&
@@ -141,11 +158,11 @@ export function reconcileWithList(
   const { foodId, composition } = mention;
   const { is, always = [] } = composition;
   const isConfirmed = (id: string): boolean => isCertainInList(id, list.foods);
-  if (isListed(foodId, list.foods))
+  if (mention.isMenuWord ? isListedModifier(mention, list.foods) : isListed(foodId, list.foods))
     return createComposition({ is: is?.filter(isConfirmed), always: always.filter(isConfirmed) });
+  if ((!composition.isComposite && !mention.isMenuWord) || isAllergenGroup(foodId)) return composition;
   if (always.some((id) => isAllergenCode(id) && !isConfirmed(id)))
     return applyListedConstituents(mention, list);
-  if ((!composition.isComposite && !mention.isMenuWord) || isAllergenGroup(foodId)) return composition;
 
   const isDish = isWholeDish(mention, source);
   const isInExport = isDish ? list.isRecipeExport : list.hasSubrecipes;

@@ -83,6 +83,12 @@ function isRawMaterialOfParent(foodId: string, { parent }: Phrase): boolean {
   );
 }
 
+/** In "orange juice (pure juice)" the bracket repeats the word, and the phrase before it decides what it hides. */
+function repeatsParent(foodId: string, { parent, connective, foodIds, children }: Phrase): boolean {
+  if (!parent || connective || foodIds.length !== 1 || children.length > 0) return false;
+  return parent.children.length === 1 && parent.foodIds.includes(foodId);
+}
+
 /** In "salsa pesto" and "emulsifier E471" the next word says which kind of the general word is meant. */
 function isNextToOwnKind(foodId: string, { terms }: Phrase, index: number): boolean {
   const classId = isAdditiveClass(foodId) ? 'additive' : foodId;
@@ -116,7 +122,10 @@ function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: numbe
   if (!isRecipeReplaced && hasDoubtfulAllergens(foodId, phrase, index, language))
     return findBreakdownIds(phrase) ? getPossibleComposition(foodId) : getDoubtfulComposition(foodId);
   if (bracketComposition) return bracketComposition;
-  const isKindKnown = isRawMaterialOfParent(foodId, phrase) || isNextToOwnKind(foodId, phrase, index);
+  const isKindKnown =
+    isRawMaterialOfParent(foodId, phrase) ||
+    repeatsParent(foodId, phrase) ||
+    isNextToOwnKind(foodId, phrase, index);
   return isKindKnown ? getCertainComposition(foodId) : getComposition(foodId);
 }
 
