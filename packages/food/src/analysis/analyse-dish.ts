@@ -59,11 +59,12 @@ export function analyseDish(
   if (dish.declaration || dish.kitchenRisks) evidence.push(...listKitchenEvidence(dish, mayBeFried));
   if (languages.includes(undefined)) evidence.unshift({ kind: 'unsupported_language' });
 
-  return {
+  const facts: DishFacts = {
     formatVersion: FACTS_FORMAT_VERSION,
     lexiconVersion: LEXICON_VERSION,
     hasIngredients: readings.every((reading) => reading.hasIngredients),
     evidence,
-    ...(dish.declaration?.isComplete && { confirmedAbsent: listUnmentionedAllergens(evidence) }),
   };
+  if (dish.declaration?.isComplete) facts.confirmedAbsent = listUnmentionedAllergens(evidence);
+  return facts;
 }

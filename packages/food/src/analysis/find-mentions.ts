@@ -2,6 +2,7 @@ import { getComposition } from '../graph/composition';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
+import { GenerationalCache } from '../memoise';
 import { findCodeLists } from './allergen-codes';
 import { listEllipsisMentions, listSharedHeadMentions } from './ellipses';
 import { appendFoodMentions, createFoodMention, type TextContext } from './food-mentions';
@@ -20,11 +21,19 @@ interface MentionLists {
   unknowns: UnknownMention[];
 }
 
-/** Sections, plain ingredients and suppliers' labels recur in dish after dish. One budget covers all languages. */
-const MAX_CACHED_CHARACTER_COUNT = 100_000;
+interface CacheEntry {
+  language: LanguageCode;
+  /** Undefined while the entry only records that the text has occurred. */
+  mentions: Mentions | undefined;
+}
 
-const mentionCache = new Map<string, { language: LanguageCode; mentions: Mentions }>();
-let cachedCharacterCount = 0;
+const CACHE_GENERATION_CHARACTER_COUNT = 100_000;
+
+/** Sections, plain ingredients and suppliers' labels recur in dish after dish. One budget covers all languages. */
+const mentionCache = new GenerationalCache<string, CacheEntry>(
+  CACHE_GENERATION_CHARACTER_COUNT,
+  (text) => text.length,
+);
 
 function appendPhraseMentions(
   mentions: MentionLists,
@@ -75,17 +84,17 @@ function computeMentions(text: string, language: LanguageCode): Mentions {
   return { foods: mentions.foods, unknowns: mentions.unknowns, ellipses: listEllipsisMentions(phrases) };
 }
 
-/** Finds what one text says: its foods, each refined by its own phrase, and its unknown words. */
-export function findMentions(text: string, language: LanguageCode): Mentions {
+/**
+ * Finds what one text says: its foods, each refined by its own phrase, and its unknown words.
+ * @param isLikelyToRecur If false, the result is cached only once the text has recurred, because a cached result
+ * costs the garbage collector about as much time as it took to compute.
+ */
+export function findMentions(text: string, language: LanguageCode, isLikelyToRecur = true): Mentions {
   const cacheEntry = mentionCache.get(text);
-  if (cacheEntry?.language === language) return cacheEntry.mentions;
+  if (cacheEntry?.mentions && cacheEntry.language === language) return cacheEntry.mentions;
 
-  if (cachedCharacterCount > MAX_CACHED_CHARACTER_COUNT) {
-    mentionCache.clear();
-    cachedCharacterCount = 0;
-  }
   const mentions = computeMentions(text, language);
-  mentionCache.set(text, { language, mentions });
-  cachedCharacterCount += text.length;
+  const isCached = isLikelyToRecur || cacheEntry !== undefined;
+  mentionCache.set(text, { language, mentions: isCached ? mentions : undefined });
   return mentions;
 }

@@ -68,7 +68,8 @@ function parseText(
   context: DishContext,
 ): ParsedText {
   const { language, ingredientIdsByComponent } = context;
-  const { foods, unknowns, ellipses } = findMentions(text, language);
+  const isLikelyToRecur = field === 'ingredients' || field === 'section';
+  const { foods, unknowns, ellipses } = findMentions(text, language, isLikelyToRecur);
   const parsedText = { text, field, index, componentSpan, foods, unknowns, ellipses };
   context.parsedTexts.push(parsedText);
   if (components.length === 0) return parsedText;

@@ -49,8 +49,8 @@ const MAX_NESTING_DEPTH = 12;
 const MAX_PHRASE_TERM_COUNT = 24;
 
 // prettier-ignore
-const PHRASE_INTERNAL_MARKERS = new Set<MarkerId | undefined>([
-  undefined, 'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix', 'et_cetera',
+const PHRASE_INTERNAL_MARKERS = new Set<MarkerId>([
+  'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix', 'et_cetera',
 ]);
 
 function createPhraseList(phrases: Phrase[], isColonList: boolean, enclosingList?: PhraseList): PhraseList {
@@ -87,9 +87,16 @@ function getOpenPhrase(list: PhraseList): Phrase {
   return list.openPhrase;
 }
 
+/** Most phrases have one term, and `push` on an empty array reserves memory for 17 elements. */
+function appendElement<Element>(elements: Element[], element: Element): Element[] {
+  if (elements.length === 0) return [element];
+  elements.push(element);
+  return elements;
+}
+
 function appendTerm(list: PhraseList, scopedTerm: ScopedTerm): void {
   const { marker, foods } = scopedTerm.term;
-  if (!PHRASE_INTERNAL_MARKERS.has(marker)) {
+  if (marker && !PHRASE_INTERNAL_MARKERS.has(marker)) {
     list.openPhrase = undefined;
     list.expectsAlternative = marker === 'or';
     if ((marker !== 'and' && marker !== 'or') || list.phrases.length === 0) list.connective = marker;
@@ -99,9 +106,10 @@ function appendTerm(list: PhraseList, scopedTerm: ScopedTerm): void {
   if (list.openPhrase?.children.length) list.openPhrase = undefined;
   if (list.openPhrase?.terms.length === MAX_PHRASE_TERM_COUNT) list.openPhrase = undefined;
   const phrase = getOpenPhrase(list);
-  phrase.terms.push(scopedTerm);
+  phrase.terms = appendElement(phrase.terms, scopedTerm);
   for (const { foodId } of foods) {
-    if (scopedTerm.scope === 'named' && !isMenuWord(foodId)) phrase.foodIds.push(foodId);
+    if (scopedTerm.scope === 'named' && !isMenuWord(foodId))
+      phrase.foodIds = appendElement(phrase.foodIds, foodId);
   }
 }
 
