@@ -1,7 +1,7 @@
-import { memoiseByKey } from '../memoise';
+import { createLazyGetter, memoiseByKey } from '../memoise';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
 import { collectReachableIds, getFoodEntry, getIdentityIds, isKindOf } from './food-graph';
-import { removeDuplicates, subtractIds } from './id-lists';
+import { appendMissingIds, collectRelatedIds, removeDuplicates, subtractIds } from './id-lists';
 
 /** A food's relations, expanded transitively. An absent list is empty. */
 export interface Composition {
@@ -20,12 +20,12 @@ export interface Composition {
 }
 
 export function expandIdentities(foodIds: readonly string[]): string[] {
-  return removeDuplicates(foodIds.flatMap(getIdentityIds));
+  return collectRelatedIds(foodIds, getIdentityIds);
 }
 
 /** The direct `always` targets of the food and of its ancestors. */
 export const listDefiningIds = memoiseByKey((foodId: string): readonly string[] =>
-  removeDuplicates(getIdentityIds(foodId).flatMap((id) => getFoodEntry(id).always ?? [])),
+  collectRelatedIds(getIdentityIds(foodId), (id) => getFoodEntry(id).always),
 );
 
 /** `foodId` and everything that it always contains, without ancestors. */
@@ -49,24 +49,38 @@ const listRecipeIds = memoiseByKey((foodId: string): readonly string[] =>
   }),
 );
 
-function listOftenTargets(foodIds: readonly string[]): string[] {
-  const targetIds = foodIds.flatMap(listRecipeIds).flatMap((id) => getFoodEntry(id).often ?? []);
-  return removeDuplicates(targetIds.flatMap(listConstituentIds));
-}
+/** The `often` targets that the food states or inherits, with their constituents. */
+const listOftenTargets = memoiseByKey((foodId: string): readonly string[] => {
+  const targetIds = collectRelatedIds(listRecipeIds(foodId), (id) => getFoodEntry(id).often);
+  return collectRelatedIds(targetIds, listConstituentIds);
+});
 
 /** Everything that the food often contains, without ancestors. */
 export const listOftenConstituentIds = memoiseByKey((foodId: string): readonly string[] =>
-  listOftenTargets(listConstituentIds(foodId)),
+  collectRelatedIds(listConstituentIds(foodId), listOftenTargets),
 );
+
+function expandTrackedIdentities(foodIds: readonly string[]): string[] {
+  return expandIdentities(foodIds).filter((id) => TRACKED_FOOD_IDS.includes(id));
+}
+
+const listAllTrackedIds = createLazyGetter(() => expandTrackedIdentities(TRACKED_FOOD_IDS));
+
+const listTrackedAncestorIds = createLazyGetter(() => expandIdentities(TRACKED_FOOD_IDS));
 
 /** The tracked foods that one constituent leaves open: its own list, and its tracked kinds. */
 const listUnverifiedIds = memoiseByKey((foodId: string): readonly string[] => {
-  const statedIds = listRecipeIds(foodId).flatMap((id) => getFoodEntry(id).unverified ?? []);
-  if (statedIds.includes('all')) return TRACKED_FOOD_IDS;
+  const statedIds = collectRelatedIds(listRecipeIds(foodId), (id) => getFoodEntry(id).unverified);
+  if (statedIds.includes('all')) return listAllTrackedIds();
   // A recipe lists `animal_product` for honey or rennet, not as a general word for meat, milk and fish.
-  const kindIds = foodId === 'animal_product' ? [] : TRACKED_FOOD_IDS.filter((id) => isKindOf(id, foodId));
-  return [...statedIds, ...kindIds];
+  const isGeneralWord = foodId !== 'animal_product' && listTrackedAncestorIds().includes(foodId);
+  const kindIds = isGeneralWord ? TRACKED_FOOD_IDS.filter((id) => isKindOf(id, foodId)) : [];
+  return expandTrackedIdentities(statedIds.concat(kindIds));
 });
+
+const listTrackedOftenIds = memoiseByKey((foodId: string): readonly string[] =>
+  expandTrackedIdentities(listOftenTargets(foodId)),
+);
 
 function hasOwnRecipe(foodId: string): boolean {
   const entry = getFoodEntry(foodId);
@@ -94,17 +108,17 @@ export const getComposition = memoiseByKey((foodId: string): Composition => {
   const certainIds = getCertainIds(foodId);
   const oftenConstituentIds = listOftenConstituentIds(foodId);
   const often = subtractIds(expandIdentities(oftenConstituentIds), certainIds);
-  const unspecified = removeDuplicates([...listConstituentIds(foodId), ...oftenConstituentIds]);
+  const unspecified = removeDuplicates(listConstituentIds(foodId).concat(oftenConstituentIds));
+  const openIds = collectRelatedIds(unspecified, listUnverifiedIds);
   // Two `often` steps are too unlikely to name, and too likely to clear.
-  const openIds = [...unspecified.flatMap(listUnverifiedIds), ...listOftenTargets(oftenConstituentIds)];
-  const trackedOpenIds = expandIdentities(openIds).filter((id) => TRACKED_FOOD_IDS.includes(id));
+  appendMissingIds(openIds, collectRelatedIds(oftenConstituentIds, listTrackedOftenIds));
   return createComposition({
     is: getIdentityIds(foodId),
     always: subtractIds(certainIds, getIdentityIds(foodId)),
     often,
-    unverified: subtractIds(trackedOpenIds, [...certainIds, ...often]),
+    unverified: subtractIds(openIds, certainIds.concat(often)),
     unspecified,
-    isComposite: unspecified.flatMap(listRecipeIds).some(hasOwnRecipe),
+    isComposite: unspecified.some((id) => listRecipeIds(id).some(hasOwnRecipe)),
   });
 });
 

@@ -1,6 +1,7 @@
 import { CORE_FOOD_LOADERS, CUISINE_LOADERS } from '../data/data-loaders';
 import type { FoodEntries, FoodEntry } from '../data/data-schemas';
 import { createLazyGetter, memoiseByKey } from '../memoise';
+import { appendMissingIds, removeDuplicates } from './id-lists';
 
 function loadEntries(loaders: Record<string, () => FoodEntries>): ReadonlyMap<string, FoodEntry> {
   const entries = new Map<string, FoodEntry>();
@@ -21,23 +22,21 @@ export function findFoodEntry(foodId: string): FoodEntry | undefined {
   return getCoreEntries().get(foodId) ?? getCuisineEntries().get(foodId);
 }
 
-export function getFoodEntry(foodId: string): FoodEntry {
+export const getFoodEntry = memoiseByKey((foodId: string): FoodEntry => {
   const entry = findFoodEntry(foodId);
   if (!entry) throw new Error(`foodId must be an id of the food graph, received "${foodId}"`);
   return entry;
-}
+});
 
 /** Returns `rootIds` and every id reachable from them, in breadth-first order. */
 export function collectReachableIds(
   rootIds: readonly string[],
   listNextIds: (foodId: string) => readonly string[],
 ): string[] {
-  const reachedIds = new Set(rootIds);
-  // A Set iterator also visits the elements that are added during iteration.
-  for (const foodId of reachedIds) {
-    for (const nextId of listNextIds(foodId)) reachedIds.add(nextId);
-  }
-  return [...reachedIds];
+  const reachedIds = removeDuplicates(rootIds);
+  // An array iterator also visits the elements that are appended during iteration.
+  for (const foodId of reachedIds) appendMissingIds(reachedIds, listNextIds(foodId));
+  return reachedIds;
 }
 
 /** `foodId` followed by all its ancestors under the `is` relation. */

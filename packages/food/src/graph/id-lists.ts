@@ -1,5 +1,25 @@
+/** Up to this length, a linear search is faster than building a Set. */
+const MAX_LINEAR_SEARCH_LENGTH = 32;
+
 export function removeDuplicates<Value>(values: readonly Value[]): Value[] {
-  return [...new Set(values)];
+  if (values.length > MAX_LINEAR_SEARCH_LENGTH) return [...new Set(values)];
+  return values.filter((value, index) => values.indexOf(value) === index);
+}
+
+export function appendMissingIds(ids: string[], addedIds: readonly string[]): void {
+  for (const id of addedIds) {
+    if (!ids.includes(id)) ids.push(id);
+  }
+}
+
+/** `ids.flatMap(listRelatedIds)` without duplicates. */
+export function collectRelatedIds(
+  ids: readonly string[],
+  listRelatedIds: (id: string) => readonly string[] | undefined,
+): string[] {
+  const relatedIds: string[] = [];
+  for (const id of ids) appendMissingIds(relatedIds, listRelatedIds(id) ?? []);
+  return relatedIds;
 }
 
 export function subtractIds(ids: readonly string[], excludedIds: readonly string[]): string[] {
