@@ -1,58 +1,61 @@
-import { getScriptLimits } from './script-limits';
+import { getScriptLimitsAt, type ScriptLimits } from './script-limits';
 import { createUnknownPart, type WordPart } from './split-compound';
 
 function mergeUnknownParts(parts: readonly WordPart[]): WordPart[] {
   const mergedParts: WordPart[] = [];
+  let unknownPart: WordPart | undefined;
   for (const part of parts) {
-    const previousPart = mergedParts[mergedParts.length - 1];
-    if (previousPart && !previousPart.meaning && !part.meaning) previousPart.end = part.end;
-    else mergedParts.push({ ...part });
+    if (unknownPart && !part.meaning) {
+      unknownPart.end = part.end;
+      continue;
+    }
+    unknownPart = part.meaning ? undefined : createUnknownPart(part.start, part.end);
+    mergedParts.push(unknownPart ?? part);
   }
   return mergedParts;
 }
 
-/** The adjacent parts that no change of script divides from `parts[index]`. */
-function listAttachedParts(word: string, parts: readonly WordPart[], index: number): WordPart[] {
-  const isScriptContinuous = (offset: number): boolean =>
-    getScriptLimits(word.charAt(offset - 1)) === getScriptLimits(word.charAt(offset));
-  const previousPart = parts[index - 1];
-  const nextPart = parts[index + 1];
-  return [
-    ...(previousPart && isScriptContinuous(previousPart.end) ? [previousPart] : []),
-    ...(nextPart && isScriptContinuous(nextPart.start) ? [nextPart] : []),
-  ];
+function isScriptContinuous(word: string, offset: number): boolean {
+  if (offset === 0 || offset === word.length) return false;
+  return getScriptLimitsAt(word, offset - 1) === getScriptLimitsAt(word, offset);
 }
 
-function getPartLength(part: WordPart): number {
-  return part.end - part.start;
+function isUnknownPart(part: WordPart | undefined): boolean {
+  return part !== undefined && !part.meaning;
 }
 
-function reassessPart(part: WordPart, attachedParts: readonly WordPart[], word: string): WordPart {
-  const limits = getScriptLimits(word.charAt(part.start));
-  const length = getPartLength(part);
-  const unknownPartCount = attachedParts.filter(({ meaning }) => !meaning).length;
+function isMinimalPart(part: WordPart | undefined, { minPartLength }: ScriptLimits): boolean {
+  return part !== undefined && part.end - part.start <= (part.meaning?.marker ? 1 : minPartLength);
+}
+
+function reassessPart(word: string, parts: readonly WordPart[], index: number): WordPart {
+  const part = parts[index] as WordPart;
+  const { start, end, meaning, lemmas, loanLemmas } = part;
+  // A change of script is a word boundary, so the part beyond it is no evidence of a coincidence.
+  const previousPart = isScriptContinuous(word, start) ? parts[index - 1] : undefined;
+  const nextPart = isScriptContinuous(word, end) ? parts[index + 1] : undefined;
+
+  const limits = getScriptLimitsAt(word, start);
+  const unknownPartCount = Number(isUnknownPart(previousPart)) + Number(isUnknownPart(nextPart));
   const isEmbeddedInAlphabet = limits.isAlphabetic && unknownPartCount === 2;
-  if (!part.meaning || (length >= limits.minCertainLength && !isEmbeddedInAlphabet)) return part;
+  if (!meaning || (end - start >= limits.minCertainLength && !isEmbeddedInAlphabet)) return part;
 
   // An unknown word can consist entirely of minimal words: "はも" (pike conger) of two particles.
-  const isMinimal = (candidate: WordPart): boolean =>
-    getPartLength(candidate) <= (candidate.meaning?.marker ? 1 : limits.minPartLength);
-  const isInMinimalPair = isMinimal(part) && attachedParts.some(isMinimal);
+  const isInMinimalPair =
+    isMinimalPart(part, limits) && (isMinimalPart(previousPart, limits) || isMinimalPart(nextPart, limits));
   if (unknownPartCount === 0 && !isInMinimalPair) return part;
 
   const minLength = isEmbeddedInAlphabet ? limits.minCertainLength : limits.minPossibleLength;
-  const isPossibleFood = part.meaning.foods.length > 0 && (length >= minLength || unknownPartCount === 0);
-  return isPossibleFood ? { ...part, isUncertain: true } : createUnknownPart(part.start, part.end);
+  const isPossibleFood = meaning.foods.length > 0 && (end - start >= minLength || unknownPartCount === 0);
+  return isPossibleFood
+    ? { start, end, meaning, lemmas, loanLemmas, isUncertain: true }
+    : createUnknownPart(start, end);
 }
 
 /** Discards, or marks as uncertain, the parts of a split word that may have matched by coincidence. */
 export function filterCoincidences(word: string, splitParts: readonly WordPart[]): WordPart[] {
-  const countKnownParts = (parts: readonly WordPart[]): number =>
-    parts.filter(({ meaning }) => meaning).length;
   const parts = mergeUnknownParts(splitParts);
-  const reassessedParts = parts.map((part, index) =>
-    reassessPart(part, listAttachedParts(word, parts, index), word),
-  );
-  const hasDiscardedPart = countKnownParts(reassessedParts) < countKnownParts(parts);
+  const reassessedParts = parts.map((_, index) => reassessPart(word, parts, index));
+  const hasDiscardedPart = reassessedParts.some((part, index) => part.meaning !== parts[index]?.meaning);
   return hasDiscardedPart ? filterCoincidences(word, reassessedParts) : reassessedParts;
 }

@@ -18,19 +18,27 @@ export interface PhraseState {
   /** The keys that the parts so far spell. One that ends in a split word extends past `segmentCount`. */
   nativePhrases: readonly PhraseStep[];
   loanPhrases: readonly PhraseStep[];
+  /** Whether one of the phrases extends past `segmentCount`. */
+  hasSplitWord: boolean;
   meaning: Meaning | undefined;
-  nextStates: Map<SegmentPart, PhraseState>;
+  /** By the id of the next part. */
+  nextStates: Map<number, PhraseState> | undefined;
 }
 
 const MAX_TRANSITION_COUNT = 256;
 
-const FAILED_STATE: PhraseState = {
-  segmentCount: 0,
-  nativePhrases: [],
-  loanPhrases: [],
-  meaning: undefined,
-  nextStates: new Map(),
-};
+function createState(
+  segmentCount: number,
+  nativePhrases: readonly PhraseStep[],
+  loanPhrases: readonly PhraseStep[],
+  meaning?: Meaning,
+): PhraseState {
+  const isIncomplete = (phrase: PhraseStep): boolean => phrase.segmentCount > segmentCount;
+  const hasSplitWord = nativePhrases.some(isIncomplete) || loanPhrases.some(isIncomplete);
+  return { segmentCount, nativePhrases, loanPhrases, hasSplitWord, meaning, nextStates: undefined };
+}
+
+const FAILED_STATE = createState(0, [], []);
 
 function extendPhrases(
   phrases: readonly PhraseStep[],
@@ -77,14 +85,18 @@ function computeNextState(state: PhraseState, part: SegmentPart, dictionary: Dic
   const meaning =
     mergeMeanings(nativePhrases.filter(isComplete), dictionary) ??
     selectLoanMeaning(loanPhrases.filter(isComplete));
-  return { segmentCount, nativePhrases, loanPhrases, meaning, nextStates: new Map() };
+  return createState(segmentCount, nativePhrases, loanPhrases, meaning);
 }
 
 function getNextState(state: PhraseState, part: SegmentPart, dictionary: Dictionary): PhraseState {
-  const cachedState = state.nextStates.get(part);
+  if (part.nativeSteps.length === 0 && part.loanSteps.length === 0 && !state.hasSplitWord)
+    return FAILED_STATE;
+  state.nextStates ??= new Map();
+  const cachedState = state.nextStates.get(part.id);
   if (cachedState) return cachedState;
   const nextState = computeNextState(state, part, dictionary);
-  if (state.nextStates.size < MAX_TRANSITION_COUNT) state.nextStates.set(part, nextState);
+  if (state.nextStates.size === MAX_TRANSITION_COUNT) state.nextStates.clear();
+  state.nextStates.set(part.id, nextState);
   return nextState;
 }
 
@@ -96,13 +108,7 @@ export function findPhrase(
 ): PhraseMatch | undefined {
   const firstPart = segments[startIndex]?.part;
   if (!firstPart?.canStartPhrase || startIndex + 1 === segments.length) return undefined;
-  firstPart.initialState ??= {
-    segmentCount: 1,
-    nativePhrases: firstPart.nativeSteps,
-    loanPhrases: firstPart.loanSteps,
-    meaning: undefined,
-    nextStates: new Map(),
-  };
+  firstPart.initialState ??= createState(1, firstPart.nativeSteps, firstPart.loanSteps);
 
   let longestMatch: PhraseMatch | undefined;
   let state = firstPart.initialState;

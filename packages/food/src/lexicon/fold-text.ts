@@ -1,7 +1,6 @@
 /** Format characters, Hebrew and Arabic vowel points, tatweel, and the dot that lower-casing İ leaves. */
-const IGNORED_CHARACTERS =
-  // eslint-disable-next-line no-misleading-character-class -- each combining mark is matched on its own
-  /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\u0307\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u0652\u0670]/g;
+const IGNORED_CHARACTER_RANGES =
+  '\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\u0307\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u0652\u0670';
 
 /** Letters that case conversion or keyboards interchange. Greek loses its accents in upper case. */
 // prettier-ignore
@@ -9,15 +8,22 @@ const LETTER_FOLDINGS: Record<string, string> = {
   ß: 'ss', œ: 'oe', ı: 'i', ş: 'ș', ţ: 'ț', ё: 'е',
   ς: 'σ', ά: 'α', έ: 'ε', ή: 'η', ί: 'ι', ϊ: 'ι', ΐ: 'ι', ό: 'ο', ύ: 'υ', ϋ: 'υ', ΰ: 'υ', ώ: 'ω',
 };
-const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join('')}]`, 'g');
+
+const FOLDED_CHARACTER_PATTERN = new RegExp(
+  // eslint-disable-next-line no-misleading-character-class -- each combining mark is matched on its own
+  `[${IGNORED_CHARACTER_RANGES}${Object.keys(LETTER_FOLDINGS).join('')}]`,
+  'g',
+);
+
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Removes differences of case, width and Unicode form. Accents stay: "cá" is fish and "cà" is aubergine. */
 export function foldText(text: string): string {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .normalize('NFKC')
-    .replace(IGNORED_CHARACTERS, '')
-    .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDINGS[letter] ?? letter);
+    .replace(FOLDED_CHARACTER_PATTERN, (character) => LETTER_FOLDINGS[character] ?? '');
 }
 
 /** `foldText`, with each run of whitespace reduced to one space. */
@@ -29,7 +35,10 @@ export function foldPhrase(text: string): string {
 export function createTextFolder(foldings: Record<string, string> = {}): (text: string) => string {
   const variants = Object.keys(foldings);
   if (variants.length === 0) return foldText;
-  const variantPattern = new RegExp(variants.join('|'), 'g');
+  // Chinese has hundreds of variants, which Hermes matches ten times faster as a class than as alternatives.
+  const characterClass = `[${variants.filter((variant) => variant.length === 1).join('')}]`;
+  const longerVariants = variants.filter((variant) => variant.length > 1);
+  const variantPattern = new RegExp([...longerVariants, characterClass].join('|'), 'g');
   return (text) => foldText(text).replace(variantPattern, (variant) => foldings[variant] ?? variant);
 }
 
@@ -37,6 +46,7 @@ const STROKED_LETTERS: Record<string, string> = { ł: 'l', đ: 'd', ø: 'o' };
 
 /** Removes the accents of lower-case Latin letters only. */
 export function removeAccents(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text;
   return text
     .normalize('NFD')
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')

@@ -8,9 +8,17 @@ import { combineMeanings, type Dictionary, type FoodSense, type Meaning } from '
 /** A dictionary word of which a word in the text is a form. */
 export interface Lemma {
   key: string;
-  /** Absent for an uninflected match. */
-  rule?: InflectionRule;
+  /** Undefined for an uninflected match. */
+  rule: InflectionRule | undefined;
 }
+
+/** A node of a trie whose paths spell the inflectional endings backwards. */
+interface EndingNode {
+  rules: InflectionRule[];
+  childrenByCodeUnit: Map<number, EndingNode>;
+}
+
+export const NO_LEMMAS: readonly Lemma[] = [];
 
 const MAX_ENDING_LENGTH = 10;
 
@@ -20,56 +28,77 @@ const MIN_INFLECTED_STOP_WORD_LENGTH = 4;
 /** In syllabic and logographic scripts one character can be a whole stem. */
 const SYLLABIC_SCRIPTS = ['Japanese', 'Han', 'Hangul'];
 
-/** Every suffix of an ending is a key too, so a missing key means that no longer ending can match. */
-const getRulesByEnding = memoiseByKey((dictionary: Dictionary): Map<string, InflectionRule[]> => {
-  const rulesByEnding = new Map<string, InflectionRule[]>();
-  for (const rule of dictionary.grammar.inflections) {
-    const foldedRule = { ...rule, lemmaEnding: dictionary.foldText(rule.lemmaEnding) };
-    for (const ending of rule.endings.map(dictionary.foldText)) {
-      rulesByEnding.set(ending, [...(rulesByEnding.get(ending) ?? []), foldedRule]);
+export function createUninflectedLemma(key: string): Lemma {
+  return { key, rule: undefined };
+}
+
+export function isMarkerRule({ marker }: InflectionRule): boolean {
+  return marker !== undefined;
+}
+
+export function isPlainRule({ marker }: InflectionRule): boolean {
+  return marker === undefined;
+}
+
+function createEndingNode(): EndingNode {
+  return { rules: [], childrenByCodeUnit: new Map() };
+}
+
+function insertEnding(root: EndingNode, ending: string, rule: InflectionRule): void {
+  let node = root;
+  for (let index = ending.length - 1; index >= 0; index--) {
+    const codeUnit = ending.charCodeAt(index);
+    const child = node.childrenByCodeUnit.get(codeUnit) ?? createEndingNode();
+    node.childrenByCodeUnit.set(codeUnit, child);
+    node = child;
+  }
+  node.rules.push(rule);
+}
+
+const getEndingTrie = memoiseByKey(({ grammar, foldText }: Dictionary) => {
+  const root = createEndingNode();
+  for (const { lemmaEnding, endings, isPlural, isModifier, marker } of grammar.inflections) {
+    const foldedRule = { lemmaEnding: foldText(lemmaEnding), endings, isPlural, isModifier, marker };
+    for (const ending of endings.map(foldText)) {
+      if (ending.length <= MAX_ENDING_LENGTH) insertEnding(root, ending, foldedRule);
     }
   }
-  for (const ending of Array.from(rulesByEnding.keys())) {
-    for (let start = 1; start <= ending.length; start++) {
-      if (!rulesByEnding.has(ending.slice(start))) rulesByEnding.set(ending.slice(start), []);
-    }
-  }
-  return rulesByEnding;
+  return { root, minStemLength: SYLLABIC_SCRIPTS.includes(grammar.script) ? 1 : 2 };
 });
 
-/** Whether an inflected form can end in `character`. */
-export function canEndInflectedForm(character: string, dictionary: Dictionary): boolean {
-  const rulesByEnding = getRulesByEnding(dictionary);
-  return rulesByEnding.has(character) || Boolean(rulesByEnding.get('')?.length);
+/** By end offset in `text`, the start of the longest inflectional ending there, or -1 where there is none. */
+export function listEndingStarts(text: string, dictionary: Dictionary): number[] {
+  const { root } = getEndingTrie(dictionary);
+  const endingStarts: number[] = [];
+  for (let end = 0; end <= text.length; end++) {
+    let endingStart = -1;
+    let node: EndingNode | undefined = root;
+    for (let start = end; node && start > 0; start--) {
+      if (node.rules.length > 0) endingStart = start;
+      node = node.childrenByCodeUnit.get(text.charCodeAt(start - 1));
+    }
+    endingStarts.push(endingStart);
+  }
+  return endingStarts;
 }
 
-/** `word` itself, then the result of reversing each inflection rule that fits it, shortest ending first. */
-export function listLemmaCandidates(word: string, dictionary: Dictionary): Lemma[] {
-  const candidates: Lemma[] = [{ key: word }];
-  const rulesByEnding = getRulesByEnding(dictionary);
-  if (rulesByEnding.size === 0) return candidates;
-
-  const minStemLength = SYLLABIC_SCRIPTS.includes(dictionary.grammar.script) ? 1 : 2;
-  const shortestStemLength = Math.max(minStemLength, word.length - MAX_ENDING_LENGTH);
-  for (let stemLength = word.length; stemLength >= shortestStemLength; stemLength--) {
-    const rules = rulesByEnding.get(word.slice(stemLength));
-    if (!rules) break;
+/** `word` itself, then the result of reversing each selected rule that fits it, shortest ending first. */
+export function listLemmaCandidates(
+  word: string,
+  dictionary: Dictionary,
+  isSelected: (rule: InflectionRule) => boolean,
+): Lemma[] {
+  const candidates = [createUninflectedLemma(word)];
+  const { root, minStemLength } = getEndingTrie(dictionary);
+  let node: EndingNode | undefined = root;
+  for (let stemLength = word.length; node && stemLength >= minStemLength; stemLength--) {
     const stem = word.slice(0, stemLength);
-    for (const rule of rules) candidates.push({ key: stem + rule.lemmaEnding, rule });
+    for (const rule of node.rules) {
+      if (isSelected(rule)) candidates.push({ key: stem + rule.lemmaEnding, rule });
+    }
+    node = node.childrenByCodeUnit.get(word.charCodeAt(stemLength - 1));
   }
   return candidates;
-}
-
-export function selectKnownLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
-  return candidates.filter(({ key }) => dictionary.hasWord(key));
-}
-
-/** The dictionary words that differ from the candidates only by having accents. */
-export function selectAccentedLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
-  const accentedWords = dictionary.getAccentedWords();
-  return candidates.flatMap(({ key, rule }) =>
-    (accentedWords.get(key) ?? []).map((accentedKey) => ({ key: accentedKey, rule })),
-  );
 }
 
 /** A form of both a plain food and a recipe ("vehnästä": wheat, or a bun) is the plain food, if that hides no allergen. */
@@ -106,21 +135,21 @@ export function mergeMeanings(
 ): Meaning | undefined {
   let exactMeaning: Meaning | undefined;
   let inflectedMeaning: Meaning | undefined;
-  lemmas.forEach(({ key, rule }) => {
+  for (const { key, rule } of lemmas) {
     const meaning = meanings.get(key);
     if (meaning && !rule) exactMeaning = combineMeanings(exactMeaning, meaning);
-    if (!meaning || !rule) return;
+    if (!meaning || !rule) continue;
 
     // Function words do not inflect, unless they are part of a phrase.
     const marker = key.includes(' ') ? meaning.marker : undefined;
     const isUninflectable =
       meaning.marker !== undefined ||
       (key.length < MIN_INFLECTED_STOP_WORD_LENGTH && !SYLLABIC_SCRIPTS.includes(grammar.script));
-    if (isUninflectable && !marker && meaning.foods.length === 0) return;
+    if (isUninflectable && !marker && meaning.foods.length === 0) continue;
     const foods = meaning.foods.map((sense) => applyRule(sense, rule));
     inflectedMeaning = combineMeanings(inflectedMeaning, { foods, marker });
-  });
+  }
   if (exactMeaning || !inflectedMeaning || inflectedMeaning.foods.length < 2)
     return exactMeaning ?? inflectedMeaning;
-  return { ...inflectedMeaning, foods: removeRedundantRecipes(inflectedMeaning.foods) };
+  return { foods: removeRedundantRecipes(inflectedMeaning.foods), marker: inflectedMeaning.marker };
 }

@@ -3,60 +3,71 @@ import type { MarkerId, NameEntry } from '../data/data-schemas';
 import { getCuisineEntries } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { memoiseByKey } from '../memoise';
-import { Dictionary, type FoodSense, type Meaning, type NameList } from './dictionary';
+import { Dictionary, type Meaning, type NameList } from './dictionary';
 import { getNameEntries } from './food-names';
+import { createMeaningGetter, type MeaningReference } from './meaning-map';
 
 /** The language whose food names, with every cuisine's international names, match on any menu. */
 export const LOAN_LANGUAGE = 'en';
 
 export const getGrammar = memoiseByKey((language: LanguageCode) => GRAMMAR_LOADERS[language]());
 
-function appendNames(list: NameList, names: readonly string[], meaning: Meaning): void {
-  names.forEach((name) => {
-    list.names.push(name);
-    list.meanings.push(meaning);
-  });
+const getSingularMeaning = createMeaningGetter({ isPlural: false });
+const getPluralMeaning = createMeaningGetter({ isPlural: true });
+const getAdjectiveMeaning = createMeaningGetter({ isModifier: true });
+const getSynonymMeaning = createMeaningGetter({ isSynonym: true });
+const getVarietyMeaning = createMeaningGetter({ isSynonym: true, isVariety: true });
+
+function appendName(list: NameList, name: string, meaning: MeaningReference): void {
+  list.names.push(name);
+  list.meanings.push(meaning);
 }
 
-function appendForm(list: NameList, form: string, sense: FoodSense): void {
-  appendNames(list, [form], { foods: [sense] });
+function appendNames(list: NameList, names: readonly string[], meaning: MeaningReference): void {
+  for (const name of names) appendName(list, name, meaning);
 }
 
 function appendDerivedForms(list: NameList, foodId: string, { modifier, adjective, forms }: NameEntry): void {
-  if (modifier) appendForm(list, modifier, { foodId });
-  if (adjective) appendForm(list, adjective, { foodId, isModifier: true });
+  if (modifier) appendName(list, modifier, foodId);
+  if (adjective) appendName(list, adjective, getAdjectiveMeaning(foodId));
   if (!forms) return;
   for (const [formKey, form] of Object.entries(forms)) {
-    appendForm(list, form, { foodId, isPlural: formKey.endsWith('plural') });
+    appendName(
+      list,
+      form,
+      formKey.endsWith('plural') ? getPluralMeaning(foodId) : getSingularMeaning(foodId),
+    );
   }
 }
 
 function listNativeNames(language: LanguageCode): NameList {
   const list: NameList = { names: [], meanings: [] };
-  const nameEntries = new Map(Object.entries(getNameEntries(language)));
+  const nameEntries = getNameEntries(language);
+  const foodIds = Object.keys(nameEntries);
   // Primary names come first, so that they precede another food's synonym of the same spelling.
-  nameEntries.forEach(({ name, plural, isOutputOnly }, foodId) => {
-    if (isOutputOnly) return;
-    appendForm(list, name, { foodId });
-    if (plural) appendForm(list, plural, { foodId, isPlural: true });
-  });
-  nameEntries.forEach((entry, foodId) => {
+  for (const foodId of foodIds) {
+    const { name, plural, isOutputOnly } = nameEntries[foodId] as NameEntry;
+    if (isOutputOnly) continue;
+    appendName(list, name, foodId);
+    if (plural) appendName(list, plural, getPluralMeaning(foodId));
+  }
+  for (const foodId of foodIds) {
+    const entry = nameEntries[foodId] as NameEntry;
     if (!entry.isOutputOnly) appendDerivedForms(list, foodId, entry);
-    if (entry.synonyms) appendNames(list, entry.synonyms, { foods: [{ foodId, isSynonym: true }] });
-    if (entry.varieties)
-      appendNames(list, entry.varieties, { foods: [{ foodId, isSynonym: true, isVariety: true }] });
-  });
+    if (entry.synonyms) appendNames(list, entry.synonyms, getSynonymMeaning(foodId));
+    if (entry.varieties) appendNames(list, entry.varieties, getVarietyMeaning(foodId));
+  }
   for (const [marker, names] of Object.entries(getGrammar(language).markers)) {
     appendNames(list, names, { foods: [], marker: marker as MarkerId });
   }
-  appendNames(list, STOP_WORD_LOADERS[language](), { foods: [] });
+  appendNames(list, STOP_WORD_LOADERS[language](), { foods: [], marker: undefined });
   return list;
 }
 
 function listInternationalNames(): NameList {
   const list: NameList = { names: [], meanings: [] };
   getCuisineEntries().forEach(({ internationalNames }, foodId) => {
-    if (internationalNames) appendNames(list, internationalNames, { foods: [{ foodId }] });
+    if (internationalNames) appendNames(list, internationalNames, foodId);
   });
   return list;
 }

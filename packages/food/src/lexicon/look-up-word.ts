@@ -1,17 +1,17 @@
 import { combineMeanings, type Dictionary, type Meaning } from './dictionary';
 import { removeAccents } from './fold-text';
 import {
+  createUninflectedLemma,
+  isPlainRule,
   type Lemma,
   listLemmaCandidates,
   mergeMeanings,
-  selectAccentedLemmas,
-  selectKnownLemmas,
 } from './lemmatise-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
 
 export interface WordLookup {
-  /** The word's meaning on its own; absent when the word is unknown or occurs only in phrases. */
-  meaning?: Meaning;
+  /** The word's meaning on its own; undefined when the word is unknown or occurs only in phrases. */
+  meaning: Meaning | undefined;
   lemmas: readonly Lemma[];
   loanLemmas: readonly Lemma[];
 }
@@ -24,36 +24,46 @@ const LATIN_LETTER_PATTERN = /[a-z\u00e0-\u024f\u1e00-\u1eff]/;
 const E_NUMBER_PATTERN = /^(?:[eеε]|ins)[\s-]*(\d{3,4})\(?([a-f]?)/;
 
 function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): Lemma[] {
-  const [, digits, letter] = E_NUMBER_PATTERN.exec(word) ?? [];
+  const eNumberMatch = E_NUMBER_PATTERN.exec(word);
   const loanDictionary = getDictionary(LOAN_LANGUAGE);
-  if (digits) {
-    const fullKey = `e${digits}${letter ?? ''}`;
-    return [{ key: loanDictionary.meanings.has(fullKey) ? fullKey : `e${digits}` }];
+  if (eNumberMatch) {
+    const [, digits, letter] = eNumberMatch;
+    const fullKey = `e${digits}${letter}`;
+    return [createUninflectedLemma(loanDictionary.meanings.has(fullKey) ? fullKey : `e${digits}`)];
   }
   if (!LATIN_LETTER_PATTERN.test(word)) return [];
-  if (word.length < MIN_ALTERED_LOAN_LENGTH) return [{ key: word }];
-  const alteredCandidates = listLemmaCandidates(removeAccents(word), loanDictionary).concat(nativeCandidates);
+  if (word.length < MIN_ALTERED_LOAN_LENGTH) return [createUninflectedLemma(word)];
+  const englishCandidates = listLemmaCandidates(removeAccents(word), loanDictionary, () => true);
   const minKeyLength =
     word.length > MIN_ALTERED_LOAN_LENGTH ? MIN_ALTERED_LOAN_LENGTH - 1 : MIN_ALTERED_LOAN_LENGTH;
-  return alteredCandidates.filter(({ key }) => key.length >= minKeyLength);
+  return englishCandidates.concat(nativeCandidates).filter(({ key }) => key.length >= minKeyLength);
 }
 
+/** The candidates that are dictionary words and, without an exact name, those that lack only their accents. */
 function findLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma[] {
-  const lemmas = selectKnownLemmas(candidates, dictionary);
+  const lemmas = candidates.filter(({ key }) => dictionary.hasWord(key));
   const hasExactName = lemmas.some(({ key, rule }) => !rule && dictionary.meanings.has(key));
-  const needsNoAccents = hasExactName || candidates.length === 0 || dictionary.grammar.script !== 'Latin';
-  return needsNoAccents ? lemmas : [...lemmas, ...selectAccentedLemmas(candidates, dictionary)];
+  if (hasExactName || candidates.length === 0 || dictionary.grammar.script !== 'Latin') return lemmas;
+
+  const accentedWords = dictionary.getAccentedWords();
+  for (const { key, rule } of candidates) {
+    const accentedKeys = accentedWords.get(key);
+    if (!accentedKeys) continue;
+    for (const accentedKey of accentedKeys) lemmas.push({ key: accentedKey, rule });
+  }
+  return lemmas;
 }
 
 /** Only foods are borrowed: another language's stop words and function words mean nothing here. */
 export function selectLoanMeaning(lemmas: readonly Lemma[]): Meaning | undefined {
-  const foods = mergeMeanings(lemmas, getDictionary(LOAN_LANGUAGE))?.foods ?? [];
-  return foods.length > 0 ? { foods } : undefined;
+  const meaning = mergeMeanings(lemmas, getDictionary(LOAN_LANGUAGE));
+  if (!meaning || meaning.foods.length === 0) return undefined;
+  return meaning.marker ? { foods: meaning.foods, marker: undefined } : meaning;
 }
 
 /** Looks one folded word up in the menu's language, and as a loan word. */
 export function lookUpWord(word: string, dictionary: Dictionary): WordLookup {
-  const candidates = listLemmaCandidates(word, dictionary).filter(({ rule }) => !rule?.marker);
+  const candidates = listLemmaCandidates(word, dictionary, isPlainRule);
   const lemmas = findLemmas(candidates, dictionary);
   const nativeMeaning = mergeMeanings(lemmas, dictionary);
   const loanLemmas = findLemmas(listLoanCandidates(word, candidates), getDictionary(LOAN_LANGUAGE));

@@ -5,7 +5,7 @@ import type { Dictionary, FoodSense } from './dictionary';
 import { findPhrase, type PhraseMatch } from './find-phrase';
 import { getDictionary } from './load-dictionary';
 import { splitWord } from './resolve-word';
-import { type Segment, segmentText } from './segment-text';
+import { createSegmentPart, type Segment, segmentText } from './segment-text';
 import type { PunctuationType } from './tokenise-text';
 
 /** A word, phrase or punctuation mark of a text. A `known` term without foods or a marker is a stop word. */
@@ -74,7 +74,8 @@ function sharesNegation(
 function matchSegments(segments: readonly Segment[], dictionary: Dictionary): Term[] {
   const terms: Term[] = [];
   let index = 0;
-  for (let segment = segments[0]; segment; segment = segments[index]) {
+  while (index < segments.length) {
+    const segment = segments[index] as Segment;
     const match = findPhrase(segments, index, dictionary);
     if (!match || sharesNegation(segment, segments[index + match.segmentCount], match)) {
       terms.push(createSegmentTerm(segment));
@@ -119,7 +120,7 @@ export function matchSubterms(termText: string, language: LanguageCode): Term[] 
       type: 'word',
       start: part.start,
       end: part.end,
-      part: { ...part, nativeSteps: [], loanSteps: [], canStartPhrase: false },
+      part: createSegmentPart(part, [], [], dictionary),
     }),
   );
 }

@@ -1,16 +1,16 @@
-import type { MarkerId } from '../data/data-schemas';
+import { memoiseByKey } from '../memoise';
 import type { Dictionary } from './dictionary';
 import { filterCoincidences } from './filter-coincidences';
-import { listLemmaCandidates, mergeMeanings } from './lemmatise-word';
+import { createUninflectedLemma, isMarkerRule, listLemmaCandidates, mergeMeanings } from './lemmatise-word';
 import { lookUpWord, type WordLookup } from './look-up-word';
-import { getScriptLimits } from './script-limits';
-import { createUnknownPart, splitCompound, type WordPart } from './split-compound';
+import { getScriptLimitsAt } from './script-limits';
+import { createUnknownPart, createWordPart, splitCompound, type WordPart } from './split-compound';
 
 /** Above any real run of letters, including a Thai sentence. A longer run is unrecognised. */
 const MAX_WORD_LENGTH = 600;
 
-function createMarkerPart(marker: MarkerId, start: number, end: number): WordPart {
-  return { ...createUnknownPart(start, end), meaning: { foods: [], marker } };
+function createLookupPart(start: number, end: number, { meaning, lemmas, loanLemmas }: WordLookup): WordPart {
+  return createWordPart(start, end, meaning, lemmas, loanLemmas);
 }
 
 function isUnderstood(parts: readonly WordPart[]): boolean {
@@ -19,18 +19,26 @@ function isUnderstood(parts: readonly WordPart[]): boolean {
 
 function canBeCompound(word: string, { grammar }: Dictionary): boolean {
   if (grammar.wordSeparation === 'spaces') return false;
-  return (
-    grammar.script === 'Latin' || [...word].some((character) => !getScriptLimits(character).isAlphabetic)
-  );
+  if (grammar.script === 'Latin') return true;
+  for (let offset = 0; offset < word.length; offset++) {
+    if (!getScriptLimitsAt(word, offset).isAlphabetic) return true;
+  }
+  return false;
 }
+
+/** Shortest first. */
+const listClitics = memoiseByKey(({ grammar, foldText }: Dictionary) =>
+  Object.entries(grammar.prefixes ?? {})
+    .map(([prefix, marker]) => ({ prefix, foldedPrefix: foldText(prefix), marker }))
+    .sort((first, second) => first.prefix.length - second.prefix.length),
+);
 
 /** Reads a clitic such as Arabic "بال" or Hebrew "ו". An article stays in its word, so phrases match across it. */
 function splitPrefix(word: string, wholePart: WordPart, dictionary: Dictionary): WordPart[] | undefined {
   if (!dictionary.grammar.prefixes) return undefined;
-  const readings = Object.entries(dictionary.grammar.prefixes)
-    .filter(([prefix]) => word.length > prefix.length && word.startsWith(dictionary.foldText(prefix)))
-    .sort(([firstPrefix], [secondPrefix]) => firstPrefix.length - secondPrefix.length)
-    .map(([prefix, marker]) => ({
+  const readings = listClitics(dictionary)
+    .filter(({ prefix, foldedPrefix }) => word.length > prefix.length && word.startsWith(foldedPrefix))
+    .map(({ prefix, marker }) => ({
       prefix,
       marker,
       lookup: lookUpWord(word.slice(prefix.length), dictionary),
@@ -47,28 +55,22 @@ function splitPrefix(word: string, wholePart: WordPart, dictionary: Dictionary):
       ...(wholePart.meaning?.foods ?? []),
       ...(isExactName ? [] : (lookup.meaning?.foods ?? [])),
     ];
-    const meaning = wholePart.meaning ? { ...wholePart.meaning, foods } : lookup.meaning;
-    return [{ ...wholePart, meaning, lemmas: [...wholePart.lemmas, ...lookup.lemmas] }];
+    const meaning = wholePart.meaning ? { foods, marker: wholePart.meaning.marker } : lookup.meaning;
+    const lemmas = wholePart.lemmas.concat(lookup.lemmas);
+    return [createWordPart(0, word.length, meaning, lemmas, wholePart.loanLemmas)];
   }
   // The clitic can end a phrase, as in "محشو ب" (stuffed with).
-  const cliticPart = { ...createMarkerPart(marker, 0, prefix.length), lemmas: [{ key: prefix.charAt(0) }] };
-  return [cliticPart, { ...lookup, start: prefix.length, end: word.length }];
+  const cliticLemmas = [createUninflectedLemma(prefix.charAt(0))];
+  return [
+    createWordPart(0, prefix.length, { foods: [], marker }, cliticLemmas),
+    createLookupPart(prefix.length, word.length, lookup),
+  ];
 }
 
 /** Every dictionary word that the stem could be counts, so that a harmless one cannot hide an allergen. */
 function resolveStem(stemKeys: readonly string[], dictionary: Dictionary): WordPart[] | undefined {
-  const lemmas = stemKeys.filter((key) => dictionary.hasWord(key)).map((key) => ({ key }));
-  if (lemmas[0]) {
-    return [
-      {
-        start: 0,
-        end: lemmas[0].key.length,
-        meaning: mergeMeanings(lemmas, dictionary),
-        lemmas,
-        loanLemmas: [],
-      },
-    ];
-  }
+  const lemmas = stemKeys.filter((key) => dictionary.hasWord(key)).map(createUninflectedLemma);
+  if (lemmas[0]) return [createWordPart(0, lemmas[0].key.length, mergeMeanings(lemmas, dictionary), lemmas)];
   return stemKeys
     .filter((key) => canBeCompound(key, dictionary))
     .map((key) => splitWord(key, dictionary))
@@ -77,14 +79,17 @@ function resolveStem(stemKeys: readonly string[], dictionary: Dictionary): WordP
 
 /** Reads a case ending that has a marker's meaning, such as Turkish "-siz" or Hungarian "-val". */
 function splitMarkerEnding(word: string, dictionary: Dictionary): WordPart[] | undefined {
-  const candidates = listLemmaCandidates(word, dictionary).filter(({ rule }) => rule?.marker);
+  const candidates = listLemmaCandidates(word, dictionary, isMarkerRule);
+  if (candidates.every(({ rule }) => !rule)) return undefined;
   for (const marker of new Set(candidates.flatMap(({ rule }) => rule?.marker ?? []))) {
     const stemKeys = candidates.filter(({ rule }) => rule?.marker === marker).map(({ key }) => key);
     const stemParts = resolveStem(stemKeys, dictionary);
     if (!stemParts) continue;
     const stemEnd = Math.min(stemParts[stemParts.length - 1]?.end ?? 0, word.length - 1);
-    const clippedParts = stemParts.map((part) => ({ ...part, end: Math.min(part.end, stemEnd) }));
-    return [...clippedParts, createMarkerPart(marker, stemEnd, word.length)];
+    const clippedParts = stemParts.map((part) =>
+      createLookupPart(part.start, Math.min(part.end, stemEnd), part),
+    );
+    return [...clippedParts, createWordPart(stemEnd, word.length, { foods: [], marker })];
   }
   return undefined;
 }
@@ -97,7 +102,7 @@ export function splitWord(word: string, dictionary: Dictionary, maxPartLength?: 
 export function resolveWord(word: string, wholeWord: WordLookup, dictionary: Dictionary): WordPart[] {
   if (word.length > MAX_WORD_LENGTH) return [createUnknownPart(0, word.length)];
 
-  const wholePart: WordPart = { ...wholeWord, start: 0, end: word.length };
+  const wholePart = createLookupPart(0, word.length, wholeWord);
   const prefixedParts = splitPrefix(word, wholePart, dictionary);
   if (prefixedParts) return prefixedParts;
   if (wholePart.meaning) return [wholePart];

@@ -40,12 +40,16 @@ const HAN: ScriptLimits = {
   minCertainLength: 1,
 };
 
-/** Returns the same object for any two characters of one script. */
+/** The limits of the character at `offset`. Returns the same object for any two characters of one script. */
+export function getScriptLimitsAt(text: string, offset: number): ScriptLimits {
+  const codeUnit = text.charCodeAt(offset);
+  if (codeUnit >= 0x0e00 && codeUnit <= 0x0e7f) return THAI;
+  if (codeUnit >= 0x3040 && codeUnit <= 0x309f) return HIRAGANA;
+  if (codeUnit >= 0x30a0 && codeUnit <= 0x30ff) return KATAKANA;
+  if (codeUnit >= 0xac00 && codeUnit <= 0xd7af) return HANGUL;
+  return codeUnit >= 0x3005 ? HAN : ALPHABET;
+}
+
 export function getScriptLimits(character: string): ScriptLimits {
-  if (character >= '\u0e00' && character <= '\u0e7f') return THAI;
-  if (character < '\u3005') return ALPHABET;
-  if (character >= '\u3040' && character <= '\u309f') return HIRAGANA;
-  if (character >= '\u30a0' && character <= '\u30ff') return KATAKANA;
-  if (character >= '\uac00' && character <= '\ud7af') return HANGUL;
-  return HAN;
+  return getScriptLimitsAt(character, 0);
 }

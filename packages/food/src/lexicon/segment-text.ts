@@ -1,11 +1,11 @@
-import { memoiseByKey } from '../memoise';
+import { GenerationalCache, memoiseByKey } from '../memoise';
 import type { Dictionary } from './dictionary';
 import type { PhraseState } from './find-phrase';
-import type { Lemma } from './lemmatise-word';
+import { createUninflectedLemma, type Lemma } from './lemmatise-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
 import { lookUpWord } from './look-up-word';
 import { resolveWord } from './resolve-word';
-import { getScriptLimits } from './script-limits';
+import { getScriptLimitsAt } from './script-limits';
 import { createUnknownPart, type WordPart } from './split-compound';
 import { type Token, tokeniseText } from './tokenise-text';
 
@@ -15,10 +15,12 @@ export interface PhraseStep extends Lemma {
 }
 
 export interface SegmentPart extends Pick<WordPart, 'end' | 'meaning' | 'isUncertain'> {
+  /** Unique. Phrase states refer to a part by its id, so that they keep no evicted part in memory. */
+  id: number;
   nativeSteps: readonly PhraseStep[];
   loanSteps: readonly PhraseStep[];
   canStartPhrase: boolean;
-  initialState?: PhraseState;
+  initialState: PhraseState | undefined;
 }
 
 /** A token, or one part of a compound token, with offsets in the original text. */
@@ -29,13 +31,32 @@ export interface Segment {
   part: SegmentPart;
 }
 
-const MAX_CACHED_WORD_COUNT = 5000;
+const WORD_CACHE_GENERATION_SIZE = 5000;
+const LITERAL_CACHE_GENERATION_SIZE = 500;
 
-function createSteps(lemmas: readonly Lemma[], segmentCount: number): PhraseStep[] {
-  return lemmas.map(({ key, rule }) => ({ key, rule, segmentCount }));
+/** In text without spaces, a token of more parts is a clause, which is unlikely to recur. */
+const MAX_CACHED_PART_COUNT = 3;
+
+const NO_STEPS: readonly PhraseStep[] = [];
+
+let nextPartId = 0;
+
+/** A step for each lemma that occurs in a phrase. A key with a space ("e 471") is two words of its phrase. */
+function createSteps(
+  lemmas: readonly Lemma[],
+  segmentCount: number,
+  { phraseWords }: Dictionary,
+): readonly PhraseStep[] {
+  let steps = NO_STEPS;
+  for (const { key, rule } of lemmas) {
+    if (!phraseWords.has(key) && !key.includes(' ')) continue;
+    const step = { key, rule, segmentCount };
+    steps = steps.length === 0 ? [step] : [...steps, step];
+  }
+  return steps;
 }
 
-function createSegmentPart(
+export function createSegmentPart(
   { end, meaning, isUncertain }: WordPart,
   nativeSteps: readonly PhraseStep[],
   loanSteps: readonly PhraseStep[],
@@ -44,33 +65,52 @@ function createSegmentPart(
   const canStartPhrase =
     nativeSteps.some(({ key }) => dictionary.phrasePrefixes.has(key)) ||
     loanSteps.some(({ key }) => getDictionary(LOAN_LANGUAGE).phrasePrefixes.has(key));
-  return { end, meaning, isUncertain, nativeSteps, loanSteps, canStartPhrase, initialState: undefined };
+  const id = nextPartId++;
+  return { id, end, meaning, isUncertain, nativeSteps, loanSteps, canStartPhrase, initialState: undefined };
 }
 
-const getWordResolver = memoiseByKey((dictionary: Dictionary) =>
-  memoiseByKey((tokenText: string): SegmentPart[] => {
-    const word = dictionary.createTokenKey(tokenText);
-    const wholeWord = lookUpWord(word, dictionary);
-    return resolveWord(word, wholeWord, dictionary).map((part, index, parts) => {
-      const nativeSteps = createSteps(part.lemmas, 1);
-      const loanSteps = createSteps(part.loanLemmas, 1);
-      // A word that splits into parts can still be one word of a phrase.
-      if (index === 0 && part.lemmas !== wholeWord.lemmas) {
-        nativeSteps.push(...createSteps(wholeWord.lemmas, parts.length));
-        loanSteps.push(...createSteps(wholeWord.loanLemmas, parts.length));
-      }
-      return createSegmentPart(part, nativeSteps, loanSteps, dictionary);
-    });
-  }, MAX_CACHED_WORD_COUNT),
-);
+function createWordParts(tokenText: string, dictionary: Dictionary): SegmentPart[] {
+  const loanDictionary = getDictionary(LOAN_LANGUAGE);
+  const word = dictionary.createTokenKey(tokenText);
+  const wholeWord = lookUpWord(word, dictionary);
+  return resolveWord(word, wholeWord, dictionary).map((part, index, parts) => {
+    let nativeSteps = createSteps(part.lemmas, 1, dictionary);
+    let loanSteps = createSteps(part.loanLemmas, 1, loanDictionary);
+    // A word that splits into parts can still be one word of a phrase.
+    const isPhraseWord = wholeWord.lemmas.length > 0 || wholeWord.loanLemmas.length > 0;
+    if (index === 0 && isPhraseWord && part.lemmas !== wholeWord.lemmas) {
+      nativeSteps = nativeSteps.concat(createSteps(wholeWord.lemmas, parts.length, dictionary));
+      loanSteps = loanSteps.concat(createSteps(wholeWord.loanLemmas, parts.length, loanDictionary));
+    }
+    return createSegmentPart(part, nativeSteps, loanSteps, dictionary);
+  });
+}
 
 /** Numbers and punctuation match literally inside phrases such as "4 formaggi" and "St. Jacques". */
-const getLiteralResolver = memoiseByKey((dictionary: Dictionary) =>
-  memoiseByKey((tokenText: string): SegmentPart => {
-    const steps = createSteps([{ key: tokenText.toLowerCase() }], 1);
-    return createSegmentPart(createUnknownPart(0, tokenText.length), steps, steps, dictionary);
-  }, MAX_CACHED_WORD_COUNT),
-);
+function createLiteralPart(tokenText: string, dictionary: Dictionary): SegmentPart {
+  const lemmas = [createUninflectedLemma(tokenText.toLowerCase())];
+  return createSegmentPart(
+    createUnknownPart(0, tokenText.length),
+    createSteps(lemmas, 1, dictionary),
+    createSteps(lemmas, 1, getDictionary(LOAN_LANGUAGE)),
+    dictionary,
+  );
+}
+
+/** Words and literals have separate caches, because a question mark can be either. */
+const getTokenResolver = memoiseByKey((dictionary: Dictionary) => {
+  const wordCache = new GenerationalCache<string, readonly SegmentPart[]>(WORD_CACHE_GENERATION_SIZE);
+  const literalCache = new GenerationalCache<string, readonly SegmentPart[]>(LITERAL_CACHE_GENERATION_SIZE);
+  const maxCachedPartCount = dictionary.grammar.wordSeparation === 'none' ? MAX_CACHED_PART_COUNT : Infinity;
+  return ({ type, text }: Token): readonly SegmentPart[] => {
+    const cache = type === 'word' ? wordCache : literalCache;
+    const cachedParts = cache.get(text);
+    if (cachedParts) return cachedParts;
+    const parts = type === 'word' ? createWordParts(text, dictionary) : [createLiteralPart(text, dictionary)];
+    if (parts.length <= maxCachedPartCount) cache.set(text, parts);
+    return parts;
+  };
+});
 
 /** Folding changes a word's length (ß, half-width kana), so a part's end is searched in the original text. */
 function findOriginalEnd(
@@ -85,8 +125,13 @@ function findOriginalEnd(
   return end;
 }
 
-function appendWordSegments(segments: Segment[], token: Token, text: string, dictionary: Dictionary): void {
-  const parts = getWordResolver(dictionary)(token.text);
+function appendSegments(
+  segments: Segment[],
+  token: Token,
+  parts: readonly SegmentPart[],
+  text: string,
+  dictionary: Dictionary,
+): void {
   const foldedLength = parts[parts.length - 1]?.end;
   let start = token.start;
   let foldedStart = 0;
@@ -96,7 +141,7 @@ function appendWordSegments(segments: Segment[], token: Token, text: string, dic
     else if (foldedLength !== token.end - token.start) {
       end = findOriginalEnd(text, start, token.end, part.end - foldedStart, dictionary);
     }
-    segments.push({ type: 'word', start, end, part });
+    segments.push({ type: token.type, start, end, part });
     start = end;
     foldedStart = part.end;
   }
@@ -106,35 +151,23 @@ function appendWordSegments(segments: Segment[], token: Token, text: string, dic
 function isListGap(previousToken: Token, token: Token, text: string): boolean {
   if (previousToken.type !== 'word' || token.type !== 'word') return false;
   if (!/\s/.test(text.slice(previousToken.end, token.start))) return false;
-  const adjacentCharacters = [previousToken.text.slice(-1), token.text.charAt(0)];
-  return adjacentCharacters.some((character) => !getScriptLimits(character).isAlphabetic);
+  return (
+    !getScriptLimitsAt(previousToken.text, previousToken.text.length - 1).isAlphabetic ||
+    !getScriptLimitsAt(token.text, 0).isAlphabetic
+  );
 }
 
 export function segmentText(text: string, dictionary: Dictionary): Segment[] {
   const segments: Segment[] = [];
-  const resolveLiteral = getLiteralResolver(dictionary);
+  const resolveToken = getTokenResolver(dictionary);
+  const hasListGaps = dictionary.grammar.wordSeparation === 'none';
   let previousToken: Token | undefined;
   for (const token of tokeniseText(text)) {
-    if (
-      dictionary.grammar.wordSeparation === 'none' &&
-      previousToken &&
-      isListGap(previousToken, token, text)
-    ) {
-      segments.push({
-        type: 'separator',
-        start: previousToken.end,
-        end: token.start,
-        part: resolveLiteral(','),
-      });
+    if (hasListGaps && previousToken && isListGap(previousToken, token, text)) {
+      const comma: Token = { type: 'separator', text: ',', start: previousToken.end, end: token.start };
+      appendSegments(segments, comma, resolveToken(comma), text, dictionary);
     }
-    if (token.type === 'word') appendWordSegments(segments, token, text, dictionary);
-    else
-      segments.push({
-        type: token.type,
-        start: token.start,
-        end: token.end,
-        part: resolveLiteral(token.text),
-      });
+    appendSegments(segments, token, resolveToken(token), text, dictionary);
     previousToken = token;
   }
   return segments;

@@ -1,23 +1,50 @@
 import { getCertainAllergens } from '../graph/composition';
 import { memoiseByKey } from '../memoise';
 import type { Dictionary, Meaning } from './dictionary';
-import { canEndInflectedForm, type Lemma, listLemmaCandidates, mergeMeanings } from './lemmatise-word';
+import { EMPTY_TEXT_HASH, extendHash } from './key-filter';
+import {
+  createUninflectedLemma,
+  isPlainRule,
+  type Lemma,
+  listEndingStarts,
+  listLemmaCandidates,
+  mergeMeanings,
+  NO_LEMMAS,
+} from './lemmatise-word';
 import { selectLoanMeaning, type WordLookup } from './look-up-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
-import { getScriptLimits } from './script-limits';
+import { getScriptLimitsAt, type ScriptLimits } from './script-limits';
 
 /** A part of a folded word, with offsets in that word. */
 export interface WordPart extends WordLookup {
   start: number;
   end: number;
   /** The match may be a coincidence: its foods are only possible, and the word is not understood. */
-  isUncertain?: boolean;
+  isUncertain: boolean;
 }
 
 interface Segmentation {
   cost: number;
-  lastPart?: WordPart;
-  previous?: Segmentation;
+  lastPart: WordPart | undefined;
+  previous: Segmentation | undefined;
+}
+
+interface CompoundRules {
+  linkers: readonly string[];
+  shortParts: readonly string[];
+  /** In Latin script only the last part inflects; the others may end in a linker. */
+  inflectsEveryPart: boolean;
+}
+
+interface CompoundSearch {
+  word: string;
+  dictionary: Dictionary;
+  rules: CompoundRules;
+  maxPartLength: number;
+  /** The results of `listKnownParts`, computed on first use. */
+  partsByStart: (WordPart[] | undefined)[];
+  /** The result of `listEndingStarts`, computed on first use. */
+  endingStarts: number[] | undefined;
 }
 
 const MAX_PART_LENGTH = 28;
@@ -31,40 +58,71 @@ const UNKNOWN_CHARACTER_COST = 250;
 
 const COMBINING_MARK_PATTERN = /\p{M}/u;
 
-const getCompoundRules = memoiseByKey(({ grammar, foldText }: Dictionary) => ({
+const getCompoundRules = memoiseByKey(({ grammar, foldText }: Dictionary): CompoundRules => ({
   linkers: (grammar.linkers ?? []).map(foldText),
   shortParts: (grammar.shortCompoundParts ?? []).map(foldText),
+  inflectsEveryPart: grammar.script !== 'Latin',
 }));
 
-/** In Latin script only the last part inflects; the others may end in a linker. */
-function listPartCandidates(text: string, isLastPart: boolean, dictionary: Dictionary): Lemma[] {
-  if (isLastPart || dictionary.grammar.script !== 'Latin') {
-    return listLemmaCandidates(text, dictionary).filter(({ rule }) => !rule?.marker);
-  }
-  const linkers = getCompoundRules(dictionary).linkers.filter((linker) => text.endsWith(linker));
-  return [{ key: text }, ...linkers.map((linker) => ({ key: text.slice(0, -linker.length) }))];
+export function createWordPart(
+  start: number,
+  end: number,
+  meaning: Meaning | undefined,
+  lemmas = NO_LEMMAS,
+  loanLemmas = NO_LEMMAS,
+): WordPart {
+  return { start, end, meaning, lemmas, loanLemmas, isUncertain: false };
 }
 
-function findPart(word: string, start: number, end: number, dictionary: Dictionary): WordPart | undefined {
+export function createUnknownPart(start: number, end: number): WordPart {
+  return createWordPart(start, end, undefined);
+}
+
+function listPartCandidates(
+  text: string,
+  isLastPart: boolean,
+  { dictionary, rules }: CompoundSearch,
+): Lemma[] {
+  if (isLastPart || rules.inflectsEveryPart) return listLemmaCandidates(text, dictionary, isPlainRule);
+  const candidates = [createUninflectedLemma(text)];
+  for (const linker of rules.linkers) {
+    if (text.endsWith(linker)) candidates.push(createUninflectedLemma(text.slice(0, -linker.length)));
+  }
+  return candidates;
+}
+
+function isLongEnough(key: string, { minPartLength }: ScriptLimits, { shortParts }: CompoundRules): boolean {
+  return key.length >= minPartLength || shortParts.includes(key);
+}
+
+function isLoanPart({ key }: Lemma): boolean {
+  return key.length >= MIN_LOAN_PART_LENGTH && getDictionary(LOAN_LANGUAGE).meanings.has(key);
+}
+
+function findPart(
+  search: CompoundSearch,
+  start: number,
+  end: number,
+  limits: ScriptLimits,
+): WordPart | undefined {
+  const { word, dictionary, rules } = search;
   const text = word.slice(start, end);
-  const { minPartLength, isAlphabetic } = getScriptLimits(text.charAt(0));
-  const { shortParts } = getCompoundRules(dictionary);
-  const isLongEnough = (key: string): boolean => key.length >= minPartLength || shortParts.includes(key);
-  if (!isLongEnough(text)) return undefined;
+  if (!isLongEnough(text, limits, rules)) return undefined;
 
   const candidates = dictionary.meanings.has(text)
-    ? [{ key: text }]
-    : listPartCandidates(text, end === word.length, dictionary);
-  const lemmas = candidates.filter(({ key }) => dictionary.meanings.has(key) && isLongEnough(key));
-  const meaning = lemmas.length > 0 && mergeMeanings(lemmas, dictionary);
-  if (meaning && isCompoundable(meaning, isAlphabetic))
-    return { start, end, meaning, lemmas, loanLemmas: [] };
-  if (!isAlphabetic) return undefined;
+    ? [createUninflectedLemma(text)]
+    : listPartCandidates(text, end === word.length, search);
+  const lemmas = candidates.filter(
+    ({ key }) => dictionary.meanings.has(key) && isLongEnough(key, limits, rules),
+  );
+  const meaning = mergeMeanings(lemmas, dictionary);
+  if (meaning && isCompoundable(meaning, limits.isAlphabetic))
+    return createWordPart(start, end, meaning, lemmas);
+  if (!limits.isAlphabetic || !candidates.some(isLoanPart)) return undefined;
 
-  const { meanings } = getDictionary(LOAN_LANGUAGE);
-  const loanLemmas = candidates.filter(({ key }) => key.length >= MIN_LOAN_PART_LENGTH && meanings.has(key));
-  const loanMeaning = loanLemmas.length > 0 ? selectLoanMeaning(loanLemmas) : undefined;
-  return loanMeaning && { start, end, meaning: loanMeaning, lemmas: [], loanLemmas };
+  const loanLemmas = candidates.filter(isLoanPart);
+  const loanMeaning = selectLoanMeaning(loanLemmas);
+  return loanMeaning && createWordPart(start, end, loanMeaning, NO_LEMMAS, loanLemmas);
 }
 
 /** In an alphabet, the only function word inside a compound is a suffix such as "-frei". */
@@ -78,39 +136,81 @@ function computePartCost(part: WordPart): number {
   return PART_COST + (isAltered ? ALTERED_PART_COST : 0) - (hasAllergen ? ALLERGEN_DISCOUNT : 0);
 }
 
-export function createUnknownPart(start: number, end: number): WordPart {
-  return { start, end, lemmas: [], loanLemmas: [] };
+/** The offsets at which a part in an alphabet can end: after a key, after its linker, or where it can inflect. */
+function listAlphabeticEnds(search: CompoundSearch, start: number, maxEnd: number): number[] {
+  const { word, dictionary, rules } = search;
+  const loanMeanings = getDictionary(LOAN_LANGUAGE).meanings;
+  const ends: number[] = [];
+  let maxLinkerEnd = start;
+  for (let end = start + 1; end <= maxEnd; end++) {
+    const text = word.slice(start, end);
+    if (dictionary.meanings.has(text) || (text.length >= MIN_LOAN_PART_LENGTH && loanMeanings.has(text))) {
+      maxLinkerEnd = Math.max(maxLinkerEnd, end);
+      for (const linker of rules.linkers) {
+        if (word.startsWith(linker, end)) maxLinkerEnd = Math.max(maxLinkerEnd, end + linker.length);
+      }
+    }
+    if (end <= maxLinkerEnd || end === word.length || rules.inflectsEveryPart) ends.push(end);
+  }
+  return ends;
+}
+
+/** The offsets at which a part in another script can end: after a key, or after an ending on a key's prefix. */
+function listSyllabicEnds(search: CompoundSearch, start: number, maxEnd: number): number[] {
+  const { word, dictionary } = search;
+  const keyFilter = dictionary.getKeyFilter();
+  const endingStarts = (search.endingStarts ??= listEndingStarts(word, dictionary));
+  const ends: number[] = [];
+  let hash = EMPTY_TEXT_HASH;
+  let prefixEnd = start;
+  for (let end = start + 1; end <= maxEnd; end++) {
+    if (prefixEnd === end - 1) {
+      hash = extendHash(hash, word.charCodeAt(prefixEnd));
+      if (keyFilter.mayHavePrefix(hash)) prefixEnd = end;
+    }
+    const endingStart = endingStarts[end] as number;
+    const mayBeInflected = endingStart > start && endingStart <= prefixEnd;
+    if (mayBeInflected || (prefixEnd === end && keyFilter.mayHaveKey(hash))) ends.push(end);
+  }
+  return ends;
+}
+
+/** The known parts that begin at `start`, shortest first. */
+function listKnownParts(search: CompoundSearch, start: number): WordPart[] {
+  const { word, maxPartLength } = search;
+  const limits = getScriptLimitsAt(word, start);
+  const listEnds = limits.isAlphabetic ? listAlphabeticEnds : listSyllabicEnds;
+  const parts: WordPart[] = [];
+  for (const end of listEnds(search, start, Math.min(word.length, start + maxPartLength))) {
+    const part = findPart(search, start, end, limits);
+    if (part && !COMBINING_MARK_PATTERN.test(word.slice(end, end + 1))) parts.push(part);
+  }
+  return parts;
+}
+
+function offerPart(
+  cheapestByEnd: (Segmentation | undefined)[],
+  previous: Segmentation,
+  lastPart: WordPart,
+  partCost: number,
+): void {
+  const cost = previous.cost + partCost;
+  const cheapest = cheapestByEnd[lastPart.end];
+  if (!cheapest || cost < cheapest.cost) cheapestByEnd[lastPart.end] = { cost, lastPart, previous };
 }
 
 /** Finds the cheapest division by dynamic programming. Empty when there is none. */
-function findCheapestParts(
-  word: string,
-  dictionary: Dictionary,
-  maxPartLength: number,
-  allowsUnknownParts: boolean,
-): WordPart[] {
-  const cheapestByEnd: (Segmentation | undefined)[] = [{ cost: 0 }];
-  const offerPart = (previous: Segmentation, lastPart: WordPart, partCost: number): void => {
-    const cost = previous.cost + partCost;
-    if (cost < (cheapestByEnd[lastPart.end]?.cost ?? Infinity)) {
-      cheapestByEnd[lastPart.end] = { cost, lastPart, previous };
-    }
-  };
-
+function findCheapestParts(search: CompoundSearch, allowsUnknownParts: boolean): WordPart[] {
+  const { word, partsByStart } = search;
+  const cheapestByEnd = new Array<Segmentation | undefined>(word.length + 1);
+  cheapestByEnd[0] = { cost: 0, lastPart: undefined, previous: undefined };
   for (let start = 0; start < word.length; start++) {
     const previous = cheapestByEnd[start];
     if (!previous) continue;
-    if (allowsUnknownParts) offerPart(previous, createUnknownPart(start, start + 1), UNKNOWN_CHARACTER_COST);
-    const { isAlphabetic } = getScriptLimits(word.charAt(start));
-    for (let end = start + 1; end <= Math.min(word.length, start + maxPartLength); end++) {
-      const mayBeKnown =
-        isAlphabetic ||
-        dictionary.meanings.has(word.slice(start, end)) ||
-        canEndInflectedForm(word.charAt(end - 1), dictionary);
-      const part = mayBeKnown && findPart(word, start, end, dictionary);
-      if (part && !COMBINING_MARK_PATTERN.test(word.charAt(end)))
-        offerPart(previous, part, computePartCost(part));
-    }
+    if (allowsUnknownParts)
+      offerPart(cheapestByEnd, previous, createUnknownPart(start, start + 1), UNKNOWN_CHARACTER_COST);
+    const knownParts = (partsByStart[start] ??= listKnownParts(search, start));
+    for (const part of knownParts) offerPart(cheapestByEnd, previous, part, computePartCost(part));
   }
 
   const parts: WordPart[] = [];
@@ -124,6 +224,14 @@ export function splitCompound(
   dictionary: Dictionary,
   maxPartLength = MAX_PART_LENGTH,
 ): WordPart[] {
-  const knownParts = findCheapestParts(word, dictionary, maxPartLength, false);
-  return knownParts.length > 0 ? knownParts : findCheapestParts(word, dictionary, maxPartLength, true);
+  const search: CompoundSearch = {
+    word,
+    dictionary,
+    rules: getCompoundRules(dictionary),
+    maxPartLength,
+    partsByStart: new Array<WordPart[] | undefined>(word.length),
+    endingStarts: undefined,
+  };
+  const knownParts = findCheapestParts(search, false);
+  return knownParts.length > 0 ? knownParts : findCheapestParts(search, true);
 }
