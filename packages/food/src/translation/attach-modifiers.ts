@@ -37,7 +37,8 @@ function lacksAgreement(adjective: Word, noun: Word, language: LanguageCode): bo
 /** Decides by agreement where it can ("quesos de oveja curados"), and otherwise by what the adjective can describe. */
 function describesHead(adjective: Word, head: Word, noun: Word, language: LanguageCode): boolean {
   if (isStockPhrase(adjective)) return true;
-  if (lacksAgreement(adjective, head, language)) return false;
+  if (getGrammar(language).adjectivePosition === 'before' || lacksAgreement(adjective, head, language))
+    return false;
   if (lacksAgreement(adjective, noun, language) || !isFood(noun)) return true;
   if (hasTrait(adjective, 'origin') || head.entry.isPortion || hasTrait(head, 'assortment')) return false;
   if (hasTrait(adjective, 'dish_quality')) return true;
@@ -54,8 +55,7 @@ export function raiseAdjectives(
   const lastPhrase = modifier.conjuncts[modifier.conjuncts.length - 1]?.nounPhrase;
   const head = findHeadNoun(headPhrase);
   const noun = findHeadNoun(lastPhrase);
-  if (!head || !noun || !lastPhrase?.adjectives.length || getGrammar(language).adjectivePosition !== 'after')
-    return;
+  if (!head || !noun || !lastPhrase?.adjectives.length) return;
   // A side ingredient is cooked by itself: "poulet aux légumes grillés".
   const isSideIngredient = modifier.relation === 'flavoured' && !hasTrait(noun, 'seasoning');
   const isRaised = (adjective: Word): boolean =>

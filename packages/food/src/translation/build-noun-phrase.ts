@@ -51,7 +51,9 @@ function groupWords(words: readonly Word[], language: LanguageCode): NounPhrase[
       continue;
     }
     const previousNoun = group?.nouns[group.nouns.length - 1];
-    if (group && previousNoun && isApposition(previousNoun, word, getGrammar(language))) {
+    const isTopping =
+      groups.length > 1 && isDish(groups[0]?.nouns[0]) && isFood(word) && isFood(previousNoun);
+    if (group && previousNoun && !isTopping && isApposition(previousNoun, word, getGrammar(language))) {
       group.nouns.push(word);
       group.adjectives.push(...pendingAdjectives);
     } else {
@@ -85,9 +87,16 @@ function attachChain(head: NounPhrase, chain: readonly NounPhrase[], relation: '
     for (const noun of group.nouns) noun.isPlural ||= undefined;
     const [modifier] = head.modifiers;
     const ingredients = modifier?.conjuncts.map(({ nounPhrase }) => nounPhrase) ?? [];
+    const ingredient = findHeadNoun(modifiedGroup);
+    // "Crêpe banane chocolat" lists its toppings, but "crêpe crème marron" has one.
+    const isTopping =
+      relation === 'flavoured' &&
+      isFood(ingredient) &&
+      !hasTrait(ingredient, 'generic') &&
+      isFood(findHeadNoun(group));
     const isListed =
       ingredients.includes(modifiedGroup) &&
-      isSecondIngredient(findHeadNoun(group), findHeadNoun(modifiedGroup), findHeadNoun(head));
+      (isTopping || isSecondIngredient(findHeadNoun(group), ingredient, findHeadNoun(head)));
     if (group.nouns[0]?.isModifier) {
       head.modifiers.push(createModifier('of', group));
       continue;
@@ -115,6 +124,30 @@ function detachOuterAdjectives(outerGroup: NounPhrase, head: NounPhrase, grammar
   return detachedAdjectives;
 }
 
+/** Whether a dish is followed by its ingredients without a preposition: "gnocchi speck", "Pizza Salami". */
+function hasToppings(groups: readonly NounPhrase[], grammar: Grammar): boolean {
+  const [firstNoun, secondNoun, thirdNoun] = groups.map(findHeadNoun);
+  if (!isDish(firstNoun) || !secondNoun || secondNoun.isModifier) return false;
+  if (grammar.joinsCompounds) return isFood(secondNoun) && secondNoun.followsSpace && !isDish(secondNoun);
+  return (
+    needsPreposition(grammar) ||
+    (grammar.modifierPosition === 'after' && isFood(secondNoun) && isFood(thirdNoun))
+  );
+}
+
+/** Menus in any language put a foreign dish after its main ingredient: "gambas korma". */
+function endsWithDish(groups: readonly NounPhrase[], grammar: Grammar): boolean {
+  const [firstNoun, secondNoun, thirdNoun] = groups.map(findHeadNoun);
+  return (
+    needsPreposition(grammar) &&
+    isFood(firstNoun) &&
+    !isDish(firstNoun) &&
+    isDish(secondNoun) &&
+    !secondNoun?.isModifier &&
+    !thirdNoun
+  );
+}
+
 /** Builds the noun phrase of a run of nouns, adjectives and unknown words, by the source language's order. */
 export function buildNounPhrase(words: readonly Word[], language: LanguageCode): NounPhrase {
   const groups = groupWords(words, language);
@@ -124,16 +157,9 @@ export function buildNounPhrase(words: readonly Word[], language: LanguageCode):
   const grammar = getGrammar(language);
   const trailingAdjectives =
     groups[groups.length - 1]?.nouns.length === 0 ? (groups.pop()?.adjectives ?? []) : [];
-  const [firstNoun, secondNoun] = groups.map(findHeadNoun);
-  // Menus in any language put a dish and its main ingredient in either order: "gambas korma", "gnocchi speck".
-  const isShorthand = needsPreposition(grammar) && !secondNoun?.isModifier;
-  const isDishLast =
-    isShorthand && groups.length === 2 && isFood(firstNoun) && !isDish(firstNoun) && isDish(secondNoun);
-  const isDishFirst =
-    isDish(firstNoun) &&
-    (isShorthand ||
-      (grammar.joinsCompounds && isFood(secondNoun) && secondNoun?.followsSpace && !isDish(secondNoun)));
-  if ((grammar.modifierPosition === 'before' && !isDishFirst) || isDishLast) groups.reverse();
+  const isDishFirst = hasToppings(groups, grammar);
+  if ((grammar.modifierPosition === 'before' && !isDishFirst) || endsWithDish(groups, grammar))
+    groups.reverse();
 
   const head = groups.find(({ nouns }) => !nouns[0]?.isModifier) ?? groups[0] ?? firstGroup;
   if (grammar.adjectivePosition === 'before' && firstGroup !== head)

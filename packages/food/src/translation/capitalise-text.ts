@@ -8,9 +8,10 @@ export function capitaliseText(text: string, language: LanguageCode): string {
   return upperCharacter.length === 1 ? upperCharacter + text.slice(1) : text;
 }
 
-/** Capitalises a loan word in a language that capitalises its common nouns. */
+/** Capitalises a Latin-script loan word in a language that capitalises its common nouns. */
 export function capitaliseNoun(noun: string, language: LanguageCode): string {
-  return /^\p{Lu}/u.test(findNameEntry('dish', language)?.name ?? '') ? capitaliseText(noun, language) : noun;
+  const capitalisesNouns = /^[A-Z]/.test(findNameEntry('dish', language)?.name ?? '');
+  return capitalisesNouns && /^[a-z\u00e0-\u024f]/.test(noun) ? capitaliseText(noun, language) : noun;
 }
 
 /** Removes the capital that a name has only because it starts its text. */

@@ -1,6 +1,6 @@
 import type { Grammar } from '../data/data-schemas';
 import { hasTrait } from './food-traits';
-import { type Conjunct, findHeadNoun, type NounPhrase } from './syntax-tree';
+import { type Conjunct, findHeadNoun, type NounPhrase, type Word } from './syntax-tree';
 import { hasKind, isCompositeFood, isDish, isFood, isMeatOrSeafood, isPart } from './word-roles';
 
 /** Whether the phrase could be one of several ingredients that name a dish. A side dish could not. */
@@ -18,23 +18,41 @@ function canModify(nounPhrase: NounPhrase, isDishName: boolean): boolean {
   return isDishName || hasTrait(head, 'seasoning') || (hasTrait(head, 'species') && head?.isPlural === false);
 }
 
-/** In "spinach and ricotta ravioli" the nouns before the last conjunct modify its head too. */
+/** The index of the first conjunct that modifies the head at `headIndex`, or `headIndex` if none does. */
+function findFirstModifierIndex(
+  conjuncts: readonly Conjunct[],
+  headIndex: number,
+  isDishName: boolean,
+): number {
+  const phrases = conjuncts.map(({ nounPhrase }) => nounPhrase);
+  const head = findHeadNoun(phrases[headIndex]);
+  // "Flour, eggs and apple juice" is three foods, because juice is no dish.
+  const takesList = isDishName && (isDish(head) || hasTrait(head, 'assortment'));
+  if (takesList && phrases.slice(0, headIndex).every((phrase) => canModify(phrase, true))) return 0;
+
+  const previousPhrase = phrases[headIndex - 1] as NounPhrase;
+  const previousNoun = findHeadNoun(previousPhrase);
+  // An "and" in the middle of a list is not the list's own.
+  const isPair = headIndex === 1 || headIndex < conjuncts.length - 1;
+  if (!isPair || !canModify(previousPhrase, isDishName && headIndex === 1)) return headIndex;
+  const lastModifier = findHeadNoun(phrases[headIndex]?.modifiers[0]?.conjuncts[0]?.nounPhrase);
+  const areSeasonings =
+    hasTrait(previousNoun, 'seasoning') && hasTrait(lastModifier, 'seasoning') && isMeatOrSeafood(head);
+  // "Beef and pepper sauce" is two foods.
+  const isRecipe = isCompositeFood(head) && !(hasKind(head, 'sauce') && isMeatOrSeafood(previousNoun));
+  return areSeasonings || isRecipe ? headIndex - 1 : headIndex;
+}
+
+/** In "spinach and ricotta ravioli" the nouns before the conjunction modify the head after it too. */
 function shareHead(conjuncts: Conjunct[], isDishName: boolean): Conjunct[] {
   const headIndex = conjuncts.findIndex(({ conjunction }) => conjunction === 'and' || conjunction === 'or');
   const headConjunct = conjuncts[headIndex];
-  const modifier = headConjunct?.nounPhrase.modifiers[headConjunct.nounPhrase.modifiers.length - 1];
+  const modifier = headConjunct?.nounPhrase.modifiers.find(({ relation }) => relation === 'of');
   const [firstModifier, ...otherModifiers] = modifier?.conjuncts ?? [];
-  if (!headConjunct || !modifier || !firstModifier || modifier.relation !== 'of') return conjuncts;
-
-  const head = findHeadNoun(headConjunct.nounPhrase);
-  const leadingConjuncts = conjuncts.slice(0, headIndex);
-  const firstNoun = findHeadNoun(conjuncts[0]?.nounPhrase);
-  // "Beef and pepper sauce" is two foods, and "flour, eggs and apple juice" is three.
-  const takesList = isDish(head) || hasTrait(head, 'assortment');
-  const takesPair =
-    isCompositeFood(head) && headIndex === 1 && !(hasKind(head, 'sauce') && isMeatOrSeafood(firstNoun));
-  if (!(takesList && isDishName) && !takesPair) return conjuncts;
-  if (!leadingConjuncts.every(({ nounPhrase }) => canModify(nounPhrase, isDishName))) return conjuncts;
+  if (!headConjunct || !modifier || !firstModifier) return conjuncts;
+  const start = findFirstModifierIndex(conjuncts, headIndex, isDishName);
+  const leadingConjuncts = conjuncts.slice(start, headIndex);
+  if (!leadingConjuncts[0]) return conjuncts;
 
   for (const noun of leadingConjuncts.flatMap(({ nounPhrase }) => nounPhrase.nouns))
     noun.isPlural = undefined;
@@ -43,7 +61,14 @@ function shareHead(conjuncts: Conjunct[], isDishName: boolean): Conjunct[] {
     { ...firstModifier, conjunction: headConjunct.conjunction },
     ...otherModifiers,
   ];
-  return conjuncts.slice(headIndex);
+  // The first adjective of "homemade apple and plum crumble" is the crumble's.
+  const firstPhrase = leadingConjuncts[0].nounPhrase;
+  const isOwnAdjective = (word: Word): boolean =>
+    hasTrait(word, 'ingredient_quality') || hasTrait(word, 'origin');
+  headConjunct.nounPhrase.adjectives.push(...firstPhrase.adjectives.filter((word) => !isOwnAdjective(word)));
+  firstPhrase.adjectives = firstPhrase.adjectives.filter(isOwnAdjective);
+  const sharedConjunct = { ...headConjunct, conjunction: leadingConjuncts[0].conjunction };
+  return [...conjuncts.slice(0, start), sharedConjunct, ...conjuncts.slice(headIndex + 1)];
 }
 
 /** In "豚肉と大根の煮物" and "zucchine e melanzane grigliate" the final method applies to both foods. */

@@ -4,6 +4,7 @@ import { removeDuplicates } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import { findNameEntry } from '../lexicon/food-names';
 import { memoiseByKey } from '../memoise';
+import { isAllergenCode } from '../restrictions';
 import { containsName, findEnglishName, isTranslatable } from './english-names';
 import { parseEnglishName } from './expand-english-names';
 import { joinFragments } from './fill-template';
@@ -35,7 +36,7 @@ function findCoreKindId(foodId: string): string | undefined {
   );
 }
 
-/** The ingredients that say most about the dish: its own before those of its kind, and seasonings last. */
+/** The ingredients that say most about the dish: not those of its kind, and with seasonings and binders last. */
 function listMainIngredientIds(foodId: string, kindId: string | undefined): string[] {
   const kindIngredientIds = kindId ? listDefiningIds(kindId) : [];
   const isInformative = (id: string): boolean =>
@@ -50,7 +51,12 @@ function listMainIngredientIds(foodId: string, kindId: string | undefined): stri
   const usualIds = definingIds.length < MIN_INGREDIENT_COUNT ? (getFoodEntry(foodId).often ?? []) : [];
   const ids = removeDuplicates([...definingIds, ...listInformativeIds(usualIds)]);
   const specificIds = ids.filter((id) => !ids.some((otherId) => otherId !== id && isKindOf(otherId, id)));
-  const getRank = (id: string): number => Number(hasTrait({ foodId: id }, 'seasoning'));
+  const getRank = (id: string): number =>
+    Number(
+      hasTrait({ foodId: id }, 'seasoning') ||
+        (isAllergenCode(id) && !isKindOf(id, 'seafood')) ||
+        isKindOf(id, 'gluten'),
+    );
   return specificIds.slice(0, MAX_INGREDIENT_COUNT).sort((first, second) => getRank(first) - getRank(second));
 }
 

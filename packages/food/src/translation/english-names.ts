@@ -3,12 +3,12 @@ import { getCoreEntries, getFoodEntry } from '../graph/food-graph';
 import type { FoodSense } from '../lexicon/dictionary';
 import { foldText, removeAccents } from '../lexicon/fold-text';
 import { findNameEntry } from '../lexicon/food-names';
-import { matchSubterms, type Term } from '../lexicon/match-terms';
+import type { Term } from '../lexicon/match-terms';
 import { memoiseByKey } from '../memoise';
-import { hasFigurativePart, listPartIds } from './literal-parts';
-import { shiftTerms } from './normalise-terms';
+import { hasFigurativePart, isInRecipe, listPartIds } from './literal-parts';
 import { paraphraseText } from './paraphrase-text';
-import { getRole, hasNounSense } from './word-roles';
+import { shiftTerms, splitTerm } from './split-term';
+import { getRole, hasKind, hasNounSense, isCompositeFood } from './word-roles';
 
 /** The `englishName` of a cuisine's entry, divided into terms of the core vocabulary. */
 export interface EnglishName {
@@ -42,7 +42,7 @@ function splitIntoCoreTerms(term: Term, text: string, foodId: string): Term[] {
   if (term.foods.length === 0 || coreSenses.length > 0) return [{ ...term, foods: coreSenses }];
   const isOwnName = term.foods.some((sense) => sense.foodId === foodId);
   const isSplittable = !isOwnName || term.end - term.start === text.length;
-  const subterms = isSplittable ? matchSubterms(text.slice(term.start, term.end), 'en') : [];
+  const subterms = isSplittable ? splitTerm(text.slice(term.start, term.end), 'en') : [];
   if (subterms.length < 2) return [isOwnName ? { ...term, type: 'unknown', foods: [] } : term];
   return shiftTerms(subterms, term.start).flatMap((subterm) => splitIntoCoreTerms(subterm, text, foodId));
 }
@@ -51,8 +51,11 @@ function createEntry(name: string, terms: readonly Term[]): NameEntry {
   if (/(?:^| )(?:in|with|on|of|from|à|a la) /.test(name)) return { name, position: 'after' };
   const lastId = terms[terms.length - 1]?.foods[0]?.foodId;
   const head = lastId ? findNameEntry(lastId, 'en') : undefined;
-  if (!head?.plural || !name.endsWith(head.name)) return { name };
-  return { name, plural: name.slice(0, -head.name.length) + head.plural };
+  if (head?.plural && name.endsWith(head.plural))
+    return { name, modifier: name.slice(0, -head.plural.length) + head.name };
+  if (head?.plural && name.endsWith(head.name))
+    return { name, plural: name.slice(0, -head.name.length) + head.plural };
+  return { name, modifier: name.replace(/berries$/, 'berry') };
 }
 
 export const findEnglishName = memoiseByKey((foodId: string): EnglishName | null => {
@@ -84,11 +87,18 @@ function isLoanWord({ foods, start, end }: Term, { text }: EnglishName, sourceNa
   );
 }
 
+/** Whether the graph fails to support a reading that may be the wrong one: the "Danish" of "Danish meatball". */
+function isDoubtfulSense(sense: FoodSense, foodId: string): boolean {
+  if (!isCompositeFood(sense) || isInRecipe(sense.foodId, foodId)) return false;
+  return sense.isSynonym === true || (hasKind(sense, 'dessert') && !hasKind({ foodId }, 'dessert'));
+}
+
 /** Whether the English name can be translated by its words, without leaving an English one or adding a food. */
 export function isTranslatable(englishName: EnglishName, foodId: string, sourceName: string): boolean {
   const { terms } = englishName;
   const isTranslatableTerm = (term: Term, index: number): boolean => {
     if (term.marker) return TRANSLATABLE_MARKERS.includes(term.marker);
+    if (term.foods[0] && isDoubtfulSense(term.foods[0], foodId)) return false;
     if (term.foods.some(isCoreSense) || term.type === 'number' || term.type === 'separator') return true;
     // An unknown word can modify a noun, but the parser would not take it for the head.
     const isModifier =

@@ -28,20 +28,7 @@ const TRAIT_IDS = {
   /** A participle that is incomplete without the complement after it: "wrapped in ham". */
   takes_complement: [
     'wrapped', 'tossed', 'soaked', 'cooked', 'infused', 'coated', 'seasoned', 'flavoured', 'dressed', 'marinated',
-    'macerated', 'preserved', 'rolled', 'layered', 'enriched', 'sweetened',
-  ],
-  /** A place, which stays next to its noun. */
-  origin: [
-    'italian', 'french', 'spanish', 'iberian', 'portuguese', 'greek', 'turkish', 'german', 'swiss', 'belgian', 'dutch',
-    'english', 'british', 'scottish', 'irish', 'norwegian', 'swedish', 'polish', 'hungarian', 'russian', 'european',
-    'mediterranean', 'atlantic', 'pacific', 'sicilian', 'tuscan', 'neapolitan', 'roman', 'provencal', 'basque',
-    'galician', 'catalan', 'andalusian', 'bavarian', 'american', 'mexican', 'argentinian', 'brazilian', 'peruvian',
-    'caribbean', 'moroccan', 'lebanese', 'arabic', 'persian', 'indian', 'asian', 'chinese', 'cantonese', 'sichuan',
-    'japanese', 'korean', 'thai', 'vietnamese', 'indonesian', 'australian', 'austrian', 'danish', 'finnish', 'czech',
-    'croatian', 'romanian', 'ukrainian', 'georgian', 'israeli', 'egyptian', 'syrian', 'taiwanese', 'malaysian',
-    'canadian', 'new_zealand', 'chilean', 'cuban', 'african', 'nordic', 'alpine', 'adriatic', 'sardinian',
-    'piedmontese', 'ligurian', 'calabrian', 'apulian', 'breton', 'alsatian', 'asturian', 'cantabrian', 'canarian',
-    'tyrolean',
+    'macerated', 'preserved', 'rolled', 'layered', 'enriched', 'sweetened', 'crusted', 'stuffed',
   ],
   adverb: ['very', 'lightly', 'finely', 'partially', 'freshly', 'slowly', 'thinly'],
   numeral: ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten', 'eleven', 'twelve'],
@@ -51,6 +38,8 @@ const TRAIT_IDS = {
     'gram', 'kilogram', 'milligram', 'litre', 'millilitre', 'centilitre', 'ounce', 'pound_weight', 'centimetre', 'inch',
     'minute', 'hour', 'day', 'week', 'month', 'year',
   ],
+  /** Says how a food is made, and is no ingredient: "al estilo de Segovia". */
+  manner: ['style', 'recipe', 'flavour'],
   /** Holds a list of foods: "selection of meats and cheeses". */
   assortment: ['board', 'platter', 'plate', 'basket', 'selection', 'mix', 'combination', 'duo', 'trio', 'scoop'],
   dishware: ['board', 'platter', 'plate', 'bowl', 'basket', 'tray', 'box', 'bucket'],
@@ -62,6 +51,8 @@ const TRAIT_IDS = {
   ],
   /** Made of any number of listed foods: "ensalada de tomate, cebolla y atún". */
   mixture: ['salad', 'pizza', 'pasta', 'risotto', 'sandwich', 'wrap', 'egg_dish', 'skewer', 'juice', 'smoothie'],
+  /** Served beside a main food, and not made of it: "poulet frites". */
+  side_dish: ['french_fries', 'mashed_potato', 'potato_wedges', 'potato_gratin', 'green_salad', 'potato', 'rice', 'legume'],
   /** Flavoured with a food rather than made of it: "glace à la vanille". */
   flavoured: ['dessert', 'tart', 'risotto', 'pizza', 'pasta', 'omelette', 'sandwich', 'tea', 'yoghurt'],
   /** Precedes its own name in every language: "pizza Napoli", "spaghetti carbonara". */
@@ -71,7 +62,7 @@ const TRAIT_IDS = {
   /** Flavours another food, and is not itself what is grilled or steamed. */
   seasoning: [
     'butter', 'garlic', 'ginger', 'chilli', 'herb', 'spice', 'sauce', 'drink', 'miso', 'salt', 'oil', 'vinegar',
-    'honey', 'mustard', 'citrus',
+    'honey', 'mustard', 'citrus', 'oak_wood', 'beech_wood', 'charcoal',
   ],
   /** A general word that the noun before it completes: "miso sauce". Kinds do not inherit this. */
   generic: ['sauce', 'dressing', 'dip', 'oil', 'vinegar', 'paste', 'powder', 'juice', 'stock', 'cream', 'salt'],
@@ -79,10 +70,13 @@ const TRAIT_IDS = {
   heading: ['dessert', 'dish', 'drink', 'rice_dish', 'noodle_dish', 'meat_dish', 'fish_dish', 'soft_drink'],
 };
 
-export type Trait = keyof typeof TRAIT_IDS;
+export type Trait = keyof typeof TRAIT_IDS | 'origin';
 
 function listOwnTraits(foodId: string): Trait[] {
-  return (Object.keys(TRAIT_IDS) as Trait[]).filter((trait) => TRAIT_IDS[trait].includes(foodId));
+  const traits = (Object.keys(TRAIT_IDS) as (keyof typeof TRAIT_IDS)[]).filter((trait) =>
+    TRAIT_IDS[trait].includes(foodId),
+  );
+  return getFoodEntry(foodId).isOrigin ? ['origin'] : traits;
 }
 
 const getTraits = memoiseByKey((foodId: string): ReadonlySet<Trait> => {

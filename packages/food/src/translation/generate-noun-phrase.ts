@@ -5,7 +5,7 @@ import { generateNouns } from './generate-nouns';
 import { findTemplate, type GenerationContext, getFeatures } from './generation-context';
 import { type Features, findByKeys, listFormKeys } from './inflect-name';
 import { planModifiers, type TemplateModifier } from './plan-modifiers';
-import { type Conjunct, findHeadNoun, type NounPhrase, type Word } from './syntax-tree';
+import { type Conjunct, findHeadNoun, isCoordination, type NounPhrase, type Word } from './syntax-tree';
 import { isPart } from './word-roles';
 
 /** The case of a template's object that has the case of the whole phrase, as the last noun of an Arabic construct does. */
@@ -17,10 +17,12 @@ function applyModifiers(
   phraseCase: string | undefined,
   context: GenerationContext,
 ): Fragment[] {
-  return modifiers.reduce((head, { template, conjuncts }) => {
-    const isCoordination = ['and', 'or'].some((key) => template === findTemplate([key], [], context));
+  return modifiers.reduce((head, modifier) => {
+    const { template, conjuncts } = modifier;
     const objectCase =
-      isCoordination || template.cases.object === INHERITED_CASE ? phraseCase : template.cases.object;
+      isCoordination(modifier) || template.cases.object === INHERITED_CASE
+        ? phraseCase
+        : template.cases.object;
     return fillTemplate(template, { head, object: generateList(conjuncts, objectCase, context) });
   }, core);
 }

@@ -2,7 +2,7 @@ import { isConjunction } from '../analysis/clause-terms';
 import type { Grammar } from '../data/data-schemas';
 import { hasTrait } from './food-traits';
 import type { Word } from './syntax-tree';
-import { isContentWord, isFood, isNumber } from './word-roles';
+import { isComma, isContentWord, isFood, isMeatOrSeafood, isNumber } from './word-roles';
 
 /** Beside a noun, a stock phrase ("of your choice") is an invariant adjective that follows it. */
 function convertStockPhrases(words: readonly Word[]): void {
@@ -49,8 +49,22 @@ function linkCoordinates(words: readonly Word[], { adjectivePosition }: Grammar)
     const farWord = words[adjectivePosition === 'after' ? index + 2 : index - 2];
     const nearWord = words[adjectivePosition === 'after' ? index - 2 : index + 2];
     const hasTwoNouns = farWord?.role !== 'adjective' && isContentWord(farWord) && isContentWord(nearWord);
-    if (isConjunction(word) && canCoordinate(first) && canCoordinate(second) && !hasTwoNouns) {
-      first.coordinate = { conjunction: word.marker === 'or' ? 'or' : 'and', word: second };
+    // "Crispy, golden chips". After a noun, a comma starts a clause.
+    const isInnerComma =
+      isComma(word) &&
+      adjectivePosition === 'before' &&
+      isContentWord(nearWord) &&
+      !isFood(farWord) &&
+      farWord?.marker !== 'of_suffix';
+    if (
+      (isInnerComma || (isConjunction(word) && !hasTwoNouns)) &&
+      canCoordinate(first) &&
+      canCoordinate(second)
+    ) {
+      first.coordinate = {
+        conjunction: word.marker === 'and' || word.marker === 'or' ? word.marker : 'comma',
+        word: second,
+      };
       index++;
     } else {
       linkedWords.push(word);
@@ -62,9 +76,13 @@ function linkCoordinates(words: readonly Word[], { adjectivePosition }: Grammar)
 /** Marks the participle of "chicken wrapped in ham", which must stay next to its complement. */
 function markComplementScopes(words: readonly Word[]): void {
   words.forEach((word, index) => {
-    const marker = words[index + 1]?.marker;
-    const hasComplement = marker === 'with' || marker === 'in' || marker === 'on';
-    if (hasComplement && hasTrait(word, 'takes_complement')) word.scope = 'complement';
+    const nextWord = words[index + 1];
+    if (!nextWord || !hasTrait(word, 'takes_complement')) return;
+    // The "de" of "en costra de almendras" belongs to the participle, not to the noun before it.
+    if (nextWord.marker === 'of' && hasTrait(word, 'method') && !isMeatOrSeafood(words[index + 2]))
+      nextWord.marker = 'with';
+    if (nextWord.marker === 'with' || nextWord.marker === 'in' || nextWord.marker === 'on')
+      word.scope = 'complement';
   });
 }
 

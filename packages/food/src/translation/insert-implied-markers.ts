@@ -21,18 +21,19 @@ function startsFinalSauce(words: readonly Word[], index: number): boolean {
   return false;
 }
 
-/** Whether a sauce accompanies the food before it: "filet de bœuf sauce au poivre", "チキンカツタルタルソース". */
+/** Whether a sauce or a side accompanies the food before it: "filet de bœuf sauce au poivre", "チキンカツタルタルソース". */
 function startsAccompaniment(words: readonly Word[], index: number, grammar: Grammar): boolean {
   const previousWord = words[index - 1];
   const followsMethod =
     hasTrait(previousWord, 'method') &&
     (words[index - 2]?.role === 'noun' || words[index - 2]?.marker === 'of_suffix');
   const followsDish = isDish(previousWord) || followsMethod;
-  if (needsPreposition(grammar))
-    return (
-      hasKind(words[index], 'sauce') &&
-      (hasKind(previousWord, 'dish') || followsMethod || isMeatOrSeafood(previousWord))
-    );
+  if (needsPreposition(grammar)) {
+    const isMainFood = followsMethod || isMeatOrSeafood(previousWord);
+    return hasKind(words[index], 'sauce')
+      ? isMainFood || hasKind(previousWord, 'dish')
+      : isMainFood && hasTrait(words[index], 'side_dish');
+  }
   return (
     grammar.modifierPosition === 'before' &&
     !grammar.marksPlural &&

@@ -1,9 +1,9 @@
 import { getCertainAllergens } from '../graph/composition';
-import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
-import { subtractIds } from '../graph/id-lists';
+import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
+import { hasCommonId, subtractIds } from '../graph/id-lists';
 import type { Term } from '../lexicon/match-terms';
 import { hasTrait } from './food-traits';
-import { getRole, hasNounSense } from './word-roles';
+import { getRole, hasNounSense, isMeatOrSeafood } from './word-roles';
 
 export function listPartIds(parts: readonly Term[]): string[] {
   return parts.flatMap(({ foods, marker }) => (marker ? [] : (foods[0]?.foodId ?? [])));
@@ -23,28 +23,60 @@ function addsAllergen(partIds: readonly string[], foodId: string): boolean {
 }
 
 /** Whether the graph entry has the part, or a kind of it, as its kind or among its ingredients. */
-function isInRecipe(partId: string, foodId: string): boolean {
+export function isInRecipe(partId: string, foodId: string): boolean {
   const { is = [], always = [], often = [] } = getFoodEntry(foodId);
   return [foodId, ...is, ...always, ...often].some((id) => isKindOf(id, partId) || isKindOf(partId, id));
 }
 
-/** Whether a part names a food that is only a comparison, as in "beef tomato" and "oyster mushroom". */
+/** Whether a part names a food that is only a comparison, as in "beef tomato" and "fromage tartare". */
 export function hasFigurativePart(parts: readonly Term[], foodId: string): boolean {
-  const otherIds = listPartIds(parts.filter((part) => !isGeneralPart(part, foodId))).filter(
-    (id) => !isMenuWord(id) && id !== foodId,
-  );
-  const hasConnective = parts.some(({ marker }) => marker === 'with' || marker === 'in');
+  const otherParts = parts.filter((part) => !isGeneralPart(part, foodId));
+  const otherIds = listPartIds(otherParts).filter((id) => !isMenuWord(id) && id !== foodId);
+  const hasConnective = parts.some(({ marker }) => marker === 'with' || marker === 'in' || marker === 'and');
   if (hasTrait({ foodId }, 'species') && !hasConnective && !getFoodEntry(foodId).always)
     return otherIds.length > 0;
-  return addsAllergen(
-    otherIds.filter((id) => !isInRecipe(id, foodId) && !isKindOf(id, 'dish')),
-    foodId,
+
+  const addedIds = otherIds.filter((id) => !isInRecipe(id, foodId));
+  const addedDishIds = addedIds.filter((id) => isKindOf(id, 'dish'));
+  // A name may call its food by another form ("apple tart" for a pie), but not beside the food's own kind.
+  if (addedDishIds.length > 0 && otherParts.length < parts.length && !hasConnective) return true;
+  return addsAllergen(subtractIds(addedIds, addedDishIds), foodId);
+}
+
+/**
+ * Whether a part names a food for which nothing but its spelling speaks: the hare of "lamshaas", the ice cream of
+ * "Eiswein". Only a plant or a seasoning is trusted to flavour a food whose entry does not mention it.
+ */
+export function hasUnsupportedPart(parts: readonly Term[], foodId: string): boolean {
+  const sourceIds = [foodId, ...listPartIds(parts)]
+    .flatMap(getIdentityIds)
+    .flatMap((id) => getFoodEntry(id).sources ?? []);
+  const isSupported = (id: string): boolean => {
+    const part = { foodId: id };
+    if (isMenuWord(id)) return !hasTrait(part, 'unit');
+    if (isInRecipe(id, foodId) || hasCommonId(getIdentityIds(id), sourceIds)) return true;
+    if (isKindOf(id, 'dish')) return isKindOf(foodId, 'dish');
+    return !isMeatOrSeafood(part) && !isMeatOrSeafood({ foodId });
+  };
+  const hasConnective = parts.some(({ marker }) => marker === 'with' || marker === 'in');
+  return (
+    !hasConnective && !listPartIds(parts.filter((part) => !isGeneralPart(part, foodId))).every(isSupported)
   );
+}
+
+/** Keeps the senses of a part that its food's entry supports: the "nöt" of "nötkärnor" is nut, not beef. */
+export function narrowSenses(part: Term, foodId: string): Term {
+  const supportedSenses = part.foods.filter((sense) => isInRecipe(sense.foodId, foodId));
+  return supportedSenses.length > 0 ? { ...part, foods: supportedSenses } : part;
 }
 
 /** Whether the parts are the general food and words that narrow it: "smoked paprika", "arroz bomba". */
 export function describesVariety(parts: readonly Term[], foodId: string): boolean {
-  return parts.some((part) => isGeneralPart(part, foodId)) && !hasFigurativePart(parts, foodId);
+  return (
+    parts.some((part) => isGeneralPart(part, foodId)) &&
+    !hasFigurativePart(parts, foodId) &&
+    !hasUnsupportedPart(parts, foodId)
+  );
 }
 
 function describesMethod(parts: readonly Term[]): boolean {
@@ -67,7 +99,12 @@ export function describesFood(parts: readonly Term[], foodId: string): boolean {
   if (isKindOf(foodId, 'dessert'))
     return addedIds.length === 0 && (foodPartIds.length > 1 || ingredientIds.length === 0);
   if (hasFigurativePart(parts, foodId) || addedIds.some((id) => isKindOf(id, 'meat'))) return false;
-  if (ingredientIds.length < foodPartIds.length || !isKindOf(foodId, 'dish')) return true;
+  if (ingredientIds.length < foodPartIds.length) return true;
+  // "Isterband" is a sausage, which "lard ribbon" does not say.
+  if (!isKindOf(foodId, 'dish'))
+    return (
+      foodPartIds.length > 1 || !getFoodEntry(foodId).is || parts.some((part) => isGeneralPart(part, foodId))
+    );
   // Parts that name no dish would hide the batter of "midye tava", or that "crema de calabaza" is a soup.
   const hiddenAllergens = subtractIds(getCertainAllergens(foodId), partIds.flatMap(getCertainAllergens));
   return hiddenAllergens.length === 0 && !isKindOf(foodId, 'soup') && !isKindOf(foodId, 'fritter');

@@ -66,9 +66,14 @@ export function mergeNames(words: Word[], text: string, languages: LanguagePair)
   if (words.every(({ role, isVariety }) => role !== 'unknown' && !isVariety)) return words;
   const mergedWords: Word[] = [];
   for (const word of words) {
-    const previousWord = mergedWords[mergedWords.length - 1];
+    // "Queso de cabrales" is one name as well.
+    const generalId = mergedWords[mergedWords.length - 2]?.foodId;
+    const isLinked =
+      mergedWords[mergedWords.length - 1]?.marker === 'of' && generalId && isVarietyOf(word, [generalId]);
+    const distance = isLinked ? 2 : 1;
+    const previousWord = mergedWords[mergedWords.length - distance];
     const pair = previousWord && mergeVariety(previousWord, word, text, languages);
-    if (pair) mergedWords.splice(-1, 1, ...pair);
+    if (pair) mergedWords.splice(-distance, distance, ...pair);
     else mergedWords.push(word);
   }
   return mergeUnknownWords(mergedWords, text);

@@ -3,12 +3,15 @@ import { reorderSuffixMarkers } from './reorder-suffix-markers';
 import { createImpliedMarker, type Word } from './syntax-tree';
 import { isComma, isContentWord } from './word-roles';
 
-/** Drops articles, the colon after a marker, and the verb that closes "kann Spuren von Ei enthalten". */
+/** Drops articles, the colon or full stop after a marker, and the verb that closes "kann Spuren von Ei enthalten". */
 function removeRedundantWords(words: readonly Word[]): Word[] {
   let isInStatement = false;
   return words.filter((word, index) => {
     const { marker, text } = word;
     if (/^[:：]$/.test(text) && words[index - 1]?.marker) return false;
+    const endsAbbreviation =
+      text === '.' && words[index + 1] && words[index - 1]?.marker?.endsWith('_suffix') === false;
+    if (endsAbbreviation && words[index - 1]?.marker !== 'et_cetera' && !isInStatement) return false;
     // "Au vin et aux épices" is one list.
     if (marker === 'flavoured' && isConjunction(words[index - 1]) && words[index - 3]?.marker === marker)
       return false;

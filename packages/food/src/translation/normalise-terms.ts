@@ -1,17 +1,14 @@
 import { findCodeLists, isSingleLetter } from '../analysis/allergen-codes';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
-import { matchSubterms, matchTerms, type Term } from '../lexicon/match-terms';
+import { matchTerms, type Term } from '../lexicon/match-terms';
 import { getScriptLimits } from '../lexicon/script-limits';
 import { isGeneralPart } from './literal-parts';
+import { shiftTerms, splitTerm } from './split-term';
 import { getRole, hasNounSense } from './word-roles';
 
-export function shiftTerms(terms: readonly Term[], offset: number): Term[] {
-  return terms.map((term) => ({ ...term, start: term.start + offset, end: term.end + offset }));
-}
-
 function listSubterms({ start, end }: Term, text: string, language: LanguageCode): Term[] {
-  return shiftTerms(matchSubterms(text.slice(start, end), language), start);
+  return shiftTerms(splitTerm(text.slice(start, end), language), start);
 }
 
 function isAdjectiveTerm(term: Term | undefined): boolean {

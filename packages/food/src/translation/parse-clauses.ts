@@ -6,6 +6,7 @@ import { attachModifier, raiseAdjectives } from './attach-modifiers';
 import { buildNounPhrase } from './build-noun-phrase';
 import { coordinateList, isPlainIngredient } from './coordinate-lists';
 import { hasTrait } from './food-traits';
+import { canStartList, continuesModifier } from './modifier-lists';
 import { rewriteWords } from './rewrite-words';
 import {
   type Clause,
@@ -19,10 +20,7 @@ import {
   type NounPhrase,
   type Word,
 } from './syntax-tree';
-import { hasKind, isComma, isContentWord, isFood, isMeatOrSeafood, isNumber, isPart } from './word-roles';
-
-/** `name`: the phrase opens its clause. `closed`: an "and" precedes it, so a further one is its own. */
-type ListPosition = 'name' | 'open' | 'closed';
+import { isComma, isContentWord, isFood, isNumber } from './word-roles';
 
 /** Longer runs and deeper chains are cut into separate phrases, which bounds the recursion depth. */
 const MAX_RUN_LENGTH = 8;
@@ -100,16 +98,29 @@ class ClauseParser {
   private parseList(isDishName: boolean, isNegated: boolean): Conjunct[] {
     const conjuncts: Conjunct[] = [];
     if (!this.startsNounPhrase()) return conjuncts;
+    // A list that was moved behind its head ends where the source order resumes.
+    const headStart = this.peekWord(-2)?.start ?? 0;
+    const listEnd = !isDishName && (this.peekWord() as Word).start < headStart ? headStart : Infinity;
     for (let conjunction = this.peekConjunction(); conjunction; conjunction = this.peekConjunction()) {
+      if ((this.peekWord() as Word).start > listEnd) break;
       // "No onion, cheese" has cheese, so a negated list ends at the first word that is not negated.
       if (isNegated && conjunction !== 'space' && !this.peekWord(1)?.isNegated) break;
       if (conjunction === 'comma' && this.startsParticipleClause(1)) break;
       if (conjunction !== 'space') this.index++;
-      const isClosed = conjunction === 'and' || conjunction === 'or';
-      const position = isDishName && conjuncts.length === 0 ? 'name' : isClosed ? 'closed' : 'open';
-      conjuncts.push({ conjunction, nounPhrase: this.parseNounPhrase(position, 0) });
+      const isFirstOfClause = isDishName && conjuncts.length === 0;
+      const isInOpenList = !isFirstOfClause && conjunction !== 'and' && conjunction !== 'or';
+      conjuncts.push({ conjunction, nounPhrase: this.parseNounPhrase(isInOpenList, 0) });
     }
     return coordinateList(conjuncts, isDishName, this.grammar);
+  }
+
+  /** Unknown words between known ones may be a clause, which no word should be moved across. */
+  private isAtUnknownClause(): boolean {
+    return [-1, 0].some((offset) => {
+      const word = this.peekWord(offset);
+      const isEnclosed = isContentWord(this.peekWord(offset - 1)) && isContentWord(this.peekWord(offset + 1));
+      return word?.role === 'unknown' && !word.isProperName && word.text.includes(' ') && isEnclosed;
+    });
   }
 
   private parseRun(): NounPhrase {
@@ -121,21 +132,23 @@ class ClauseParser {
     const run = isQuantity ? [] : [firstWord];
     // In "28 day aged ribeye" the number counts the unit, which does not modify the next noun.
     const maxRunLength = isQuantity && hasTrait(this.peekWord(), 'unit') ? 1 : MAX_RUN_LENGTH;
-    while (isContentWord(this.peekWord()) && run.length < maxRunLength)
+    while (isContentWord(this.peekWord()) && run.length < maxRunLength && !this.isAtUnknownClause())
       run.push(this.words[this.index++] as Word);
     const nounPhrase = buildNounPhrase(run, this.language);
     return isQuantity ? applyQuantity(nounPhrase, firstWord) : nounPhrase;
   }
 
-  private parseNounPhrase(position: ListPosition, depth: number): NounPhrase {
+  /** `isInOpenList`: the phrase is an element of a list that has not yet had its conjunction. */
+  private parseNounPhrase(isInOpenList: boolean, depth: number): NounPhrase {
     let nounPhrase = this.parseRun();
+    if (nounPhrase.nouns[0]?.role === 'number' && this.peekWord()?.marker === 'of') return nounPhrase;
     // "Pizza mortadella e pistacchio" lists its toppings without a marker.
     const [firstModifier] = nounPhrase.modifiers;
     if (
       firstModifier &&
       (this.grammar.modifierPosition === 'after' || firstModifier.relation === 'flavoured')
     ) {
-      if (depth === 0) this.extendModifierList(nounPhrase, firstModifier, position);
+      if (depth === 0) this.extendModifierList(nounPhrase, firstModifier, isInOpenList);
       raiseAdjectives(nounPhrase, firstModifier, this.language);
     }
     for (
@@ -152,12 +165,9 @@ class ClauseParser {
         nounPhrase = attachModifier(this.parseRun(), createModifier('of', nounPhrase));
         continue;
       }
-      const modifier = createModifier(
-        isFlavour ? 'flavoured' : 'of',
-        this.parseNounPhrase('open', depth + 1),
-      );
+      const modifier = createModifier(isFlavour ? 'flavoured' : 'of', this.parseNounPhrase(true, depth + 1));
       // A marker without text is implied by a compound ("maple glazed"), which names one food and no list.
-      if (text !== '' && depth === 0) this.extendModifierList(nounPhrase, modifier, position);
+      if (text !== '' && depth === 0) this.extendModifierList(nounPhrase, modifier, isInOpenList);
       raiseAdjectives(nounPhrase, modifier, this.language);
       nounPhrase = attachModifier(nounPhrase, modifier);
     }
@@ -186,35 +196,14 @@ class ClauseParser {
     return [];
   }
 
-  /** In "revuelto de setas y gambas" both nouns modify the dish. In "con puré de patata y gambas" they do not. */
-  private extendModifierList(nounPhrase: NounPhrase, modifier: NounModifier, position: ListPosition): void {
+  private extendModifierList(nounPhrase: NounPhrase, modifier: NounModifier, isInOpenList: boolean): void {
     const head = findHeadNoun(nounPhrase);
-    const isAssortment = hasTrait(head, 'assortment');
-    // "Terrine de campagne, cornichons et pain" does not start a list of ingredients.
-    if (!isFood(findHeadNoun(modifier.conjuncts[0]?.nounPhrase))) return;
-    if (modifier.relation === 'of' && (isPart(head) || isMeatOrSeafood(head)) && !isAssortment) return;
-
+    if (!canStartList(head, modifier)) return;
     const listStart = this.index;
-    const conjuncts = this.parseIngredients();
-    const isPair = conjuncts.length === 1;
-    // In "velouté de potiron, châtaignes et crème" the comma introduces the garnish.
-    const takesCommas =
-      isAssortment ||
-      modifier.relation === 'flavoured' ||
-      hasTrait(head, 'mixture') ||
-      conjuncts[conjuncts.length - 1]?.conjunction === 'or';
-    const isSeasonedSauce =
-      isPair && hasKind(head, 'sauce') && hasTrait(findHeadNoun(conjuncts[0]?.nounPhrase), 'seasoning');
-    const continuesOuterList =
-      isPair &&
-      (isComma(this.peekWord()) || isConjunction(this.peekWord())) &&
-      this.peekWord(1)?.role === 'noun';
-    if (
-      conjuncts.length > 0 &&
-      (isPair || takesCommas) &&
-      (position !== 'open' || isAssortment || isSeasonedSauce || continuesOuterList)
-    )
-      modifier.conjuncts.push(...conjuncts);
+    const ingredients = this.parseIngredients();
+    const isOuterListContinued = this.peekConjunction() !== undefined && this.peekWord(1)?.role === 'noun';
+    if (continuesModifier(head, modifier, ingredients, isInOpenList && !isOuterListContinued))
+      modifier.conjuncts.push(...ingredients);
     else this.index = listStart;
   }
 }

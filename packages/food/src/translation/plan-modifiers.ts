@@ -1,20 +1,21 @@
 import type { Template } from './fill-template';
 import { hasTrait } from './food-traits';
-import { findTemplate, type GenerationContext } from './generation-context';
-import { isAttributive, selectTemplate } from './select-template';
+import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
+import { selectTemplate } from './select-template';
 import {
   type Conjunct,
   createList,
   findHeadNoun,
+  isAttributive,
+  isCoordination,
   type NounModifier,
   type NounPhrase,
   type Word,
 } from './syntax-tree';
 import { hasKind, isPart, isStockPhrase } from './word-roles';
 
-export interface TemplateModifier {
+export interface TemplateModifier extends NounModifier {
   template: Template;
-  conjuncts: Conjunct[];
 }
 
 /** A noun phrase's modifiers, grouped by the construction that the target language uses for each. */
@@ -55,7 +56,12 @@ function canFormCompound(head: Word, chain: ModifierPlan, { relation }: NounModi
   if (names.some((name) => name.includes(' '))) return false;
   // The adjectives of "fillet of smoked trout" can move to the head; those of "soup of smoked trout" cannot.
   if (chain.adjectives.length > 0 && (!isPart(head) || hasTrait(head, 'assortment'))) return false;
-  const takesFlavour = hasKind(head, 'dish') || hasTrait(head, 'assembled') || hasTrait(head, 'seasoning');
+  const takesFlavour =
+    hasKind(head, 'dish') ||
+    hasTrait(head, 'assembled') ||
+    [head, ...chain.compoundParts].some(
+      (word) => hasTrait(word, 'seasoning') && !hasKind(word, 'drink') && !hasKind(word, 'sauce'),
+    );
   return (
     relation === 'of' ||
     (takesFlavour && !hasKind(head, 'pasta') && names.join('').length <= MAX_FLAVOUR_COMPOUND_LENGTH)
@@ -79,7 +85,8 @@ function isPlainList(conjuncts: readonly Conjunct[]): boolean {
 }
 
 /** Joins "with ricotta" and "with butter and sage" into one list, unless either offers a choice. */
-function mergeModifier(modifiers: TemplateModifier[], { template, conjuncts }: TemplateModifier): void {
+function mergeModifier(modifiers: TemplateModifier[], modifier: TemplateModifier): void {
+  const { template, conjuncts } = modifier;
   const previousModifier = modifiers[modifiers.length - 1];
   if (
     previousModifier?.template === template &&
@@ -89,7 +96,29 @@ function mergeModifier(modifiers: TemplateModifier[], { template, conjuncts }: T
     previousModifier.conjuncts = createList(
       [...previousModifier.conjuncts, ...conjuncts].map(({ nounPhrase }) => nounPhrase),
     );
-  else modifiers.push({ template, conjuncts });
+  else modifiers.push(modifier);
+}
+
+function addTemplateModifier(
+  plan: ModifierPlan,
+  { relation, conjuncts }: NounModifier,
+  template: Template,
+  context: GenerationContext,
+): void {
+  const modifier = { relation, template, conjuncts };
+  const isComplement = ['with', 'comma'].some((key) => template === findTemplate([key], conjuncts, context));
+  if (!isComplement && (isAttributive(modifier) || isCoordination(modifier))) {
+    if (relation === 'flavoured' && template.endsWithObject) mergeModifier(plan.attributes, modifier);
+    else plan.attributes.push(modifier);
+    return;
+  }
+  // In "Pastete mit Steak und Ale, dazu Püree" one list would put the side dish into the filling.
+  const filling = plan.complements.find(
+    (complement) => complement.relation === 'of' && complement.conjuncts.length > 1,
+  );
+  if (filling && relation === 'with')
+    modifier.template = findTemplate(listConnectiveKeys('served_with'), conjuncts, context);
+  mergeModifier(plan.complements, modifier);
 }
 
 export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext): ModifierPlan {
@@ -102,21 +131,17 @@ export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext
       !head || head.entry.isPortion || context.keepsNounsApart || !isAttributive(modifier);
     const chain = needsTemplate ? undefined : flattenModifier(modifier, context);
     const relationalAdjective = chain && modifier.relation === 'of' && findRelationalAdjective(chain);
-    const isCompoundFree = context.grammar.joinsCompounds && plan.compoundParts.length === 0;
+    const isCompoundFree =
+      context.grammar.joinsCompounds &&
+      plan.compoundParts.length === 0 &&
+      (modifier.relation === 'of' || plan.complements.length === 0);
     if (relationalAdjective) {
       plan.adjectives.unshift(relationalAdjective);
     } else if (head && chain && isCompoundFree && canFormCompound(head, chain, modifier)) {
       plan.adjectives.unshift(...chain.adjectives);
       plan.compoundParts = chain.compoundParts;
     } else {
-      const { conjuncts } = modifier;
-      const template = selectTemplate(nounPhrase, modifier, context);
-      const isComplement =
-        !isAttributive(modifier) || template === findTemplate(['with'], conjuncts, context);
-      if (isComplement) mergeModifier(plan.complements, { template, conjuncts });
-      else if (modifier.relation === 'flavoured' && template.endsWithObject)
-        mergeModifier(plan.attributes, { template, conjuncts });
-      else plan.attributes.push({ template, conjuncts });
+      addTemplateModifier(plan, modifier, selectTemplate(nounPhrase, modifier, context), context);
     }
   }
   return plan;

@@ -7,7 +7,7 @@ import { hasKind, isContentWord, isDish, isFood, isMeatOrSeafood } from './word-
 const MAX_MEANS_LENGTH = 5;
 
 function canBeMeans(word: Word | undefined): boolean {
-  return word?.role === 'noun' && isFood(word) && !word.isNegated;
+  return word?.role === 'noun' && (isFood(word) || hasTrait(word, 'seasoning')) && !word.isNegated;
 }
 
 function isPreposition(word: Word | undefined): boolean {

@@ -1,6 +1,6 @@
 import { isConjunction } from '../analysis/clause-terms';
 import type { MarkerId } from '../data/data-schemas';
-import type { Word } from './syntax-tree';
+import { createImpliedMarker, type Word } from './syntax-tree';
 import { isComma, isContentWord } from './word-roles';
 
 const PREFIX_MARKERS: Partial<Record<MarkerId, MarkerId>> = {
@@ -28,11 +28,17 @@ function findObjectStart(words: readonly Word[], marker: MarkerId, isClauseFinal
     const isSeparateNoun = word.role === 'noun' && isContentWord(nextWord) && word.end !== nextWord?.start;
     const continuesList =
       isConjunction(word) ||
+      word.marker === 'flavoured' ||
       /^[・･]$/.test(word.text) ||
       (isStatement && (isComma(word) || word.marker === 'of_suffix'));
     if (!continuesList && (!isContentWord(word) || (isSeparateNoun && !takesSeveralNouns))) break;
   }
   return start;
+}
+
+/** Whether the marker is an ending that makes its noun an adjective of the next word: "sarımsaklı yoğurt". */
+function isAdjectivalEnding(word: Word, nextWord: Word | undefined): boolean {
+  return !word.followsSpace && nextWord?.followsSpace === true && isContentWord(nextWord);
 }
 
 /** Rewrites "object MARKER head" and "head object MARKER" as "head MARKER object", the order that the parser reads. */
@@ -48,8 +54,14 @@ export function reorderSuffixMarkers(sourceWords: Word[]): Word[] {
     }
     const marker = word.marker && PREFIX_MARKERS[word.marker];
     if (marker) {
+      // The object of "sarımsaklı yoğurt ile" includes its own flavour.
+      if (deferredWords[0]?.marker === 'flavoured' && word.followsSpace)
+        words.push(...deferredWords.splice(0));
       const objectStart = findObjectStart(words, marker, !isContentWord(sourceWords[index + 1]));
-      deferredWords.push({ ...word, marker }, ...words.splice(objectStart));
+      const object = words.splice(objectStart);
+      const isFlavour =
+        marker === 'with' && object.length === 1 && isAdjectivalEnding(word, sourceWords[index + 1]);
+      deferredWords.push(isFlavour ? createImpliedMarker('flavoured', word) : { ...word, marker }, ...object);
     }
     const continuesHead = marker
       ? !STATEMENT_MARKERS.includes(marker)

@@ -39,14 +39,26 @@ function isGenitive(
   );
 }
 
-/** Reads the preposition of "pierś z kaczki" as "of", by the case of its object. */
-export function resolvePrepositions(words: Word[], language: LanguageCode): Word[] {
+function isOfPreposition(word: Word, object: Word | undefined, language: LanguageCode): boolean {
   const preposition = findSharedPreposition(language);
-  if (!preposition) return words;
+  // A euphonic variant has one more letter: "ze", "із".
+  if (!preposition || !word.text.includes(preposition.text) || word.text.length > preposition.text.length + 1)
+    return false;
+  return isGenitive(object, preposition, language);
+}
+
+/** Whether the word is the clitic with which the language itself generates a flavour: the "بال" of "أرز بالزعفران". */
+function isFlavourClitic(word: Word, object: Word | undefined, language: LanguageCode): boolean {
+  const clitic = parseTemplate(getGrammar(language).templates.flavoured ?? '').literalText.trim();
+  return clitic !== '' && word.text.startsWith(clitic) && word.followsSpace && object?.followsSpace === false;
+}
+
+/** Narrows a "with" that also has another meaning: that of "pierś z kaczki" is "of", by the case of its object. */
+export function resolvePrepositions(words: readonly Word[], language: LanguageCode): Word[] {
   return words.map((word, index) => {
-    // A euphonic variant has one more letter: "ze", "із".
-    const isShared = word.text.includes(preposition.text) && word.text.length <= preposition.text.length + 1;
-    const meansOf = word.marker === 'with' && isShared && isGenitive(words[index + 1], preposition, language);
-    return meansOf ? { ...word, marker: 'of' } : word;
+    if (word.marker !== 'with') return word;
+    if (isOfPreposition(word, words[index + 1], language)) return { ...word, marker: 'of' };
+    const isFlavour = words[index - 1]?.role === 'noun' && isFlavourClitic(word, words[index + 1], language);
+    return isFlavour ? { ...word, marker: 'flavoured' } : word;
   });
 }

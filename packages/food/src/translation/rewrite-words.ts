@@ -8,17 +8,23 @@ import { normaliseMarkers } from './normalise-markers';
 import { postposeMeans } from './postpose-means';
 import { resolvePrepositions } from './resolve-prepositions';
 import type { Word } from './syntax-tree';
-import { isContentWord } from './word-roles';
+import { hasKind, isContentWord } from './word-roles';
+
+/** Whether the target name of `word` already includes that of `other`, as "arrabbiata sauce" includes "sauce". */
+function includesWord(word: Word, other: Word): boolean {
+  if (!word.foodId || !other.foodId || (other.role === 'noun' && !hasKind(word, other.foodId))) return false;
+  if (word.nameOrigin === 'english')
+    return findEnglishName(word.foodId)?.foodIds.includes(other.foodId) ?? false;
+  return other.role === 'noun' && word.entry.name.toLowerCase().includes(other.entry.name.toLowerCase());
+}
 
 /** The one of two adjacent words that says all that both do: "cocinado a fuego lento", "豚キムチ炒め". */
 function findSufficientWord(first: Word, second: Word): Word | undefined {
   if (!first.foodId || !second.foodId || first.isVariety || second.isVariety) return undefined;
-  if (first.foodId === 'cooked' && hasTrait(second, 'method')) return second;
-  const isInEnglishName =
-    first.nameOrigin === 'english' &&
-    second.role === 'adjective' &&
-    findEnglishName(first.foodId)?.foodIds.includes(second.foodId);
-  return first.foodId === second.foodId || isInEnglishName ? first : undefined;
+  if (first.foodId === second.foodId || includesWord(first, second)) return first;
+  return (first.foodId === 'cooked' && hasTrait(second, 'method')) || includesWord(second, first)
+    ? second
+    : undefined;
 }
 
 function mergeRepetitions(words: readonly Word[]): Word[] {
@@ -27,7 +33,13 @@ function mergeRepetitions(words: readonly Word[]): Word[] {
     const previousWord = mergedWords[mergedWords.length - 1];
     const sufficientWord = previousWord && findSufficientWord(previousWord, word);
     if (sufficientWord)
-      mergedWords.splice(-1, 1, { ...sufficientWord, start: previousWord.start, end: word.end });
+      mergedWords.splice(-1, 1, {
+        ...sufficientWord,
+        start: previousWord.start,
+        end: word.end,
+        followsSpace: previousWord.followsSpace,
+        isNegated: previousWord.isNegated || word.isNegated,
+      });
     else mergedWords.push(word);
   }
   return mergedWords;

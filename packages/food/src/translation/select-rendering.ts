@@ -3,13 +3,19 @@ import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
 import { findNameEntry, getNameEntries } from '../lexicon/food-names';
-import { matchSubterms, type Term } from '../lexicon/match-terms';
+import type { Term } from '../lexicon/match-terms';
 import { confirmsParts, translatesName } from './compare-names';
 import { containsName, findEnglishName, isTranslatable } from './english-names';
 import type { LanguagePair } from './language-pair';
-import { describesFood, describesVariety, listPartIds } from './literal-parts';
-import { shiftTerms } from './normalise-terms';
+import {
+  describesFood,
+  describesVariety,
+  hasUnsupportedPart,
+  listPartIds,
+  narrowSenses,
+} from './literal-parts';
 import { createLoanEntry, findSpelling, getOwnName, getSourceSpelling, isReadable } from './own-names';
+import { shiftTerms, splitTerm } from './split-term';
 import type { Word } from './syntax-tree';
 import { hasKind } from './word-roles';
 
@@ -27,7 +33,7 @@ const MIN_KEPT_PART_LENGTH = 4;
 
 /** Splits a name, and again each part that is a shorter name of the same food but not that of its general kind. */
 function splitName(text: string, { foodId, isVariety }: FoodSense, language: LanguageCode): Term[] {
-  const parts = matchSubterms(text, language);
+  const parts = splitTerm(text, language).map((part) => narrowSenses(part, foodId));
   if (parts.length < 2) return [];
   return parts.flatMap((part) => {
     const [sense] = part.foods;
@@ -132,9 +138,23 @@ function findExactEntry(foodId: string, languages: LanguagePair): NameEntry | un
   return hasOnlyGeneralName(foodId, languages) ? undefined : findNameEntry(foodId, languages.to);
 }
 
-function renderVariety(text: string, parts: Term[], foodId: string, languages: LanguagePair): Rendering {
+function renderVariety(
+  text: string,
+  sourceParts: Term[],
+  foodId: string,
+  languages: LanguagePair,
+): Rendering {
+  // In "queijo da serra" the last word is a variety by itself, and would repeat the general name.
+  const parts = sourceParts.map((part): Term =>
+    part.foods[0]?.isVariety && part.foods[0].foodId === foodId
+      ? { ...part, type: 'unknown', foods: [] }
+      : part,
+  );
   const isTransparent =
-    parts.length > 0 && parts.every((part) => hasName(part, languages)) && describesFood(parts, foodId);
+    parts.length > 0 &&
+    parts.every((part) => hasName(part, languages)) &&
+    describesFood(parts, foodId) &&
+    !hasUnsupportedPart(parts, foodId);
   if (isTransparent || isSplittableVariety(text, parts, foodId, languages)) return { parts };
 
   const varietyName = getSourceSpelling(text, foodId, languages.from);

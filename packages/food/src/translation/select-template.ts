@@ -3,12 +3,8 @@ import { findEnglishName } from './english-names';
 import { type Template } from './fill-template';
 import { hasTrait } from './food-traits';
 import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
-import { findHeadNoun, type NounModifier, type NounPhrase, type Word } from './syntax-tree';
+import { findHeadNoun, isAttributive, type NounModifier, type NounPhrase, type Word } from './syntax-tree';
 import { hasKind, isDish, isFood, isMeatOrSeafood, isPart } from './word-roles';
-
-export function isAttributive({ relation }: NounModifier): boolean {
-  return relation === 'of' || relation === 'flavoured';
-}
 
 /** Whether words follow the phrase's noun, so that it cannot stand directly before another noun. */
 function hasTrailingWords({ quantity, nouns, adjectives, modifiers }: NounPhrase): boolean {
@@ -59,9 +55,10 @@ function listMaterialKeys(head: Word, modifier: NounModifier, context: Generatio
     isMeatOrSeafood(noun) && modifier.conjuncts.length === 1 && !isDish(head) && !hasTrait(head, 'assembled');
   const isSource = isAnimal || (!isFood(noun) && !isPart(noun));
   if (isPart(head) || (ofTemplate === withTemplate && isSource)) return ['part_of', 'of'];
-  if (!isFood(noun)) return ['of'];
+  if (!isFood(noun) && !isPart(noun)) return ['of'];
   // A juxtaposed noun would modify the last word of a multi-word name instead of the whole name.
-  if (ofTemplate === '{head} {object}' && head.entry.name.includes(' ')) return ['flavoured', 'of'];
+  if (/^\{head[^}]*\} \{object/.test(ofTemplate ?? '') && head.entry.name.includes(' '))
+    return ['flavoured', 'of'];
   const sourceMarksFlavour = getGrammar(context.languages.from).markers.flavoured !== undefined;
   const isFlavour = hasTrait(head, 'flavoured') && (!sourceMarksFlavour || hasKind(head, 'dessert'));
   return isFlavour && flavoured !== withTemplate ? ['flavoured', 'of'] : ['of'];
@@ -75,12 +72,15 @@ function listTemplateKeys(
   const head = findHeadNoun(nounPhrase);
   if (!isAttributive(modifier)) return listConnectiveKeys(modifier.relation);
   if (!head || context.keepsNounsApart) return ['with'];
+  if (hasTrait(findHeadNoun(modifier.conjuncts[0]?.nounPhrase), 'manner') && isFood(head)) return ['comma'];
   if (head.entry.isPortion) return ['portion_of', 'part_of', 'of'];
 
   const isPlainPrefix =
     context.grammar.modifierPosition === 'before' && findTemplate(['of'], [], context).literalText === ' ';
   const hasLongSide =
-    isDescribedDish(head) || modifier.conjuncts.some((conjunct) => hasTrailingWords(conjunct.nounPhrase));
+    isDescribedDish(head) ||
+    (modifier.conjuncts.length > 2 && head.entry.name.includes(' ') && !hasKind(head, 'dessert')) ||
+    modifier.conjuncts.some((conjunct) => hasTrailingWords(conjunct.nounPhrase));
   if (isPlainPrefix && hasLongSide) return isFood(head) ? ['with'] : ['portion_of', 'of'];
   if (isPlainPrefix && hasTrait(head, 'assortment') && modifier.conjuncts.length > 1)
     return ['portion_of', 'of'];

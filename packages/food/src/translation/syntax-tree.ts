@@ -117,3 +117,12 @@ export function createList(nounPhrases: readonly NounPhrase[]): Conjunct[] {
 export function findHeadNoun(nounPhrase: NounPhrase | undefined): Word | undefined {
   return nounPhrase?.nouns.find(({ foodId }) => foodId) ?? nounPhrase?.nouns[0];
 }
+
+export function isAttributive({ relation }: NounModifier): boolean {
+  return relation === 'of' || relation === 'flavoured';
+}
+
+/** Whether the modifier is the rest of a name that is a list: "carrots and peas". */
+export function isCoordination({ relation }: NounModifier): boolean {
+  return relation === 'and' || relation === 'or';
+}

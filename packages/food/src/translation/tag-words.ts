@@ -9,8 +9,8 @@ import { removeInitialCapital } from './capitalise-text';
 import { hasTrait } from './food-traits';
 import type { LanguagePair } from './language-pair';
 import { mergeNames } from './merge-names';
-import { shiftTerms } from './normalise-terms';
 import { type NameRendering, selectRendering } from './select-rendering';
+import { shiftTerms } from './split-term';
 import { createWord, type Word } from './syntax-tree';
 import { getRole, hasNounSense, isFood } from './word-roles';
 
@@ -41,7 +41,8 @@ function determinePlural(
 ): boolean | undefined {
   if (isPlural) return true;
   if (isSynonym) return undefined;
-  const hasSingularForm = findNameEntry(foodId, language)?.plural !== undefined;
+  const { name, plural = name } = findNameEntry(foodId, language) ?? {};
+  const hasSingularForm = name !== plural;
   return getGrammar(language).marksPlural && hasSingularForm ? false : undefined;
 }
 
@@ -67,7 +68,7 @@ function createFoodWord(
 function createOtherWord({ type, marker, start, end }: Term, text: string): Word {
   if (type === 'number' || type === 'percentage' || E_NUMBER_PATTERN.test(text))
     return createWord('number', text, start, end);
-  if ((type !== 'known' && type !== 'unknown') || /^[.…]/.test(text))
+  if ((type !== 'known' && type !== 'unknown') || /^[.…+]/.test(text))
     return createWord('punctuation', text, start, end);
   const word = createWord(marker ? 'marker' : 'unknown', text, start, end);
   word.marker = marker;
