@@ -51,20 +51,29 @@ function findRelationalAdjective({ adjectives, compoundParts }: ModifierPlan): W
   return { ...part, entry: { name: part.entry.adjective } };
 }
 
-function canFormCompound(head: Word, chain: ModifierPlan, { relation }: NounModifier): boolean {
-  const names = [...chain.compoundParts.map(({ entry }) => entry.modifier ?? entry.name), head.entry.name];
-  if (names.some((name) => name.includes(' '))) return false;
+/** "Pilzrisotto" and "Safranreis" are compounds, but pasta and "ham glazed with honey" take a preposition. */
+function takesFlavourCompound({ adjectives }: NounPhrase, head: Word, flavour: Word | undefined): boolean {
+  if (hasKind(head, 'pasta')) return false;
+  if (hasKind(head, 'dish') || hasTrait(head, 'assembled')) return true;
+  const isSpice = hasTrait(flavour, 'seasoning') && !hasKind(flavour, 'drink') && !hasKind(flavour, 'sauce');
+  return isSpice && !adjectives.some((adjective) => hasTrait(adjective, 'method'));
+}
+
+function canFormCompound(
+  nounPhrase: NounPhrase,
+  head: Word,
+  chain: ModifierPlan,
+  { relation }: NounModifier,
+): boolean {
+  const compound =
+    chain.compoundParts.map(({ entry }) => entry.modifier ?? entry.name).join('') + head.entry.name;
+  if (compound.includes(' ')) return false;
   // The adjectives of "fillet of smoked trout" can move to the head; those of "soup of smoked trout" cannot.
   if (chain.adjectives.length > 0 && (!isPart(head) || hasTrait(head, 'assortment'))) return false;
-  const takesFlavour =
-    hasKind(head, 'dish') ||
-    hasTrait(head, 'assembled') ||
-    [head, ...chain.compoundParts].some(
-      (word) => hasTrait(word, 'seasoning') && !hasKind(word, 'drink') && !hasKind(word, 'sauce'),
-    );
+  if (relation === 'of') return true;
   return (
-    relation === 'of' ||
-    (takesFlavour && !hasKind(head, 'pasta') && names.join('').length <= MAX_FLAVOUR_COMPOUND_LENGTH)
+    compound.length <= MAX_FLAVOUR_COMPOUND_LENGTH &&
+    takesFlavourCompound(nounPhrase, head, chain.compoundParts[0])
   );
 }
 
@@ -137,7 +146,7 @@ export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext
       (modifier.relation === 'of' || plan.complements.length === 0);
     if (relationalAdjective) {
       plan.adjectives.unshift(relationalAdjective);
-    } else if (head && chain && isCompoundFree && canFormCompound(head, chain, modifier)) {
+    } else if (head && chain && isCompoundFree && canFormCompound(nounPhrase, head, chain, modifier)) {
       plan.adjectives.unshift(...chain.adjectives);
       plan.compoundParts = chain.compoundParts;
     } else {
