@@ -46,7 +46,10 @@ export function joinFragments(fragments: readonly Fragment[]): string {
 }
 
 /** Latin-script words keep a space between them even in a language that writes none. */
-export function joinWithSpaces(groups: readonly Fragment[][], { wordSeparation }: Grammar): Fragment[] {
+export function joinWithSpaces(
+  groups: readonly Fragment[][],
+  { wordSeparation }: Pick<Grammar, 'wordSeparation'>,
+): Fragment[] {
   if (groups.length === 1) return groups[0] as Fragment[];
   const fragments: Fragment[] = [];
   for (const group of groups) {

@@ -1,9 +1,19 @@
 import { capitaliseText } from './capitalise-text';
+import { isPlainIngredient } from './coordinate-lists';
 import { applyContractions, fillTemplate, type Fragment } from './fill-template';
+import { hasTrait } from './food-traits';
 import { generateList } from './generate-noun-phrase';
 import { endsSentence, generatePunctuation } from './generate-punctuation';
 import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
-import type { Clause, Complement } from './syntax-tree';
+import {
+  type Clause,
+  type Complement,
+  createList,
+  findHeadNoun,
+  type NounModifier,
+  type NounPhrase,
+} from './syntax-tree';
+import { hasKind } from './word-roles';
 
 /** Each template copies its head, so a limit far above any real clause keeps generation linear. */
 const MAX_HEAD_FRAGMENT_COUNT = 100;
@@ -15,19 +25,35 @@ function listTemplateKeys({ connective }: Complement, index: number): string[] {
   return connective ? listConnectiveKeys(connective) : [];
 }
 
-/** Makes the "with" list of a single modified food one of its modifiers, which may join it: "mit Sardine und Tomate". */
-function attachAccompaniments(complements: readonly Complement[]): readonly Complement[] {
-  const [first, second] = complements;
-  const conjunct = first?.conjuncts.length === 1 && !first.connective ? first.conjuncts[0] : undefined;
-  if (!conjunct?.nounPhrase.modifiers.length || second?.connective !== 'with') return complements;
-  const modifiers = [
-    ...conjunct.nounPhrase.modifiers,
-    { relation: second.connective, conjuncts: second.conjuncts },
-  ];
-  return [
-    { conjuncts: [{ ...conjunct, nounPhrase: { ...conjunct.nounPhrase, modifiers } }] },
-    ...complements.slice(2),
-  ];
+/** In Japanese and Chinese "with" means "on the side", which the ingredients of a pasta or a pizza are not. */
+function isMixedIn(
+  nounPhrase: NounPhrase,
+  { conjuncts }: Complement,
+  { grammar }: GenerationContext,
+): boolean {
+  if (grammar.wordSeparation !== 'none' || nounPhrase.modifiers.length > 0) return false;
+  const head = findHeadNoun(nounPhrase);
+  return (
+    (hasTrait(head, 'precedes_name') || hasKind(head, 'risotto')) &&
+    conjuncts.every(
+      (conjunct) => isPlainIngredient(conjunct.nounPhrase) && !hasKind(conjunct.nounPhrase.nouns[0], 'bread'),
+    )
+  );
+}
+
+/** Makes the "with" list of a single food one of its modifiers, which may join another: "mit Sardine und Tomate". */
+function attachAccompaniments(
+  complements: readonly Complement[],
+  context: GenerationContext,
+): readonly Complement[] {
+  const [first, second, ...otherComplements] = complements;
+  const nounPhrase =
+    first?.conjuncts.length === 1 && !first.connective ? first.conjuncts[0]?.nounPhrase : undefined;
+  if (!nounPhrase || second?.connective !== 'with' || second.conjuncts.length === 0) return complements;
+  const relation = isMixedIn(nounPhrase, second, context) ? 'flavoured' : 'with';
+  if (relation === 'with' && nounPhrase.modifiers.length === 0) return complements;
+  const modifiers: NounModifier[] = [...nounPhrase.modifiers, { relation, conjuncts: second.conjuncts }];
+  return [{ conjuncts: createList([{ ...nounPhrase, modifiers }]) }, ...otherComplements];
 }
 
 function generateComplements(
@@ -37,7 +63,7 @@ function generateComplements(
   const { grammar } = context;
   const completedFragments: Fragment[] = [];
   let head: Fragment[] = [];
-  attachAccompaniments(sourceComplements).forEach((complement, index, complements) => {
+  attachAccompaniments(sourceComplements, context).forEach((complement, index, complements) => {
     const { connective, conjuncts } = complement;
     if (head.length > MAX_HEAD_FRAGMENT_COUNT) {
       for (const fragment of head.splice(0, head.length - MAX_HEAD_FRAGMENT_COUNT))

@@ -86,9 +86,9 @@ function moveListAdjectives(
   { grammar }: GenerationContext,
 ): readonly Conjunct[] {
   const [first, second] = conjuncts;
+  if (!first || !second?.nounPhrase.adjectives.some(({ scope }) => scope === 'list')) return conjuncts;
   const isMoved = ({ scope, entry }: Word): boolean =>
     scope === 'list' && (entry.position ?? grammar.adjectivePosition) === 'before';
-  if (!first || !second?.nounPhrase.adjectives.some(isMoved)) return conjuncts;
   const { adjectives } = second.nounPhrase;
   return [
     {

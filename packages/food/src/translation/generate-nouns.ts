@@ -74,6 +74,8 @@ export function generateNouns(
   const head = findHeadNoun(nounPhrase);
   const nouns = nounPhrase.nouns.length > 1 ? orderNouns(nounPhrase.nouns, context) : nounPhrase.nouns;
   const [firstNoun] = nouns;
+  if (head && nouns.length + compoundParts.length === 1)
+    return appendVarietyNames([generateNoun(head, grammaticalCase, context)], context);
   const joinsName =
     context.grammar.joinsCompounds &&
     firstNoun?.isProperName &&
@@ -89,5 +91,9 @@ export function generateNouns(
       ? [{ text: '(' }, noun, { text: ')' }]
       : [noun];
   });
-  return appendVarietyNames(joinWithSpaces(groups, context.grammar), context);
+  // Two foods in apposition need a space even in a language that writes none.
+  const spacing = nouns.every(({ foodId }) => foodId)
+    ? ({ wordSeparation: 'spaces' } as const)
+    : context.grammar;
+  return appendVarietyNames(joinWithSpaces(groups, spacing), context);
 }

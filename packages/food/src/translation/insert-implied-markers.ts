@@ -34,10 +34,13 @@ function startsAccompaniment(words: readonly Word[], index: number, grammar: Gra
       ? isMainFood || hasKind(previousWord, 'dish')
       : isMainFood && hasTrait(words[index], 'side_dish');
   }
+  if (grammar.modifierPosition === 'after' || grammar.marksPlural) return false;
+  // After a plain food only a sauce with a name of its own is an addition, since "beef sauce" is made of beef.
+  const followsMainFood =
+    isMeatOrSeafood(previousWord) || isPart(previousWord) || hasKind(previousWord, 'noodles');
   return (
-    grammar.modifierPosition === 'before' &&
-    !grammar.marksPlural &&
-    followsDish &&
+    (followsDish ||
+      (followsMainFood && hasKind(words[index], 'sauce') && !isContentWord(words[index + 1]))) &&
     startsFinalSauce(words, index)
   );
 }

@@ -1,6 +1,7 @@
-import { getCertainAllergens } from '../graph/composition';
+import { getCertainAllergens, getCertainIds } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isKindOf, isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
+import type { FoodSense } from '../lexicon/dictionary';
 import type { Term } from '../lexicon/match-terms';
 import { hasTrait } from './food-traits';
 import { getRole, hasNounSense, isMeatOrSeafood } from './word-roles';
@@ -51,23 +52,19 @@ export function hasUnsupportedPart(parts: readonly Term[], foodId: string): bool
   const sourceIds = [foodId, ...listPartIds(parts)]
     .flatMap(getIdentityIds)
     .flatMap((id) => getFoodEntry(id).sources ?? []);
-  const isSupported = (id: string): boolean => {
-    const part = { foodId: id };
-    if (isMenuWord(id)) return !hasTrait(part, 'unit');
+  const isAnimalFood = hasCommonId(getCertainIds(foodId), ['meat', 'seafood']);
+  const isSupported = (part: FoodSense): boolean => {
+    const id = part.foodId;
+    const isCut = getFoodEntry(id).sources?.includes('meat');
+    if (isMenuWord(id)) return !hasTrait(part, 'unit') && (!isCut || isAnimalFood || isMenuWord(foodId));
     if (isInRecipe(id, foodId) || hasCommonId(getIdentityIds(id), sourceIds)) return true;
+    if (part.isVariety) return false;
     if (isKindOf(id, 'dish')) return isKindOf(foodId, 'dish');
     return !isMeatOrSeafood(part) && !isMeatOrSeafood({ foodId });
   };
   const hasConnective = parts.some(({ marker }) => marker === 'with' || marker === 'in');
-  return (
-    !hasConnective && !listPartIds(parts.filter((part) => !isGeneralPart(part, foodId))).every(isSupported)
-  );
-}
-
-/** Keeps the senses of a part that its food's entry supports: the "nöt" of "nötkärnor" is nut, not beef. */
-export function narrowSenses(part: Term, foodId: string): Term {
-  const supportedSenses = part.foods.filter((sense) => isInRecipe(sense.foodId, foodId));
-  return supportedSenses.length > 0 ? { ...part, foods: supportedSenses } : part;
+  const otherParts = parts.filter((part) => !part.marker && !isGeneralPart(part, foodId));
+  return !hasConnective && !otherParts.flatMap(({ foods }) => foods.slice(0, 1)).every(isSupported);
 }
 
 /** Whether the parts are the general food and words that narrow it: "smoked paprika", "arroz bomba". */
@@ -105,6 +102,7 @@ export function describesFood(parts: readonly Term[], foodId: string): boolean {
     return (
       foodPartIds.length > 1 || !getFoodEntry(foodId).is || parts.some((part) => isGeneralPart(part, foodId))
     );
+  if (ingredientIds.every((id) => hasTrait({ foodId: id }, 'seasoning'))) return false;
   // Parts that name no dish would hide the batter of "midye tava", or that "crema de calabaza" is a soup.
   const hiddenAllergens = subtractIds(getCertainAllergens(foodId), partIds.flatMap(getCertainAllergens));
   return hiddenAllergens.length === 0 && !isKindOf(foodId, 'soup') && !isKindOf(foodId, 'fritter');

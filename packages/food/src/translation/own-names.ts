@@ -1,7 +1,7 @@
 import type { NameEntry } from '../data/data-schemas';
 import { getFoodEntry, getIdentityIds } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
-import { foldPhrase } from '../lexicon/fold-text';
+import { foldPhrase, removeAccents } from '../lexicon/fold-text';
 import { findNameEntry } from '../lexicon/food-names';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { capitaliseNoun } from './capitalise-text';
@@ -28,6 +28,17 @@ export function findSpelling(text: string, foodId: string, language: LanguageCod
   const foldedText = foldPhrase(text);
   return listSpellings(foodId, language).find(
     (spelling) => spelling.length === text.length && foldPhrase(spelling) === foldedText,
+  );
+}
+
+/** Whether `text` matches a name of the food only by ignoring the name's accents. */
+export function lacksAccents(text: string, foodId: string, language: LanguageCode): boolean {
+  const foldedText = foldPhrase(text);
+  const spellings = listSpellings(foodId, language)
+    .filter(({ length }) => length === text.length)
+    .map(foldPhrase);
+  return (
+    !spellings.includes(foldedText) && spellings.some((spelling) => removeAccents(spelling) === foldedText)
   );
 }
 

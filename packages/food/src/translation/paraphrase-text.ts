@@ -1,5 +1,4 @@
 import { PARAPHRASE_LOADERS } from '../data/data-loaders';
-import type { Paraphrases } from '../data/data-schemas';
 import type { LanguageCode } from '../languages';
 import { matchTerms, type Term } from '../lexicon/match-terms';
 import { memoiseByKey } from '../memoise';
@@ -20,23 +19,29 @@ export interface ParaphrasedText {
 
 const MAX_PHRASE_TERM_COUNT = 5;
 
-const getParaphrases = memoiseByKey(
-  (language: LanguageCode): Record<keyof Paraphrases, Map<string, string>> => {
-    const { wholeTexts, phrases } = PARAPHRASE_LOADERS[language]();
-    return { wholeTexts: new Map(Object.entries(wholeTexts)), phrases: new Map(Object.entries(phrases)) };
-  },
-);
+function listPrefixes(phrase: string): string[] {
+  return Array.from({ length: phrase.length }, (_, index) => phrase.slice(0, index + 1));
+}
+
+const getParaphrases = memoiseByKey((language: LanguageCode) => {
+  const { wholeTexts, phrases } = PARAPHRASE_LOADERS[language]();
+  return {
+    wholeTexts: new Map(Object.entries(wholeTexts)),
+    phrases: new Map(Object.entries(phrases)),
+    phrasePrefixes: new Set(Object.keys(phrases).flatMap(listPrefixes)),
+  };
+});
 
 /** Matching whole terms keeps "our" in "ask our staff", which is one term. The longest phrase wins. */
 function findReplacements(text: string, terms: readonly Term[], language: LanguageCode): Replacement[] {
-  const { wholeTexts, phrases } = getParaphrases(language);
+  const { wholeTexts, phrases, phrasePrefixes } = getParaphrases(language);
   const wholeText = wholeTexts.get(text.toLowerCase());
   if (wholeText) return [{ start: 0, end: text.length, text: wholeText }];
 
   const replacements: Replacement[] = [];
   let replacedEnd = 0;
-  terms.forEach(({ start }, index) => {
-    if (start < replacedEnd) return;
+  terms.forEach(({ start, end: termEnd }, index) => {
+    if (start < replacedEnd || !phrasePrefixes.has(text.slice(start, termEnd).toLowerCase())) return;
     for (const { end } of terms.slice(index, index + MAX_PHRASE_TERM_COUNT).reverse()) {
       const paraphrase = phrases.get(text.slice(start, end).toLowerCase());
       if (paraphrase === undefined) continue;

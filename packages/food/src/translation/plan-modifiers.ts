@@ -78,6 +78,7 @@ function canFormCompound(
 }
 
 function sortAdjectives(adjectives: readonly Word[], head: Word | undefined): Word[] {
+  if (adjectives.length < 2) return [...adjectives];
   const getRank = (word: Word): number => {
     if (hasTrait(word, 'origin')) return 0;
     return isStockPhrase(word) || word.scope === 'complement' ? 2 : 1;

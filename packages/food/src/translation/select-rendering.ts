@@ -1,23 +1,15 @@
 import type { NameEntry } from '../data/data-schemas';
-import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
-import type { LanguageCode } from '../languages';
+import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import type { FoodSense } from '../lexicon/dictionary';
 import { findNameEntry, getNameEntries } from '../lexicon/food-names';
+import { getGrammar } from '../lexicon/load-dictionary';
 import type { Term } from '../lexicon/match-terms';
-import { confirmsParts, translatesName } from './compare-names';
-import { containsName, findEnglishName, isTranslatable } from './english-names';
+import { translatesName } from './compare-names';
+import { containsName, type EnglishName, findEnglishName, isTranslatable } from './english-names';
 import type { LanguagePair } from './language-pair';
-import {
-  describesFood,
-  describesVariety,
-  hasUnsupportedPart,
-  listPartIds,
-  narrowSenses,
-} from './literal-parts';
+import { isSplittableVariety, isTransparentName, isTransparentVariety, splitName } from './name-parts';
 import { createLoanEntry, findSpelling, getOwnName, getSourceSpelling, isReadable } from './own-names';
-import { shiftTerms, splitTerm } from './split-term';
 import type { Word } from './syntax-tree';
-import { hasKind } from './word-roles';
 
 export interface NameRendering {
   nameOrigin: Word['nameOrigin'];
@@ -27,44 +19,6 @@ export interface NameRendering {
 
 /** How a name is translated: whole, or by `parts`, whose offsets are relative to the name. */
 export type Rendering = NameRendering | { parts: Term[] };
-
-/** A shorter unknown part of a closed compound is an ending or a coincidence. */
-const MIN_KEPT_PART_LENGTH = 4;
-
-/** Splits a name, and again each part that is a shorter name of the same food but not that of its general kind. */
-function splitName(text: string, { foodId, isVariety }: FoodSense, language: LanguageCode): Term[] {
-  const parts = splitTerm(text, language).map((part) => narrowSenses(part, foodId));
-  if (parts.length < 2) return [];
-  return parts.flatMap((part) => {
-    const [sense] = part.foods;
-    if (sense?.foodId !== foodId || (isVariety && !sense.isVariety)) return part;
-    const subparts = splitName(text.slice(part.start, part.end), sense, language);
-    const isUseful = isVariety ? describesVariety(subparts, foodId) : subparts.length > 0;
-    return isUseful ? shiftTerms(subparts, part.start) : part;
-  });
-}
-
-function hasName({ foods, marker }: Term, { to }: LanguagePair): boolean {
-  return (
-    marker !== undefined || foods.some(({ foodId }) => findNameEntry(foodId, to) ?? findEnglishName(foodId))
-  );
-}
-
-/** Whether the parts are the general food and words that are either translatable or fit to stay as written. */
-function isSplittableVariety(
-  text: string,
-  parts: readonly Term[],
-  foodId: string,
-  languages: LanguagePair,
-): boolean {
-  const canBeKept = ({ start, end }: Term): boolean => {
-    const isWholeWord = !/\p{L}/u.test(text.charAt(start - 1) + text.charAt(end));
-    return isReadable(text.slice(start), languages) && (isWholeWord || end - start >= MIN_KEPT_PART_LENGTH);
-  };
-  return (
-    describesVariety(parts, foodId) && parts.every((part) => hasName(part, languages) || canBeKept(part))
-  );
-}
 
 /** Whether the target language names the food only by a `translateAs` entry that is more general. */
 function hasOnlyGeneralName(foodId: string, { from, to }: LanguagePair): boolean {
@@ -76,21 +30,34 @@ function hasOnlyGeneralName(foodId: string, { from, to }: LanguagePair): boolean
   return internationalNames !== undefined && isKindOf(foodId, translateAs);
 }
 
-/** Whether the name describes its food in words that can each be translated: "risotto ai funghi". */
-function isTransparentName(parts: readonly Term[], foodId: string, languages: LanguagePair): boolean {
-  const partIds = listPartIds(parts);
-  const isUsable = (part: Term): boolean => hasName(part, languages) || hasKind(part.foods[0], 'dish');
-  if (
-    parts.length === 0 ||
-    partIds.includes(foodId) ||
-    !parts.every(isUsable) ||
-    !describesFood(parts, foodId)
-  )
-    return false;
+function findExactEntry(foodId: string, languages: LanguagePair): NameEntry | undefined {
+  return hasOnlyGeneralName(foodId, languages) ? undefined : findNameEntry(foodId, languages.to);
+}
+
+function isRecipe(foodId: string): boolean {
+  return isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink');
+}
+
+/** The English name, unless it is the description of a dish that has a proper name. */
+function findEquivalentName(
+  text: string,
+  parts: readonly Term[],
+  foodId: string,
+  languages: LanguagePair,
+): EnglishName | null {
   const englishName = findEnglishName(foodId);
-  if (englishName) return confirmsParts(englishName, parts, foodId);
-  const namesIngredient = partIds.some((id) => !isMenuWord(id) && !isKindOf(id, 'dish'));
-  return namesIngredient || !isKindOf(foodId, 'dish') || !getFoodEntry(foodId).internationalNames;
+  // A dish in another script has a romanisation only if it is known by that name.
+  const hasOwnName = isReadable(text, languages) || getFoodEntry(foodId).internationalNames;
+  if (!englishName || !isRecipe(foodId) || !hasOwnName || translatesName(englishName, parts, foodId))
+    return englishName;
+  if (findSpelling(text, foodId, languages.from)) return null;
+  // An inflected compound splits less well than its dictionary form.
+  const lemmaParts = splitName(
+    findNameEntry(foodId, languages.from)?.name ?? text,
+    { foodId },
+    languages.from,
+  );
+  return translatesName(englishName, lemmaParts, foodId) ? englishName : null;
 }
 
 /** Gives the general name followed by the specific one, unless the specific one already includes it. */
@@ -108,54 +75,32 @@ function renderWithGeneralName(
 /** Renders a cuisine's food that has no exact name in the target language. */
 function renderUnnamedFood(text: string, parts: Term[], foodId: string, languages: LanguagePair): Rendering {
   const { from, to } = languages;
+  const englishName = findEquivalentName(text, parts, foodId, languages);
+  if (englishName && to === 'en') return { nameOrigin: 'english', entry: englishName.entry };
+
+  // The source's own connectives say how the parts relate, which an English compound does not.
+  const isTransparent = isTransparentName(parts, foodId, languages);
+  if (isTransparent && parts.some(({ marker }) => marker)) return { parts };
   const ownName = getOwnName(text, foodId, languages);
   const loanEntry = createLoanEntry(ownName, foodId, to);
-  const englishName = findEnglishName(foodId);
-  const isRecipe = isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink');
-  const isTransparent = isTransparentName(parts, foodId, languages);
-  // An inflected compound splits less well than its dictionary form.
-  const lemma = findSpelling(text, foodId, from) ?? findNameEntry(foodId, from)?.name ?? text;
+  const sourceNames = [text, ...(getFoodEntry(foodId).internationalNames ?? [])].join(' ');
+  if (englishName && isTranslatable(englishName, foodId, sourceNames))
+    return { nameOrigin: 'english', entry: loanEntry };
 
-  if (
-    englishName &&
-    (!isRecipe ||
-      [parts, splitName(lemma, { foodId }, from)].some((terms) => translatesName(englishName, terms, foodId)))
-  ) {
-    if (to === 'en') return { nameOrigin: 'english', entry: englishName.entry };
-    // The source's own connectives say how the parts relate, which an English compound does not.
-    if (isTransparent && parts.some(({ marker }) => marker)) return { parts };
-    if (isTranslatable(englishName, foodId, ownName)) return { nameOrigin: 'english', entry: loanEntry };
-  }
-  if (isTransparent || (!isKindOf(foodId, 'dish') && isSplittableVariety(text, parts, foodId, languages)))
-    return { parts };
+  // Without spaces, a name abbreviates what its English description spells out: "水煮鱼" is not boiled fish.
+  const isAbbreviation =
+    !englishName && findEnglishName(foodId) && getGrammar(from).wordSeparation === 'none';
+  const isNamedKind = !isRecipe(foodId) && isSplittableVariety(text, parts, foodId, languages);
+  if ((isTransparent && !isAbbreviation) || isNamedKind) return { parts };
   const generalEntry = findNameEntry(foodId, to);
   return generalEntry
     ? renderWithGeneralName(generalEntry, ownName, foodId, languages)
     : { nameOrigin: 'source', entry: loanEntry };
 }
 
-function findExactEntry(foodId: string, languages: LanguagePair): NameEntry | undefined {
-  return hasOnlyGeneralName(foodId, languages) ? undefined : findNameEntry(foodId, languages.to);
-}
-
-function renderVariety(
-  text: string,
-  sourceParts: Term[],
-  foodId: string,
-  languages: LanguagePair,
-): Rendering {
-  // In "queijo da serra" the last word is a variety by itself, and would repeat the general name.
-  const parts = sourceParts.map((part): Term =>
-    part.foods[0]?.isVariety && part.foods[0].foodId === foodId
-      ? { ...part, type: 'unknown', foods: [] }
-      : part,
-  );
-  const isTransparent =
-    parts.length > 0 &&
-    parts.every((part) => hasName(part, languages)) &&
-    describesFood(parts, foodId) &&
-    !hasUnsupportedPart(parts, foodId);
-  if (isTransparent || isSplittableVariety(text, parts, foodId, languages)) return { parts };
+function renderVariety(text: string, parts: Term[], foodId: string, languages: LanguagePair): Rendering {
+  if (isTransparentVariety(parts, foodId, languages) || isSplittableVariety(text, parts, foodId, languages))
+    return { parts };
 
   const varietyName = getSourceSpelling(text, foodId, languages.from);
   const entry = findExactEntry(foodId, languages);

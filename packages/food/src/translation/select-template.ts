@@ -71,8 +71,9 @@ function listTemplateKeys(
 ): string[] {
   const head = findHeadNoun(nounPhrase);
   if (!isAttributive(modifier)) return listConnectiveKeys(modifier.relation);
+  if (hasTrait(findHeadNoun(modifier.conjuncts[0]?.nounPhrase), 'manner') && (!head || isFood(head)))
+    return ['comma'];
   if (!head || context.keepsNounsApart) return ['with'];
-  if (hasTrait(findHeadNoun(modifier.conjuncts[0]?.nounPhrase), 'manner') && isFood(head)) return ['comma'];
   if (head.entry.isPortion) return ['portion_of', 'part_of', 'of'];
 
   const isPlainPrefix =
