@@ -13,6 +13,8 @@ export interface CodeList {
   /** False when the run could also be a count or a price, or follows "may contain". */
   isCertain: boolean;
   hasUnknownCode: boolean;
+  /** The run is all that a bracket holds. */
+  fillsBracket: boolean;
 }
 
 /** The terms from `firstIndex` to `lastIndex` have the shape of codes. */
@@ -25,6 +27,8 @@ interface CodeRun {
 
 const NUMBER_CODE_PATTERN = /^\d\d?(?:[.,]\d\d?)*$/;
 const RAISED_OR_CIRCLED_DIGIT_PATTERN = /[¹²³⁰-⁹①-⑳]/;
+const MAX_LETTER_CODE_LENGTH = 3;
+const APOSTROPHE_PATTERN = /['’＇]/;
 const CURRENCY_PATTERN = /[$£¥\u20a0-\u20bf]/;
 
 /** "Oysters (6)" is more likely a count than soy. */
@@ -48,23 +52,20 @@ export function isSingleLetter({ start, end }: Term, text: string): boolean {
   return end - start === 1 && /[a-zａ-ｚ]/i.test(text.charAt(start));
 }
 
-function hasCodeShape(term: Term | undefined, text: string): boolean {
+function hasCodeShape(terms: readonly Term[], index: number, text: string): boolean {
+  const term = terms[index];
   if (term?.type === 'number')
     return NUMBER_CODE_PATTERN.test(normaliseCodes(text.slice(term.start, term.end)));
-  if (term?.type === 'unknown')
-    return (
-      /^[a-zａ-ｚ]{1,3}$/i.test(text.slice(term.start, term.end)) &&
-      !/['’＇]/.test(text.charAt(term.start - 1))
-    );
-  if (
-    term?.type !== 'known' ||
-    !isSingleLetter(term, text) ||
-    isClaimTerm(term) ||
-    /['’-]/.test(text.charAt(term.start - 1))
-  )
-    return false;
+  if (!term || term.end - term.start > MAX_LETTER_CODE_LENGTH || !isWord(term)) return false;
+  if (APOSTROPHE_PATTERN.test(text.charAt(term.start - 1))) return false;
+  if (term.type === 'unknown') return /^[a-zａ-ｚ]+$/i.test(text.slice(term.start, term.end));
+  if (!isSingleLetter(term, text) || isClaimTerm(term) || text.charAt(term.start - 1) === '-') return false;
+
   // A one-letter word ("a", "e") is a code only where no word follows it, or directly after a comma.
-  return /^(?:[,)，）]|\s*$)/.test(text.slice(term.end)) || text.charAt(term.start - 1) === ',';
+  const nextTerm = terms[index + 1];
+  const isUnitOfRatio = terms[index + 2]?.type === 'number' && text.charAt(nextTerm?.start ?? 0) === '/';
+  const endsElement = !nextTerm || nextTerm.type === 'close_bracket' || nextTerm.type === 'separator';
+  return (endsElement && !isUnitOfRatio) || text.charAt(term.start - 1) === ',';
 }
 
 function isCodeSeparator(term: Term | undefined, text: string): boolean {
@@ -130,31 +131,35 @@ function parseCodeRun(run: CodeRun, grammar: Grammar): CodeList | undefined {
 
   const codes = run.terms
     .slice(run.firstIndex, run.lastIndex + 1)
-    .filter((term) => hasCodeShape(term, run.text))
+    .filter((_, offset) => hasCodeShape(run.terms, run.firstIndex + offset, run.text))
     .flatMap((term) => normaliseCodes(run.text.slice(term.start, term.end)).split(/[.,]/));
   const foodIds = codes.flatMap((code) => findCodeFoodId(code, grammar) ?? []);
   const hasUnknownCode = foodIds.length < codes.length;
+  const fillsBracket =
+    run.terms[run.firstIndex - 1]?.type === 'open_bracket' &&
+    run.terms[run.lastIndex + 1]?.type === 'close_bracket';
+  const uncertainList = { start, end, foodIds, hasUnknownCode, fillsBracket, isCertain: false };
 
   if (isMarkedAsCodes(run) || codes.length >= 3) {
     const isCount = codes.length === 1 && COMMON_COUNTS.includes(codes.join());
     const isCertain = !isCount && !hasUnknownCode && findLabelTerm(run)?.marker !== 'may_contain';
-    return { start, end, foodIds, hasUnknownCode, isCertain };
+    return { ...uncertainList, isCertain };
   }
   // Unmarked, "1,50" is a price, "1,7" may be one, and a lone "7" or "G" at the end is merely not understood.
-  if (codes.length === 2 && !hasUnknownCode) return { start, end, foodIds, hasUnknownCode, isCertain: false };
+  if (codes.length === 2 && !hasUnknownCode) return uncertainList;
   const couldBeCodes = !hasUnknownCode || codes.every((code) => /^[a-z]$/.test(code));
   const isLast = run.lastIndex === run.terms.length - 1;
   return couldBeCodes && (codes.length === 2 || isLast)
-    ? { start, end, foodIds: [], hasUnknownCode: true, isCertain: false }
+    ? { ...uncertainList, foodIds: [], hasUnknownCode: true }
     : undefined;
 }
 
 export function findCodeLists(text: string, terms: readonly Term[], grammar: Grammar): CodeList[] {
   const codeLists: CodeList[] = [];
   for (let index = 0; index < terms.length; index++) {
-    if (!hasCodeShape(terms[index], text)) continue;
+    if (!hasCodeShape(terms, index, text)) continue;
     const firstIndex = index;
-    while (hasCodeShape(terms[index + (isCodeSeparator(terms[index + 1], text) ? 2 : 1)], text)) index++;
+    while (hasCodeShape(terms, index + (isCodeSeparator(terms[index + 1], text) ? 2 : 1), text)) index++;
     const codeList = parseCodeRun({ text, terms, firstIndex, lastIndex: index }, grammar);
     if (codeList) codeLists.push(codeList);
   }

@@ -2,16 +2,15 @@ import { getCertainAllergens, getCertainIds, getComposition } from '../graph/com
 import { getFoodEntry, getIdentityIds, isKindOf } from '../graph/food-graph';
 import { hasCommonId } from '../graph/id-lists';
 import { memoiseByKey } from '../memoise';
-import { isIndustrialAdditive } from './additives';
-import { hasSense, isClaimTerm } from './clause-terms';
+import { hasSense, isClaimTerm, isStopWord } from './clause-terms';
 import { hasFood, type Phrase } from './parse-phrases';
 
 /** A summary lists the main ingredients; only a full list includes these. */
-const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar', 'starch', 'dextrose', 'glucose_syrup'];
+const MINOR_INGREDIENT_IDS = ['water', 'salt', 'additive', 'vinegar', 'dextrose', 'glucose_syrup'];
 
 const MIN_BREAKDOWN_LENGTH = 3;
 
-/** Applies to a mixture, and where a label, a percentage or water shows that the list is exact. */
+/** Applies to a mixture, and where a label or a percentage shows that the list is exact. */
 export const MIN_EXACT_BREAKDOWN_LENGTH = 2;
 
 /** A list of this length is no summary. */
@@ -23,20 +22,6 @@ const isMinorIngredient = memoiseByKey((foodId: string): boolean =>
 
 export function hasMinorIngredient(foodIds: readonly string[]): boolean {
   return foodIds.some(isMinorIngredient);
-}
-
-/** A long manufacturer's list, which omits no allergen. */
-export function isFullLabel(ingredientIds: readonly string[]): boolean {
-  return ingredientIds.length >= MIN_FULL_LIST_LENGTH && ingredientIds.some(isIndustrialAdditive);
-}
-
-/** Appends the foods of each phrase and of its descendants, one list per phrase. */
-function collectFoodLists(phrases: readonly Phrase[], foodLists: string[][]): string[][] {
-  for (const { foodIds, children } of phrases) {
-    if (foodIds.length > 0) foodLists.push(foodIds);
-    collectFoodLists(children, foodLists);
-  }
-  return foodLists;
 }
 
 /** A simple derivative counts as its raw material: "whey powder" has milk as its source. */
@@ -71,12 +56,6 @@ export function hasPercentage({ children }: Phrase): boolean {
   );
 }
 
-export function listBracketFoodIds({ children }: Phrase): string[] {
-  const foodIds: string[] = [];
-  for (const entryIds of collectFoodLists(children, [])) foodIds.push(...entryIds);
-  return foodIds;
-}
-
 /** "(or rice flour)", "(with corn)" and "(vegan option: …)" offer something else instead of describing the food. */
 function hasAlternativeInBrackets({ children: [firstChild] }: Phrase): boolean {
   if (!firstChild) return false;
@@ -89,33 +68,42 @@ function hasAlternativeInBrackets({ children: [firstChild] }: Phrase): boolean {
   );
 }
 
-/** No summary lists water, except as in "tuna in water". */
-function isAddedWater({ foodIds, connective }: Phrase): boolean {
-  return foodIds.length === 1 && foodIds[0] === 'water' && connective !== 'in';
-}
-
 /** The foods in the phrase's brackets when those read as a full ingredient list, otherwise undefined. */
-export function findBreakdownIds(phrase: Phrase): string[] | undefined {
-  const entryCount = collectFoodLists(phrase.children, []).length;
+export function findBreakdownIds(phrase: Phrase): readonly string[] | undefined {
+  const { bracketFoodIds: foodIds, bracketEntryCount: entryCount } = phrase;
   if (entryCount < MIN_EXACT_BREAKDOWN_LENGTH || hasAlternativeInBrackets(phrase)) return undefined;
-  const foodIds = listBracketFoodIds(phrase);
-  if (phrase.labelLength > 0 || phrase.children.some(isAddedWater)) return foodIds;
+  if (phrase.label) return foodIds;
 
   // German menus must print a sausage's additives, and list nothing else of it.
-  if (foodIds.every(isMinorIngredient)) return undefined;
+  if (foodIds.every(isMinorIngredient) && !foodIds.includes('water')) return undefined;
   if (entryCount < MIN_BREAKDOWN_LENGTH && !hasPercentage(phrase)) return undefined;
   return hasMinorIngredient(foodIds) || entryCount >= MIN_FULL_LIST_LENGTH ? foodIds : undefined;
 }
 
+/** "(mainly cumin)" and "(e.g. cumin)". On a label, what they leave out has no allergen. */
+function listsOnlyExamples({ children, label }: Phrase): boolean {
+  const firstTerm = children[0]?.terms[0]?.term;
+  return !label && (isStopWord(firstTerm) || firstTerm?.type === 'unknown');
+}
+
+function namesSource(childIds: readonly string[], foodId: string): boolean {
+  return childIds.some((childId) => childId !== foodId && isSourceOf(childId, foodId));
+}
+
+function namesKind(childIds: readonly string[], foodId: string): boolean {
+  return childIds.some((childId) => childId !== foodId && isKindOf(childId, foodId));
+}
+
 /** Whether the brackets state the kind or the source of a general word: "nuts (almonds)", "oil (rapeseed)". */
 export function findBracketRelation(foodId: string, phrase: Phrase): 'kind' | 'source' | undefined {
-  const children = phrase.hasColon ? phrase.children.slice(0, 1) : phrase.children;
-  const foodLists = children.map(({ foodIds }) => foodIds).filter((foodIds) => foodIds.length > 0);
-  if (foodLists.length === 0 || hasAlternativeInBrackets(phrase)) return undefined;
+  const entries = (phrase.hasColon ? phrase.children.slice(0, 1) : phrase.children).filter(hasFood);
+  if (entries.length === 0 || hasAlternativeInBrackets(phrase)) return undefined;
+  const { isMixture } = getFoodEntry(foodId);
+  if (isMixture && listsOnlyExamples(phrase)) return undefined;
 
-  const isStatedByAll = (isMatch: (childId: string) => boolean): boolean =>
-    foodLists.every((childIds) => childIds.some((childId) => childId !== foodId && isMatch(childId)));
-  if (isStatedByAll((childId) => isSourceOf(childId, foodId))) return 'source';
-  const isMixtureList = getFoodEntry(foodId).isMixture && foodLists.length >= MIN_EXACT_BREAKDOWN_LENGTH;
-  return isMixtureList || isStatedByAll((childId) => isKindOf(childId, foodId)) ? 'kind' : undefined;
+  if (entries.every(({ foodIds }) => namesSource(foodIds, foodId))) return 'source';
+  // The list of a salad can omit its dressing.
+  const isMixtureList =
+    isMixture && !isKindOf(foodId, 'dish') && entries.length >= MIN_EXACT_BREAKDOWN_LENGTH;
+  return isMixtureList || entries.every(({ foodIds }) => namesKind(foodIds, foodId)) ? 'kind' : undefined;
 }

@@ -3,7 +3,7 @@ import { getFoodEntry, isMenuWord } from '../graph/food-graph';
 import type { Term } from '../lexicon/match-terms';
 import { isClaimTerm } from './clause-terms';
 import { isContradicted } from './negation';
-import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
+import type { Phrase, ScopedTerm } from './parse-phrases';
 import { isBareProductWord } from './source-modifier';
 
 /** What a phrase says that its food is free from. */
@@ -23,14 +23,19 @@ function hasOnlyClaims({ terms, isAlternative, children }: Phrase): boolean {
   return !isAlternative && children.length === 0 && terms.every(isClaimOrMarker);
 }
 
+/** The "also" of "(also vegan cheese)", or a surcharge. */
+function mayStateOffer({ term }: ScopedTerm): boolean {
+  return term.foods.length === 0 && !term.marker && term.type !== 'percentage';
+}
+
 /** The claims of "pasta (gluten-free)" and of "oat flakes (gluten-free oats)". */
 function listBracketClaimTerms(foodId: string, { children }: Phrase): ScopedTerm[] {
   if (children.every(hasOnlyClaims)) return children.flatMap(({ terms }) => terms);
-  const foodPhrases = children.filter(hasFood);
-  const isRestatedWithClaim = foodPhrases.every(
-    ({ foodIds, terms, connective }) => !connective && foodIds.includes(foodId) && terms.some(isClaimPart),
+  const isRestatedWithClaim = children.every(
+    ({ foodIds, terms, connective }) =>
+      !connective && foodIds.includes(foodId) && terms.some(isClaimPart) && !terms.some(mayStateOffer),
   );
-  return isRestatedWithClaim ? (foodPhrases[0]?.terms.filter(isClaimPart) ?? []) : [];
+  return isRestatedWithClaim ? (children[0]?.terms.filter(isClaimPart) ?? []) : [];
 }
 
 function isRecipeTerm({ foods }: Term): boolean {

@@ -1,17 +1,17 @@
-import { getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
+import { getCertainAllergens, getComposition } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
-import { memoiseByKey } from '../memoise';
 import { isAllergenCode } from '../restrictions';
-import { findBreakdownIds, isFullLabel, listMissingAllergens } from './breakdown';
+import { listMissingAllergens } from './breakdown';
 import { hasSense } from './clause-terms';
-import type { Phrase } from './parse-phrases';
+import type { Phrase, ScopedTerm } from './parse-phrases';
+import { getOwnLabel } from './product-label';
 import { hasSourceModifier } from './source-modifier';
 
 const CONDIMENT_IDS = ['sauce', 'dressing', 'dip', 'seasoning', 'spice', 'spice_mix'];
 
-/** "Kebab sauce" is made for a kebab or in its style, and need not contain one. */
+/** "Sandwich sauce" is made for the dish or in its style, and lacks its bread or pasta. */
 function modifiesCondiment(
   foodId: string,
   { terms }: Phrase,
@@ -19,45 +19,42 @@ function modifiesCondiment(
   language: LanguageCode,
 ): boolean {
   const headIndex = getGrammar(language).modifierPosition === 'before' ? index + 1 : index - 1;
-  return hasSense(terms[headIndex]?.term, CONDIMENT_IDS) && isKindOf(foodId, 'dish');
+  return (
+    hasSense(terms[headIndex]?.term, CONDIMENT_IDS) &&
+    isKindOf(foodId, 'dish') &&
+    getCertainAllergens(foodId).join() === 'gluten'
+  );
 }
 
-/** Empty for a food with a second allergen: an "oat scone" is no imitation. */
-const listImitationSources = memoiseByKey((foodId: string): readonly string[] =>
-  getCertainAllergens(foodId).length === 1
-    ? getCertainIds(foodId).flatMap((id) => getFoodEntry(id).imitatedWith ?? [])
-    : [],
-);
+function isAdjective({ term }: ScopedTerm): boolean {
+  return term.foods.some(({ foodId }) => getFoodEntry(foodId).wordClass === 'adjective');
+}
 
-/** "Soy quark" */
+/** "Soy quark", but not "soy glazed cheese". */
 function isNamedAsImitation(
   foodId: string,
   { terms }: Phrase,
   index: number,
   language: LanguageCode,
 ): boolean {
-  const sourceIds = listImitationSources(foodId);
-  return (
-    sourceIds.length > 0 &&
-    hasSourceModifier((id) => sourceIds.includes(id), terms, index, getGrammar(language))
-  );
+  const { imitatedWith } = getFoodEntry(foodId);
+  if (!imitatedWith || terms.slice(1, -1).some(isAdjective)) return false;
+  return hasSourceModifier((id) => imitatedWith.includes(id), terms, index, getGrammar(language));
 }
 
 /** "Yoghurt (coconut milk, …)", where the full label of the product itself has no milk. */
 function isLabelledAsImitation(foodId: string, phrase: Phrase): boolean {
   if (phrase.foodIds.length > 1 || getComposition(foodId).isComposite) return false;
-  const breakdownIds = findBreakdownIds(phrase);
   return (
-    breakdownIds !== undefined &&
-    isFullLabel(breakdownIds) &&
+    getOwnLabel(phrase) === 'full' &&
     !getIdentityIds(foodId).some(isAllergenCode) &&
-    listMissingAllergens(foodId, breakdownIds).includes('milk')
+    listMissingAllergens(foodId, phrase.bracketFoodIds).includes('milk')
   );
 }
 
-/** The wheat of "glucose syrup (wheat)". */
-function isExemptSource(foodId: string, { parent }: Phrase): boolean {
-  if (parent?.children.length !== 1 || parent.foodIds.length !== 1) return false;
+/** The wheat of "glucose syrup (wheat)", but not of "(contains wheat)". */
+function isExemptSource(foodId: string, { parent, connective }: Phrase): boolean {
+  if (connective || parent?.children.length !== 1 || parent.foodIds.length !== 1) return false;
   return parent.foodIds.some((id) => getFoodEntry(id).exemptSources?.includes(foodId));
 }
 

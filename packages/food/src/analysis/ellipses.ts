@@ -21,21 +21,9 @@ function impliesFood({ term, scope }: ScopedTerm): boolean {
   });
 }
 
-/** In "onion, finely chopped" the words after the comma can only describe the text's one food. */
-function describesOnlyFood({ terms, connective }: Phrase, phrases: readonly Phrase[]): boolean {
-  const isDescription = ({ term }: ScopedTerm): boolean =>
-    term.foods.every(
-      ({ foodId }) => !getFoodEntry(foodId).isOrigin && !PLACEHOLDER_NOUN_IDS.includes(foodId),
-    );
-  return !connective && terms.every(isDescription) && hasFood(phrases[0]) && !phrases.slice(1).some(hasFood);
-}
-
-/** As a whole ingredient, a maker or a place stands for its product. */
-function isOnlyStopWords(phrases: readonly Phrase[]): boolean {
-  return (
-    phrases.length === 1 &&
-    phrases.every(({ terms }) => terms.length > 0 && terms.every(({ term }) => isStopWord(term)))
-  );
+/** A whole ingredient of stop words names no food: it is a maker, a place, or "see packet". */
+function hasOnlyStopWords({ terms }: Phrase): boolean {
+  return terms.length > 0 && terms.every(({ term }) => isStopWord(term));
 }
 
 /** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
@@ -44,9 +32,7 @@ export function listEllipsisMentions(phrases: readonly Phrase[]): EllipsisMentio
   phrases.forEach((phrase, index) => {
     const { terms, children, sentenceIndex, connective } = phrase;
     if (hasFood(phrase) || sentenceIndex > 0 || phrase.hasColon || children.some(hasFood)) return;
-    const omitsFood = terms.some(impliesFood)
-      ? !describesOnlyFood(phrase, phrases)
-      : isOnlyStopWords(phrases);
+    const omitsFood = terms.some(impliesFood) || (phrases.length === 1 && hasOnlyStopWords(phrase));
     if (!omitsFood || terms.some(({ term }) => term.type === 'unknown')) return;
     mentions.push({
       start: terms[0]?.term.start ?? 0,

@@ -1,25 +1,14 @@
-import { getComposition } from '../graph/composition';
 import type { LanguageCode } from '../languages';
-import { getGrammar } from '../lexicon/load-dictionary';
 import { matchTerms } from '../lexicon/match-terms';
 import { GenerationalCache } from '../memoise';
-import { findCodeLists } from './allergen-codes';
+import { appendCodeMentions } from './code-mentions';
 import { listEllipsisMentions, listSharedHeadMentions } from './ellipses';
-import { appendFoodMentions, createFoodMention, type TextContext } from './food-mentions';
-import type { FoodMention, Mentions, UnknownMention } from './mention';
+import { appendFoodMentions, type TextContext } from './food-mentions';
+import type { MentionLists, Mentions } from './mention';
 import { parsePhrases, type Phrase } from './parse-phrases';
-import { isLabelText, markProductLabels } from './product-label';
-import {
-  createUnknownStatement,
-  isUnknownTerm,
-  listUnknownMentions,
-  listUnspecificWarnings,
-} from './unknown-mentions';
-
-interface MentionLists {
-  foods: FoodMention[];
-  unknowns: UnknownMention[];
-}
+import { mergeProductAliases } from './product-aliases';
+import { markProductLabels } from './product-label';
+import { isUnknownTerm, listUnknownMentions, listUnspecificWarnings } from './unknown-mentions';
 
 interface CacheEntry {
   language: LanguageCode;
@@ -50,33 +39,11 @@ function appendPhraseMentions(
   });
 }
 
-function appendCodeMentions(
-  { foods, unknowns }: MentionLists,
-  phrases: readonly Phrase[],
-  { text, terms, language }: TextContext,
-): void {
-  for (const codeList of findCodeLists(text, terms, getGrammar(language))) {
-    const { start, end, isCertain } = codeList;
-    for (const foodId of codeList.foodIds) {
-      foods.push(
-        createFoodMention(
-          codeList,
-          undefined,
-          isCertain ? 'declared' : 'may_contain',
-          foodId,
-          getComposition(foodId),
-        ),
-      );
-    }
-    if (codeList.hasUnknownCode && !isLabelText(start, phrases))
-      unknowns.push(createUnknownStatement(start, end));
-  }
-}
-
 function computeMentions(text: string, language: LanguageCode): Mentions {
   const context = { text, terms: matchTerms(text, language), language };
-  const phrases = parsePhrases(text, context.terms);
-  markProductLabels(phrases, text);
+  let phrases = parsePhrases(text, context.terms);
+  phrases.forEach(markProductLabels);
+  if (/[/／]/.test(text)) phrases = mergeProductAliases(phrases, text);
   const mentions: MentionLists = { foods: [], unknowns: [] };
   appendPhraseMentions(mentions, phrases, context);
   appendCodeMentions(mentions, phrases, context);

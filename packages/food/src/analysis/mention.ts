@@ -34,6 +34,12 @@ export interface EllipsisMention extends Mention {
   readonly isFollowedByWith: boolean;
 }
 
+/** The mentions of a text while it is being read. */
+export interface MentionLists {
+  foods: FoodMention[];
+  unknowns: UnknownMention[];
+}
+
 /** What one text says. Mentions are cached and shared between dishes, so they are immutable. */
 export interface Mentions {
   foods: readonly FoodMention[];

@@ -27,13 +27,21 @@ export interface Phrase {
   /** The phrase follows "or". */
   isAlternative: boolean;
   sentenceIndex: number;
-  /** The number of entries of the manufacturer's list that encloses the phrase; 0 outside one. */
-  labelLength: number;
+  /** The index, among the parent's children, of the first phrase in this phrase's bracket. */
+  bracketStartIndex: number;
+  /** The foods of all descendants. */
+  bracketFoodIds: readonly string[];
+  /** The number of descendants that name a food. */
+  bracketEntryCount: number;
+  /** The manufacturer's label that the phrase is on. A short one may be a kitchen's summary of the full one. */
+  label: 'short' | 'full' | undefined;
 }
 
 interface PhraseList {
   expectsAlternative: boolean;
   phrases: Phrase[];
+  /** The length of `phrases` when the list was opened: a second bracket continues the same array. */
+  startIndex: number;
   openPhrase: Phrase | undefined;
   connective: MarkerId | undefined;
   sentenceIndex: number;
@@ -53,10 +61,18 @@ const PHRASE_INTERNAL_MARKERS = new Set<MarkerId>([
   'article', 'not', 'of', 'of_suffix', 'flavoured', 'without', 'without_suffix', 'et_cetera',
 ]);
 
+// prettier-ignore
+const INGREDIENT_CONNECTIVES = new Set<MarkerId | undefined>([
+  'with', 'in', 'served_with', 'stuffed_with', 'topped_with', 'contains', 'may_contain',
+]);
+
+const NO_FOOD_IDS: readonly string[] = [];
+
 function createPhraseList(phrases: Phrase[], isColonList: boolean, enclosingList?: PhraseList): PhraseList {
   const depth = enclosingList ? enclosingList.depth + 1 : 0;
   return {
     phrases,
+    startIndex: phrases.length,
     openPhrase: undefined,
     connective: undefined,
     expectsAlternative: false,
@@ -79,7 +95,10 @@ function getOpenPhrase(list: PhraseList): Phrase {
       connective: list.connective,
       isAlternative: list.expectsAlternative,
       sentenceIndex: list.sentenceIndex,
-      labelLength: 0,
+      bracketStartIndex: list.startIndex,
+      bracketFoodIds: NO_FOOD_IDS,
+      bracketEntryCount: 0,
+      label: undefined,
     };
     list.phrases.push(list.openPhrase);
     list.expectsAlternative = false;
@@ -172,6 +191,17 @@ function readTerm(list: PhraseList, scopedTerm: ScopedTerm): PhraseList {
   }
 }
 
+function summariseBrackets(phrase: Phrase): void {
+  if (phrase.children.length === 0) return;
+  const bracketFoodIds: string[] = [];
+  for (const child of phrase.children) {
+    summariseBrackets(child);
+    bracketFoodIds.push(...child.foodIds, ...child.bracketFoodIds);
+    phrase.bracketEntryCount += child.bracketEntryCount + (hasFood(child) ? 1 : 0);
+  }
+  phrase.bracketFoodIds = bracketFoodIds;
+}
+
 /** Builds the tree of phrases. Unbalanced brackets lose no term. */
 export function parsePhrases(text: string, terms: readonly Term[]): Phrase[] {
   const scopes = assignScopes(text, terms);
@@ -180,7 +210,13 @@ export function parsePhrases(text: string, terms: readonly Term[]): Phrase[] {
   terms.forEach((term, termIndex) => {
     list = readTerm(list, { term, scope: scopes[termIndex] ?? 'named', termIndex });
   });
+  phrases.forEach(summariseBrackets);
   return phrases;
+}
+
+/** Whether the connective presents the phrase as something that the dish contains. */
+export function hasIngredientConnective({ connective }: Phrase): boolean {
+  return INGREDIENT_CONNECTIVES.has(connective);
 }
 
 export function hasFood(phrase: Phrase | undefined): boolean {

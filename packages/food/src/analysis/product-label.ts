@@ -5,75 +5,62 @@ import { getGrammar } from '../lexicon/load-dictionary';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode } from '../restrictions';
 import { isAdditive, isAdditiveClass, isIndustrialAdditive } from './additives';
-import { hasPercentage, listBracketFoodIds, listMissingAllergens, MIN_FULL_LIST_LENGTH } from './breakdown';
+import { hasPercentage, MIN_FULL_LIST_LENGTH } from './breakdown';
 import { hasFood, type Phrase } from './parse-phrases';
 
-const MIN_LABEL_LENGTH = 3;
+const MIN_LABEL_ENTRY_COUNT = 3;
 
 /** A cook may write "thickener" or "pectin", but only a label has "thickener (pectin)". */
-function declaresAdditive(phrase: Phrase): boolean {
-  const { foodIds } = phrase;
+function declaresAdditive({ foodIds, bracketFoodIds }: Phrase): boolean {
   if (foodIds.some(isIndustrialAdditive)) return true;
   return (
     foodIds.some(isAdditiveClass) &&
-    [...foodIds, ...listBracketFoodIds(phrase)].some((id) => isAdditive(id) && !isAdditiveClass(id))
+    [...foodIds, ...bracketFoodIds].some((id) => isAdditive(id) && !isAdditiveClass(id))
   );
 }
 
-/** Cooks write "70% cocoa" or "flavouring", but not both in one list. */
-function hasPercentageAndFlavouring(phrase: Phrase): boolean {
-  return phrase.children.some(({ foodIds }) => foodIds.includes('flavouring')) && hasPercentage(phrase);
+/** The foods after "Acme:" or "less than 2% of:" are entries of the same list. */
+function listEntries(phrases: readonly Phrase[]): Phrase[] {
+  return phrases.flatMap((phrase) => (hasFood(phrase) ? [phrase] : listEntries(phrase.children)));
 }
 
-/** 0 unless the brackets hold a manufacturer's list. A label nested in them is no sign: a cook's recipe can quote one. */
-function computeLabelLength(phrase: Phrase): number {
-  const entries = phrase.children.filter(hasFood);
-  if (entries.length < MIN_LABEL_LENGTH) return 0;
-  return entries.some(declaresAdditive) || hasPercentageAndFlavouring(phrase) ? entries.length : 0;
+/** A label nested in an entry is no sign of one: a cook's recipe can quote it. */
+function detectLabel(bracketPhrases: readonly Phrase[], parent: Phrase): Phrase['label'] {
+  const entries = listEntries(bracketPhrases);
+  if (entries.length < MIN_LABEL_ENTRY_COUNT) return undefined;
+  // Cooks write "70% cocoa" or "flavouring", but not both in one list.
+  const isLabel =
+    entries.some(declaresAdditive) ||
+    (entries.some(({ foodIds }) => foodIds.includes('flavouring')) && hasPercentage(parent));
+  if (!isLabel) return undefined;
+  return entries.length >= MIN_FULL_LIST_LENGTH ? 'full' : 'short';
 }
 
-/** In "fat blend/cooking cream (…)" both names belong to the label, if it has every allergen of the first. */
-function isAliasOfProduct(alias: Phrase, product: Phrase, text: string): boolean {
-  if (alias.children.length > 0 || !product.children[0]?.labelLength) return false;
-  const separator = text.slice(alias.terms[alias.terms.length - 1]?.term.end, product.terms[0]?.term.start);
-  if (separator.normalize('NFKC').trim() !== '/') return false;
-  const ingredientIds = listBracketFoodIds(product);
-  return alias.foodIds.every((id) => listMissingAllergens(id, ingredientIds).length === 0);
+function groupByBracket(children: readonly Phrase[]): Phrase[][] {
+  const brackets: Phrase[][] = [];
+  for (const child of children) {
+    const lastBracket = brackets[brackets.length - 1];
+    if (lastBracket?.[0]?.bracketStartIndex === child.bracketStartIndex) lastBracket.push(child);
+    else brackets.push([child]);
+  }
+  return brackets;
 }
 
-function assignLabelLengths(phrase: Phrase): void {
-  const labelLength = phrase.labelLength || computeLabelLength(phrase);
-  for (const child of phrase.children) {
-    child.labelLength = labelLength;
-    if (child.children.length > 0) assignLabelLengths(child);
+/** Sets `label` on each descendant of `phrase` that is on a manufacturer's label. */
+export function markProductLabels(phrase: Phrase): void {
+  if (!phrase.label && phrase.bracketEntryCount < MIN_LABEL_ENTRY_COUNT) return;
+  for (const bracketPhrases of groupByBracket(phrase.children)) {
+    const label = phrase.label ?? detectLabel(bracketPhrases, phrase);
+    for (const child of bracketPhrases) {
+      child.label = label;
+      if (child.children.length > 0) markProductLabels(child);
+    }
   }
 }
 
-function mergeProductAliases(phrases: Phrase[], text: string): void {
-  for (let index = phrases.length - 1; index >= 0; index--) {
-    const product = phrases[index] as Phrase;
-    const alias = phrases[index - 1];
-    mergeProductAliases(product.children, text);
-    if (!alias || !isAliasOfProduct(alias, product, text)) continue;
-    product.terms.unshift(...alias.terms);
-    product.foodIds.unshift(...alias.foodIds);
-    phrases.splice(--index, 1);
-  }
-}
-
-/** Sets `labelLength` on every phrase of a manufacturer's list, and makes one phrase of the names of its product. */
-export function markProductLabels(phrases: Phrase[], text: string): void {
-  for (const phrase of phrases) if (phrase.children.length > 0) assignLabelLengths(phrase);
-  if (/[/／]/.test(text)) mergeProductAliases(phrases, text);
-}
-
-/** Whether the term at `offset` is on a label or names its supplier. Letters there are not a restaurant's menu codes. */
-export function isLabelText(offset: number, phrases: readonly Phrase[]): boolean {
-  return phrases.some(({ terms, children, labelLength, isLabelNote }) =>
-    terms.some(({ term }) => term.start === offset)
-      ? labelLength > 0 || isLabelNote
-      : isLabelText(offset, children),
-  );
+/** The label in the phrase's own brackets. */
+export function getOwnLabel({ children }: Phrase): Phrase['label'] {
+  return children.find(({ label }) => label)?.label;
 }
 
 /** A class name ("flavouring", "starch", "spices") or a single ingredient, as opposed to a recipe ("stock"). */
@@ -86,19 +73,16 @@ const isLabelTerm = memoiseByKey((foodId: string): boolean => {
 /** Annex II of EU 1169/2011 lists these; American laws do not. */
 const EU_ONLY_ALLERGENS = ['celery', 'mustard', 'lupin', 'molluscs'];
 
-/**
- * European law requires a label to state each allergen, so a class name on one hides none. Nor does a recipe, unless
- * the label is short enough to be a kitchen's summary of it.
- */
+/** European law requires a label to state each allergen, so a class name hides none. On a full one, nor does a recipe. */
 export function applyLabellingLaw(
   foodId: string,
   composition: Composition,
-  { labelLength }: Phrase,
+  { label }: Phrase,
   language: LanguageCode,
 ): Composition {
   const { unverified, unspecified, isComposite } = composition;
-  if (labelLength === 0 || !unverified || getGrammar(language).allergenNumbers !== 'eu') return composition;
-  if (labelLength < MIN_FULL_LIST_LENGTH && !isLabelTerm(foodId)) return composition;
+  if (!label || !unverified || getGrammar(language).allergenNumbers !== 'eu') return composition;
+  if (label === 'short' && !isLabelTerm(foodId)) return composition;
   // English, Spanish and Portuguese labels are also written outside Europe.
   const isEuropean = !['en', 'es', 'pt'].includes(language);
   const mayBeUnstated = (id: string): boolean =>

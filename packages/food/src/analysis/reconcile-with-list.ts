@@ -10,7 +10,7 @@ import { collectReachableIds, getFoodEntry, isKindOf, isMenuWord } from '../grap
 import { subtractIds } from '../graph/id-lists';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
-import { isSourceOf, MIN_EXACT_BREAKDOWN_LENGTH } from './breakdown';
+import { MIN_EXACT_BREAKDOWN_LENGTH } from './breakdown';
 import { hasSense } from './clause-terms';
 import type { IngredientList } from './ingredient-list';
 import type { FoodMention } from './mention';
@@ -107,7 +107,7 @@ function selectTrackedIds(foodIds: readonly string[] = []): string[] {
 /** The more detailed the list and the less specific the dish, the less remains of what the dish often contains. */
 function applyListAsBreakdown(
   { foodId, composition }: FoodMention,
-  { foodIds, isDetailed, hasMinorIngredient }: IngredientList,
+  { isDetailed, hasMinorFood }: IngredientList,
 ): Composition {
   const { is, always, often } = composition;
   const isGeneral = isGeneralKind(foodId);
@@ -115,17 +115,14 @@ function applyListAsBreakdown(
     // Even a detailed list of a pie or a wrap can omit the dough.
     return createComposition({ is, always, unverified: often?.filter((id) => id === 'gluten') });
   }
-  const isMethod = getFoodEntry(foodId).wordClass === 'adjective';
-  // The list names the fat of "sautéed".
-  if (isMethod && foodIds.some((id) => isSourceOf(id, foodId))) return createComposition({ is, always });
   // A short list omits the marinade of "marinated" and the coating of "crispy".
-  if (isMethod)
+  if (getFoodEntry(foodId).wordClass === 'adjective')
     return createComposition({
       is,
       always,
       unverified: [...selectTrackedIds(often), ...(composition.unverified ?? [])],
     });
-  if (!isGeneral && !hasMinorIngredient) return composition;
+  if (!isGeneral && !hasMinorFood) return composition;
   return createComposition({ is, always, unverified: selectTrackedIds(often) });
 }
 
@@ -161,6 +158,8 @@ export function reconcileWithList(
   if (mention.isMenuWord ? isListedModifier(mention, list.foods) : isListed(foodId, list.foods))
     return createComposition({ is: is?.filter(isConfirmed), always: always.filter(isConfirmed) });
   if ((!composition.isComposite && !mention.isMenuWord) || isAllergenGroup(foodId)) return composition;
+  // "Of your choice" and "ask our staff" refer to what no list has.
+  if (getFoodEntry(foodId).wordClass === 'phrase') return composition;
   if (always.some((id) => isAllergenCode(id) && !isConfirmed(id)))
     return applyListedConstituents(mention, list);
 

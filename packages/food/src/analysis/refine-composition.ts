@@ -31,12 +31,6 @@ export const getPossibleComposition = memoiseByKey((foodId: string): Composition
   return createComposition({ often: [...is.filter((id) => !isMenuWord(id)), ...always, ...often] });
 });
 
-/** `getPossibleComposition`, with what the food's recipe leaves unverified. */
-export const getDoubtfulComposition = memoiseByKey((foodId: string): Composition => {
-  const { unverified, unspecified, isComposite } = getComposition(foodId);
-  return createComposition({ ...getPossibleComposition(foodId), unverified, unspecified, isComposite });
-});
-
 /** A named source replaces a product's raw material ("rice flour"), but not a whole recipe ("chickpea pasta"). */
 export const getSourcedComposition = memoiseByKey((foodId: string): Composition => {
   const { is, always, often = [], unverified = [], isComposite } = getComposition(foodId);

@@ -4,8 +4,9 @@ import {
   getCertainAllergens,
   getCertainIds,
   getComposition,
+  isFried,
 } from '../graph/composition';
-import { getFoodEntry, isKindOf } from '../graph/food-graph';
+import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import { subtractIds } from '../graph/id-lists';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
@@ -16,17 +17,17 @@ import {
   findBracketRelation,
   findBreakdownIds,
   hasSubstitute,
-  isFullLabel,
   isSourceOf,
   listMissingAllergens,
+  MIN_FULL_LIST_LENGTH,
 } from './breakdown';
 import type { Claim } from './claims';
 import { hasDoubtfulAllergens } from './doubtful-allergens';
 import type { Phrase } from './parse-phrases';
+import { getOwnLabel } from './product-label';
 import {
   applyClaim,
   getCertainComposition,
-  getDoubtfulComposition,
   getIdentityComposition,
   getPossibleComposition,
   getSourcedComposition,
@@ -55,21 +56,25 @@ function listSpelledAllergens({ quote, language }: FoodOccurrence): string[] {
 export function applyBreakdown(
   food: FoodOccurrence,
   ingredientIds: readonly string[],
+  label?: Phrase['label'],
 ): Composition | undefined {
   const { removable = [] } = getFoodEntry(food.foodId);
-  const isLabel = isFullLabel(ingredientIds);
-  // A label that lacks its flour is of a filling only.
+  // A full label omits no allergen, but one that lacks its flour is of a filling only.
   const mayBeAbsent = (allergen: string): boolean =>
     removable.includes(allergen) ||
     hasSubstitute(allergen, ingredientIds) ||
-    (isLabel && allergen !== 'gluten');
+    (label === 'full' && allergen !== 'gluten');
   const isReplaced = (allergen: string): boolean =>
     mayBeAbsent(allergen) && !listSpelledAllergens(food).includes(allergen);
   if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
   const { is, often, isComposite } = getComposition(food.foodId);
+  // A cook's short list omits the cream of "creamy" and the coating of "crispy".
+  const mayOmitPreparation = isMenuWord(food.foodId) && !label && ingredientIds.length < MIN_FULL_LIST_LENGTH;
+  if (mayOmitPreparation && (often?.some(isAllergenCode) || isFried(food.foodId))) return undefined;
   if (!isComposite) return getCertainComposition(food.foodId);
   // "Dumplings (pork, cabbage, salt)" lists the filling and omits the wrapper.
-  const mayOmitDough = often?.includes('gluten') && !isLabel && !hasSubstitute('gluten', ingredientIds);
+  const mayOmitDough =
+    often?.includes('gluten') && label !== 'full' && !hasSubstitute('gluten', ingredientIds);
   return mayOmitDough
     ? createComposition({ is, unverified: ['gluten'] })
     : getIdentityComposition(food.foodId);
@@ -102,7 +107,7 @@ function isNextToOwnKind(foodId: string, { terms }: Phrase, index: number): bool
 
 function applyBrackets(food: FoodOccurrence, phrase: Phrase): Composition | undefined {
   const breakdownIds = findBreakdownIds(phrase);
-  const listedComposition = breakdownIds && applyBreakdown(food, breakdownIds);
+  const listedComposition = breakdownIds && applyBreakdown(food, breakdownIds, getOwnLabel(phrase));
   if (listedComposition && getComposition(food.foodId).isComposite) return listedComposition;
 
   const bracketRelation = findBracketRelation(food.foodId, phrase);
@@ -119,8 +124,11 @@ function applyPhraseStructure(food: FoodOccurrence, phrase: Phrase, index: numbe
 
   const bracketComposition = phrase.children.length > 0 ? applyBrackets(food, phrase) : undefined;
   const isRecipeReplaced = bracketComposition && getComposition(foodId).isComposite;
-  if (!isRecipeReplaced && hasDoubtfulAllergens(foodId, phrase, index, language))
-    return findBreakdownIds(phrase) ? getPossibleComposition(foodId) : getDoubtfulComposition(foodId);
+  if (!isRecipeReplaced && hasDoubtfulAllergens(foodId, phrase, index, language)) {
+    // A breakdown answers for what the recipe leaves unverified.
+    const { unverified, unspecified, isComposite } = findBreakdownIds(phrase) ? {} : getComposition(foodId);
+    return createComposition({ ...getPossibleComposition(foodId), unverified, unspecified, isComposite });
+  }
   if (bracketComposition) return bracketComposition;
   const isKindKnown =
     isRawMaterialOfParent(foodId, phrase) ||

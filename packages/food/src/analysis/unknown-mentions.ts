@@ -1,4 +1,3 @@
-import type { MarkerId } from '../data/data-schemas';
 import { getComposition } from '../graph/composition';
 import type { Term } from '../lexicon/match-terms';
 import { PICTOGRAPH_PATTERN } from '../lexicon/tokenise-text';
@@ -6,14 +5,9 @@ import { isSingleLetter } from './allergen-codes';
 import { findBreakdownIds } from './breakdown';
 import { isFoodTerm, isStopWord, listClauseIndices } from './clause-terms';
 import type { UnknownMention } from './mention';
-import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
+import { hasFood, hasIngredientConnective, type Phrase, type ScopedTerm } from './parse-phrases';
 import { findEnclosingWord } from './predicted-evidence';
 import { isProductDetail } from './product-details';
-
-// prettier-ignore
-const INGREDIENT_CONNECTIVES = new Set<MarkerId | undefined>([
-  'with', 'in', 'served_with', 'stuffed_with', 'topped_with', 'contains', 'may_contain',
-]);
 
 const MIN_NOTE_STOP_WORD_COUNT = 2;
 
@@ -52,6 +46,10 @@ export function isUnknownTerm({ term, scope }: ScopedTerm): boolean {
   return (term.type === 'unknown' || term.marker === 'et_cetera') && scope !== 'negated';
 }
 
+function standsForIngredient({ marker, start, end }: Term, text: string): boolean {
+  return marker === 'et_cetera' || PICTOGRAPH_PATTERN.test(text.slice(start, end));
+}
+
 /** The unknown words of `phrases[index]`, each with the role that its context gives it. */
 export function listUnknownMentions(
   phrases: readonly Phrase[],
@@ -63,19 +61,17 @@ export function listUnknownMentions(
   const isListElement =
     (hasFood(phrases[index - 1]) || hasFood(phrases[index + 1])) && countStopWords(phrase) === 0;
   const isIngredient =
-    isInStatement || (!hasFood(phrase) && (isListElement || INGREDIENT_CONNECTIVES.has(phrase.connective)));
+    isInStatement || (!hasFood(phrase) && (isListElement || hasIngredientConnective(phrase)));
   const isPhraseExplained = isSupplierOrNote(phrase, isInStatement) || findBreakdownIds(phrase) !== undefined;
+  const isDetail = !isInStatement && isProductDetail(phrase);
 
   return phrase.terms.filter(isUnknownTerm).map(({ term }) => ({
     start: term.start,
     end: term.end,
     phrase,
     isExplained: isPhraseExplained || isOneLetterWord(term, text),
-    isProductDetail: !isInStatement && isProductDetail(phrase),
-    isIngredient:
-      isIngredient ||
-      term.marker === 'et_cetera' ||
-      PICTOGRAPH_PATTERN.test(text.slice(term.start, term.end)),
+    isProductDetail: isDetail && !standsForIngredient(term, text),
+    isIngredient: isIngredient || standsForIngredient(term, text),
     mayNameDish: hasFood(phrase) && phrase.foodIds.every((id) => !getComposition(id).isComposite),
     isInStatement,
   }));

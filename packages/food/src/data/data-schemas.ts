@@ -23,14 +23,14 @@ const foodEntrySchema = z.strictObject({
   isMixture: flagSchema,
   /** As a heading it groups unlike dishes, whereas every dish under "Wraps" is a wrap. */
   isCourse: flagSchema,
-  /** An adjective of place, which can stand for a food: "Swiss" for a cheese. */
+  /** An adjective of place. */
   isOrigin: flagSchema,
   isUsuallyPlural: flagSchema,
   /** Classes of food that replace this entry's recipe when one modifies it ("rice flour"). */
   sources: textListSchema.optional(),
   /** Sources that Annex II of EU 1169/2011 exempts, so that naming one makes its allergen only possible. */
   exemptSources: textListSchema.optional(),
-  /** Plants that turn this food, and what is made of it, into an imitation when one modifies it ("soy quark"). */
+  /** Plants that turn this food into an imitation when one modifies it ("soy quark"). */
   imitatedWith: textListSchema.optional(),
   /** Constituents that processing can remove from a simple food (lactose from milk). */
   removable: textListSchema.optional(),
