@@ -1,9 +1,9 @@
 import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import type { FoodSense } from '../lexicon/dictionary';
 import { LOAN_LANGUAGE } from '../lexicon/load-dictionary';
-import { matchTerms } from '../lexicon/match-terms';
+import { matchTerms, type Term } from '../lexicon/match-terms';
 import { memoiseByKey } from '../memoise';
-import type { Phrase } from './parse-phrases';
+import { isConjunction, isWord } from './clause-terms';
 
 export function isAdditive(foodId: string): boolean {
   return isKindOf(foodId, 'additive');
@@ -20,10 +20,22 @@ export const isIndustrialAdditive = memoiseByKey(
     isAdditive(foodId) && !isAdditiveClass(foodId) && !getFoodEntry(foodId).isCulinary,
 );
 
-/** Outside Europe a label writes "preservative (223)" for E223. */
-export function listNumberedAdditives(numberText: string, { foodIds, parent }: Phrase): readonly FoodSense[] {
-  const followsClassName = foodIds.some(isAdditive) || parent?.foodIds.some(isAdditive);
-  if (!followsClassName) return [];
+/** Bounds the work per number. */
+const MAX_NUMBER_LIST_TERM_COUNT = 30;
+
+function followsAdditive(terms: readonly Term[], index: number): boolean {
+  const precedingTerms = terms.slice(Math.max(0, index - MAX_NUMBER_LIST_TERM_COUNT), index).reverse();
+  const nearestWord = precedingTerms.find((term) => isWord(term) && !isConjunction(term));
+  return nearestWord?.foods.some(({ foodId }) => isAdditive(foodId)) ?? false;
+}
+
+/** A label can omit the E: "preservative (223)", "E211, 223". */
+export function listNumberedAdditives(
+  numberText: string,
+  terms: readonly Term[],
+  index: number,
+): readonly FoodSense[] {
+  if (!followsAdditive(terms, index)) return [];
   const codes = numberText
     .normalize('NFKC')
     .split(',')

@@ -64,7 +64,11 @@ export function findClaim(
     if (!getComposition(foodId).isComposite && termsBetween.some(({ term }) => isRecipeTerm(term))) return;
 
     for (const sense of scopedTerm.term.foods) {
-      const { freeFrom = [sense.foodId], isImitation = false } = getFoodEntry(sense.foodId);
+      const {
+        covers = [],
+        freeFrom = [sense.foodId, ...covers],
+        isImitation = false,
+      } = getFoodEntry(sense.foodId);
       claim = {
         freeFromIds: [...(claim?.freeFromIds ?? []), ...freeFrom],
         isImitation: claim?.isImitation || isImitation,

@@ -1,8 +1,7 @@
 import { getCertainAllergens, getComposition } from '../graph/composition';
-import { getFoodEntry, getIdentityIds, isKindOf } from '../graph/food-graph';
+import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
-import { isAllergenCode } from '../restrictions';
 import { listMissingAllergens } from './breakdown';
 import { hasSense } from './clause-terms';
 import type { Phrase, ScopedTerm } from './parse-phrases';
@@ -10,6 +9,7 @@ import { getOwnLabel } from './product-label';
 import { hasSourceModifier } from './source-modifier';
 
 const CONDIMENT_IDS = ['sauce', 'dressing', 'dip', 'seasoning', 'spice', 'spice_mix'];
+const FLAVOUR_IDS = ['flavour', 'flavouring', 'natural_flavouring'];
 
 /** "Sandwich sauce" is made for the dish or in its style, and lacks its bread or pasta. */
 function modifiesCondiment(
@@ -42,13 +42,27 @@ function isNamedAsImitation(
   return hasSourceModifier((id) => imitatedWith.includes(id), terms, index, getGrammar(language));
 }
 
+/** False for milk itself, which nothing cancels. */
+function isMadeFromMilk(foodId: string): boolean {
+  const { always, isComposite } = getComposition(foodId);
+  return !isComposite && (always?.includes('milk') ?? false);
+}
+
 /** "Yoghurt (coconut milk, …)", where the full label of the product itself has no milk. */
 function isLabelledAsImitation(foodId: string, phrase: Phrase): boolean {
-  if (phrase.foodIds.length > 1 || getComposition(foodId).isComposite) return false;
+  if (phrase.foodIds.length > 1 || !isMadeFromMilk(foodId)) return false;
   return (
-    getOwnLabel(phrase) === 'full' &&
-    !getIdentityIds(foodId).some(isAllergenCode) &&
-    listMissingAllergens(foodId, phrase.bracketFoodIds).includes('milk')
+    getOwnLabel(phrase) === 'full' && listMissingAllergens(foodId, phrase.bracketFoodIds).includes('milk')
+  );
+}
+
+/** A label must state the milk of a "butter flavouring" that has any. */
+function namesDairyFlavour(foodId: string, { label, terms, foodIds }: Phrase): boolean {
+  return (
+    label !== undefined &&
+    foodIds.every((id) => id === foodId || FLAVOUR_IDS.includes(id)) &&
+    terms.some(({ term }) => hasSense(term, FLAVOUR_IDS)) &&
+    isMadeFromMilk(foodId)
   );
 }
 
@@ -70,6 +84,7 @@ export function hasDoubtfulAllergens(
   return (
     phrase.terms.length > 1 &&
     (modifiesCondiment(foodId, phrase, index, language) ||
+      namesDairyFlavour(foodId, phrase) ||
       isNamedAsImitation(foodId, phrase, index, language))
   );
 }

@@ -102,7 +102,8 @@ export function appendFoodMentions(
     }
 
     const quote = text.slice(term.start, term.end);
-    const senses = term.type === 'number' ? listNumberedAdditives(quote, phrase) : term.foods;
+    const senses =
+      term.type === 'number' ? listNumberedAdditives(quote, terms, scopedTerm.termIndex) : term.foods;
     for (const { foodId } of senses) {
       if (scope === 'possibly_negated') {
         mentions.push(createUncertainDenial(term, phrase, foodId, getCertainIds(foodId)));

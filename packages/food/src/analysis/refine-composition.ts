@@ -39,6 +39,11 @@ export const getSourcedComposition = memoiseByKey((foodId: string): Composition 
   return { is, unverified: openIds.filter((id) => TRACKED_FOOD_IDS.includes(id)), isComposite };
 });
 
+/** A recipe, or a product such as flour whose raw material is only a default. */
+export function hasReplaceableIngredients(foodId: string, { isComposite }: Composition): boolean {
+  return isComposite === true || getFoodEntry(foodId).sources !== undefined;
+}
+
 /** On a simple food a claim reaches only a removable constituent: lactose-free milk is still milk. */
 function applyClaimToSimpleFood(composition: Composition, { freeFromIds }: Claim): Composition {
   const { is = [], always = [] } = composition;
@@ -58,7 +63,8 @@ function applyClaimToSimpleFood(composition: Composition, { freeFromIds }: Claim
  * unknown, so the usual replacements become unverified.
  */
 export function applyClaim(foodId: string, composition: Composition, claim: Claim): Composition {
-  if (!composition.isComposite && !claim.isImitation) return applyClaimToSimpleFood(composition, claim);
+  if (!hasReplaceableIngredients(foodId, composition) && !claim.isImitation)
+    return applyClaimToSimpleFood(composition, claim);
 
   const { is = [], always = [], often = [], unspecified = [] } = composition;
   if (!hasCommonId([...is, ...always, ...often], claim.freeFromIds)) return composition;

@@ -31,6 +31,7 @@ import {
   getIdentityComposition,
   getPossibleComposition,
   getSourcedComposition,
+  hasReplaceableIngredients,
 } from './refine-composition';
 import { hasSourceModifier } from './source-modifier';
 
@@ -146,7 +147,10 @@ export function resolveComposition(
 ): Composition {
   const composition = applyPhraseStructure(food, phrase, index);
   if (!claim) return composition;
-  const protectedIds = claim.isImitation || !composition.isComposite ? [] : listSpelledAllergens(food);
+  const protectedIds =
+    claim.isImitation || !hasReplaceableIngredients(food.foodId, composition)
+      ? []
+      : listSpelledAllergens(food);
   const freeFromIds = subtractIds(claim.freeFromIds, protectedIds);
   const claimedComposition = applyClaim(food.foodId, composition, { ...claim, freeFromIds });
 
