@@ -7,12 +7,10 @@ import type { Word } from './syntax-tree';
 import type { Translation } from './translation';
 import { hasKind } from './word-roles';
 
-/** A food that keeps its own name is as unknown to the reader as any word, unless a gloss describes it. */
+/** A food that keeps its own name is as unknown as any word, unless the name is international or has a gloss. */
 function isUntranslated({ role, foodId, nameOrigin }: Word, language: LanguageCode): boolean {
-  return (
-    role === 'unknown' ||
-    (foodId !== undefined && nameOrigin === 'source' && describeDish(foodId, language) === '')
-  );
+  if (!foodId || nameOrigin !== 'source') return role === 'unknown';
+  return !getFoodEntry(foodId).internationalNames && describeDish(foodId, language) === '';
 }
 
 export function locateWords(

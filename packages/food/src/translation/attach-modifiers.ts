@@ -5,7 +5,14 @@ import { getGrammar } from '../lexicon/load-dictionary';
 import { hasTrait } from './food-traits';
 import { inflectAdjective } from './inflect-name';
 import { findHeadNoun, type NounModifier, type NounPhrase, type Word } from './syntax-tree';
-import { isFood, isStockPhrase } from './word-roles';
+import { isDish, isFood, isStockPhrase } from './word-roles';
+
+/** The dish inside a phrase that names only how it is served: the tempura of "天ぷら盛り合わせ". */
+export function findServedDish(nounPhrase: NounPhrase): NounPhrase | undefined {
+  const [modifier] = nounPhrase.modifiers;
+  const dish = modifier?.conjuncts.length === 1 ? modifier.conjuncts[0]?.nounPhrase : undefined;
+  return !isFood(findHeadNoun(nounPhrase)) && isDish(findHeadNoun(dish)) ? dish : undefined;
+}
 
 /** Where either side has no noun ("鮭の塩焼き", "alla romana"), its adjectives join the other side. */
 export function attachModifier(head: NounPhrase, modifier: NounModifier): NounPhrase {

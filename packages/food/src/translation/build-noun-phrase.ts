@@ -138,13 +138,10 @@ function hasToppings(groups: readonly NounPhrase[], grammar: Grammar): boolean {
 /** Menus in any language put a foreign dish after its main ingredient: "gambas korma". */
 function endsWithDish(groups: readonly NounPhrase[], grammar: Grammar): boolean {
   const [firstNoun, secondNoun, thirdNoun] = groups.map(findHeadNoun);
+  if (!needsPreposition(grammar) || !isFood(firstNoun) || secondNoun?.isModifier || thirdNoun) return false;
   return (
-    needsPreposition(grammar) &&
-    isFood(firstNoun) &&
-    !isDish(firstNoun) &&
-    isDish(secondNoun) &&
-    !secondNoun?.isModifier &&
-    !thirdNoun
+    hasTrait(secondNoun, 'assortment') ||
+    (!isDish(firstNoun) && (isDish(secondNoun) || hasKind(secondNoun, 'bread')))
   );
 }
 

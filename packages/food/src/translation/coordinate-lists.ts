@@ -1,4 +1,5 @@
 import type { Grammar } from '../data/data-schemas';
+import { findServedDish } from './attach-modifiers';
 import { hasTrait } from './food-traits';
 import { type Conjunct, findHeadNoun, type NounPhrase, type Word } from './syntax-tree';
 import { hasKind, isCompositeFood, isDish, isFood, isMeatOrSeafood, isPart } from './word-roles';
@@ -47,9 +48,12 @@ function findFirstModifierIndex(
 function shareHead(conjuncts: Conjunct[], isDishName: boolean): Conjunct[] {
   const headIndex = conjuncts.findIndex(({ conjunction }) => conjunction === 'and' || conjunction === 'or');
   const headConjunct = conjuncts[headIndex];
-  const modifier = headConjunct?.nounPhrase.modifiers.find(({ relation }) => relation === 'of');
+  if (!headConjunct) return conjuncts;
+  const servedDish = findServedDish(headConjunct.nounPhrase);
+  const { modifiers } = servedDish?.modifiers.length ? servedDish : headConjunct.nounPhrase;
+  const modifier = modifiers.filter(({ relation }) => relation === 'of').pop();
   const [firstModifier, ...otherModifiers] = modifier?.conjuncts ?? [];
-  if (!headConjunct || !modifier || !firstModifier) return conjuncts;
+  if (!modifier || !firstModifier) return conjuncts;
   const start = findFirstModifierIndex(conjuncts, headIndex, isDishName);
   const leadingConjuncts = conjuncts.slice(start, headIndex);
   if (!leadingConjuncts[0]) return conjuncts;

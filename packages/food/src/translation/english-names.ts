@@ -81,9 +81,10 @@ export function containsName(text: string, name: string): boolean {
 /** Whether the word of an English name comes from a source language: "Taggiasca olives", "pumpkin tortelli". */
 function isLoanWord({ foods, start, end }: Term, { text }: EnglishName, sourceName: string): boolean {
   const word = text.slice(start, end);
-  const stem = DEMONYM_PATTERN.test(word) ? word : word.slice(0, PROPER_NAME_STEM_LENGTH);
+  const stem = DEMONYM_PATTERN.test(word) ? `${word} ` : word.slice(0, PROPER_NAME_STEM_LENGTH);
   return (
-    containsName(sourceName, stem) || foods.some(({ foodId }) => getFoodEntry(foodId).internationalNames)
+    containsName(`${sourceName} `, stem) ||
+    foods.some(({ foodId }) => getFoodEntry(foodId).internationalNames)
   );
 }
 
@@ -106,6 +107,8 @@ export function isTranslatable(englishName: EnglishName, foodId: string, sourceN
     return isModifier && isLoanWord(term, englishName, sourceName);
   };
   return (
-    englishName.foodIds.length > 0 && terms.every(isTranslatableTerm) && !hasFigurativePart(terms, foodId)
+    (getRole({ foodId }) === 'noun' ? terms.some(hasNounSense) : englishName.foodIds.length > 0) &&
+    terms.every(isTranslatableTerm) &&
+    !hasFigurativePart(terms, foodId)
   );
 }

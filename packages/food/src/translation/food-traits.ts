@@ -27,8 +27,8 @@ const TRAIT_IDS = {
   ],
   /** A participle that is incomplete without the complement after it: "wrapped in ham". */
   takes_complement: [
-    'wrapped', 'tossed', 'soaked', 'cooked', 'infused', 'coated', 'seasoned', 'flavoured', 'dressed', 'marinated',
-    'macerated', 'preserved', 'rolled', 'layered', 'enriched', 'sweetened', 'crusted', 'stuffed',
+    'wrapped', 'tossed', 'soaked', 'cooked', 'infused', 'coated', 'seasoned', 'flavoured', 'dressed',
+    'preserved', 'rolled', 'layered', 'enriched', 'sweetened', 'crusted', 'stuffed',
   ],
   adverb: ['very', 'lightly', 'finely', 'partially', 'freshly', 'slowly', 'thinly'],
   numeral: ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten', 'eleven', 'twelve'],

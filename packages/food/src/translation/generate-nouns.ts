@@ -24,12 +24,11 @@ export function appendVarietyNames(fragments: Fragment[], { languages }: Generat
     if (!word?.varietyName) continue;
     const text = word.role === 'noun' ? capitaliseNoun(word.varietyName, languages.to) : word.varietyName;
     notes.push(
-      { text: ' (' },
+      { text: notes.length === 0 ? ' (' : ', ' },
       { text, word: createWord('unknown', text, word.start, word.end) },
-      { text: ')' },
     );
   }
-  return notes.length > 0 ? [...fragments, ...notes] : fragments;
+  return notes.length > 0 ? [...fragments, ...notes, { text: ')' }] : fragments;
 }
 
 /** A compound is hyphenated where a loan word, another hyphen or its length would obscure its parts. */

@@ -24,8 +24,15 @@ function convertStockPhrases(words: readonly Word[]): void {
 /** Moves each adverb into the adjective after it, or else into the one before it: "finely cut", "tagliato fine". */
 function attachAdverbs(words: readonly Word[]): Word[] {
   return words.filter((word, index) => {
-    if (!hasTrait(word, 'adverb')) return true;
-    const adjective = [words[index + 1], words[index - 1]].find(
+    // An unknown word that is hyphenated with an adjective qualifies it: "twice-baked".
+    const nextWord = words[index + 1];
+    const isHyphenated =
+      word.role === 'unknown' &&
+      nextWord?.role === 'adjective' &&
+      nextWord.start === word.end + 1 &&
+      !nextWord.followsSpace;
+    if (!hasTrait(word, 'adverb') && !isHyphenated) return true;
+    const adjective = [nextWord, words[index - 1]].find(
       (other) => other?.role === 'adjective' && !other.adverb,
     );
     if (adjective) adjective.adverb = word;

@@ -29,10 +29,14 @@ function startsAccompaniment(words: readonly Word[], index: number, grammar: Gra
     (words[index - 2]?.role === 'noun' || words[index - 2]?.marker === 'of_suffix');
   const followsDish = isDish(previousWord) || followsMethod;
   if (needsPreposition(grammar)) {
-    const isMainFood = followsMethod || isMeatOrSeafood(previousWord);
-    return hasKind(words[index], 'sauce')
-      ? isMainFood || hasKind(previousWord, 'dish')
-      : isMainFood && hasTrait(words[index], 'side_dish');
+    const word = words[index];
+    if (hasTrait(previousWord, 'precedes_name') || hasTrait(previousWord, 'seasoning')) return false;
+    if (hasKind(word, 'sauce'))
+      return followsDish || isMeatOrSeafood(previousWord) || hasTrait(previousWord, 'species');
+    return (
+      hasTrait(word, 'side_dish') &&
+      (followsMethod || isMeatOrSeafood(previousWord) || (followsDish && isDish(word)))
+    );
   }
   if (grammar.modifierPosition === 'after' || grammar.marksPlural) return false;
   // After a plain food only a sauce with a name of its own is an addition, since "beef sauce" is made of beef.
@@ -67,13 +71,22 @@ function findImpliedWord(words: readonly Word[], index: number, language: Langua
     : undefined;
 }
 
+/** The particle of "鶏と根菜の黒酢あん" adds a sauce to the chicken, and does not make one of it. */
+function introducesSauce(words: readonly Word[], index: number): boolean {
+  if (words[index]?.marker !== 'of_suffix' || !startsFinalSauce(words, index + 1)) return false;
+  return (
+    words[index - 1]?.role === 'noun' &&
+    [words[0], words[index - 1]].some((word) => isMeatOrSeafood(word) || isDish(word))
+  );
+}
+
 /** Adds the connectives and commas that menus omit, as in "eine Kugel Vanilleeis". */
 export function insertImpliedMarkers(words: readonly Word[], language: LanguageCode): Word[] {
   const completedWords: Word[] = [];
   words.forEach((word, index) => {
     const impliedWord = findImpliedWord(words, index, language);
     if (impliedWord) completedWords.push(impliedWord);
-    completedWords.push(word);
+    completedWords.push(introducesSauce(words, index) ? { ...word, marker: 'with' } : word);
   });
   return completedWords;
 }

@@ -67,9 +67,10 @@ export function mergeNames(words: Word[], text: string, languages: LanguagePair)
   const mergedWords: Word[] = [];
   for (const word of words) {
     // "Queso de cabrales" is one name as well.
-    const generalId = mergedWords[mergedWords.length - 2]?.foodId;
+    const head =
+      mergedWords[mergedWords.length - 1]?.marker === 'of' ? mergedWords[mergedWords.length - 2] : undefined;
     const isLinked =
-      mergedWords[mergedWords.length - 1]?.marker === 'of' && generalId && isVarietyOf(word, [generalId]);
+      head?.foodId && (isVarietyOf(word, [head.foodId]) || (head.isVariety && head.foodId === word.foodId));
     const distance = isLinked ? 2 : 1;
     const previousWord = mergedWords[mergedWords.length - distance];
     const pair = previousWord && mergeVariety(previousWord, word, text, languages);

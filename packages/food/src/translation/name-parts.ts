@@ -1,4 +1,4 @@
-import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
+import { getCoreEntries, getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { FoodSense } from '../lexicon/dictionary';
 import { findNameEntry } from '../lexicon/food-names';
@@ -10,6 +10,7 @@ import {
   describesFood,
   describesVariety,
   hasUnsupportedPart,
+  isGeneralPart,
   isInRecipe,
   listPartIds,
 } from './literal-parts';
@@ -49,6 +50,18 @@ export function splitName(text: string, { foodId, isVariety }: FoodSense, langua
   });
 }
 
+/** Gives each part that is a cuisine's own compound the foods inside it: the liver in "Leberknödelsuppe". */
+export function addInnerFoods(text: string, parts: readonly Term[], language: LanguageCode): Term[] {
+  return parts.map((part) => {
+    const [sense] = part.foods;
+    const subparts =
+      sense && !getCoreEntries().has(sense.foodId)
+        ? splitName(text.slice(part.start, part.end), sense, language)
+        : [];
+    return { ...part, possibleFoods: [...part.possibleFoods, ...subparts.flatMap(({ foods }) => foods)] };
+  });
+}
+
 function hasName({ foods, marker }: Term, { to }: LanguagePair): boolean {
   return (
     marker !== undefined || foods.some(({ foodId }) => findNameEntry(foodId, to) ?? findEnglishName(foodId))
@@ -77,6 +90,12 @@ export function isSplittableVariety(
     describesVariety(parts, foodId) &&
     parts.every((part) => hasName(part, languages) || canBeKept(part))
   );
+}
+
+/** Reads the word beside the general food as a name, whatever else it means: the "bomba" of "arroz bomba". */
+export function markVarietyName(text: string, parts: readonly Term[], foodId: string): Term[] {
+  if (parts.length !== 2 || !text.includes(' ')) return [];
+  return parts.map((part) => (part.marker || isGeneralPart(part, foodId) ? part : createUnknownPart(part)));
 }
 
 /** Whether a variety describes itself without naming its general food, as "apple tart" does. */

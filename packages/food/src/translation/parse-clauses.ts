@@ -2,7 +2,7 @@ import { isConjunction } from '../analysis/clause-terms';
 import type { Grammar } from '../data/data-schemas';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
-import { attachModifier, raiseAdjectives } from './attach-modifiers';
+import { attachModifier, findServedDish, raiseAdjectives } from './attach-modifiers';
 import { buildNounPhrase } from './build-noun-phrase';
 import { coordinateList, isPlainIngredient } from './coordinate-lists';
 import { hasTrait } from './food-traits';
@@ -162,7 +162,10 @@ class ClauseParser {
       if (marker !== 'of' && marker !== 'of_suffix' && !isFlavour) break;
       this.index++;
       if (marker === 'of_suffix') {
-        nounPhrase = attachModifier(this.parseRun(), createModifier('of', nounPhrase));
+        const head = this.parseRun();
+        const servedDish = findServedDish(head);
+        servedDish?.modifiers.push(createModifier('of', nounPhrase));
+        nounPhrase = servedDish ? head : attachModifier(head, createModifier('of', nounPhrase));
         continue;
       }
       const modifier = createModifier(isFlavour ? 'flavoured' : 'of', this.parseNounPhrase(true, depth + 1));

@@ -116,7 +116,9 @@ function addTemplateModifier(
   context: GenerationContext,
 ): void {
   const modifier = { relation, template, conjuncts };
-  const isComplement = ['with', 'comma'].some((key) => template === findTemplate([key], conjuncts, context));
+  const isComplement = ['with', 'in', 'comma'].some(
+    (key) => template === findTemplate([key], conjuncts, context),
+  );
   if (!isComplement && (isAttributive(modifier) || isCoordination(modifier))) {
     if (relation === 'flavoured' && template.endsWithObject) mergeModifier(plan.attributes, modifier);
     else plan.attributes.push(modifier);

@@ -10,9 +10,10 @@ import { resolvePrepositions } from './resolve-prepositions';
 import type { Word } from './syntax-tree';
 import { hasKind, isContentWord } from './word-roles';
 
-/** Whether the target name of `word` already includes that of `other`, as "arrabbiata sauce" includes "sauce". */
+/** Whether the target name of `word` already says `other`, as "brie" says cheese and "arrabbiata sauce" sauce. */
 function includesWord(word: Word, other: Word): boolean {
   if (!word.foodId || !other.foodId || (other.role === 'noun' && !hasKind(word, other.foodId))) return false;
+  if (other.role === 'noun' && (hasKind(other, 'cheese') || hasKind(other, 'bread'))) return true;
   if (word.nameOrigin === 'english')
     return findEnglishName(word.foodId)?.foodIds.includes(other.foodId) ?? false;
   return other.role === 'noun' && word.entry.name.toLowerCase().includes(other.entry.name.toLowerCase());

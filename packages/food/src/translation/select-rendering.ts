@@ -7,7 +7,13 @@ import type { Term } from '../lexicon/match-terms';
 import { translatesName } from './compare-names';
 import { containsName, type EnglishName, findEnglishName, isTranslatable } from './english-names';
 import type { LanguagePair } from './language-pair';
-import { isSplittableVariety, isTransparentName, isTransparentVariety, splitName } from './name-parts';
+import {
+  addInnerFoods,
+  isSplittableVariety,
+  isTransparentName,
+  isTransparentVariety,
+  splitName,
+} from './name-parts';
 import { createLoanEntry, findSpelling, getOwnName, getSourceSpelling, isReadable } from './own-names';
 import type { Word } from './syntax-tree';
 
@@ -39,25 +45,18 @@ function isRecipe(foodId: string): boolean {
 }
 
 /** The English name, unless it is the description of a dish that has a proper name. */
-function findEquivalentName(
-  text: string,
-  parts: readonly Term[],
-  foodId: string,
-  languages: LanguagePair,
-): EnglishName | null {
+function findEquivalentName(text: string, foodId: string, languages: LanguagePair): EnglishName | null {
   const englishName = findEnglishName(foodId);
   // A dish in another script has a romanisation only if it is known by that name.
   const hasOwnName = isReadable(text, languages) || getFoodEntry(foodId).internationalNames;
-  if (!englishName || !isRecipe(foodId) || !hasOwnName || translatesName(englishName, parts, foodId))
-    return englishName;
-  if (findSpelling(text, foodId, languages.from)) return null;
+  if (!englishName || !isRecipe(foodId) || !hasOwnName) return englishName;
+  const { from } = languages;
   // An inflected compound splits less well than its dictionary form.
-  const lemmaParts = splitName(
-    findNameEntry(foodId, languages.from)?.name ?? text,
-    { foodId },
-    languages.from,
+  const lemma = findSpelling(text, foodId, from) ?? findNameEntry(foodId, from)?.name ?? text;
+  const isEquivalent = [text, lemma].some((name) =>
+    translatesName(englishName, addInnerFoods(name, splitName(name, { foodId }, from), from), foodId),
   );
-  return translatesName(englishName, lemmaParts, foodId) ? englishName : null;
+  return isEquivalent ? englishName : null;
 }
 
 /** Gives the general name followed by the specific one, unless the specific one already includes it. */
@@ -75,7 +74,7 @@ function renderWithGeneralName(
 /** Renders a cuisine's food that has no exact name in the target language. */
 function renderUnnamedFood(text: string, parts: Term[], foodId: string, languages: LanguagePair): Rendering {
   const { from, to } = languages;
-  const englishName = findEquivalentName(text, parts, foodId, languages);
+  const englishName = findEquivalentName(text, foodId, languages);
   if (englishName && to === 'en') return { nameOrigin: 'english', entry: englishName.entry };
 
   // The source's own connectives say how the parts relate, which an English compound does not.
@@ -101,6 +100,8 @@ function renderUnnamedFood(text: string, parts: Term[], foodId: string, language
 function renderVariety(text: string, parts: Term[], foodId: string, languages: LanguagePair): Rendering {
   if (isTransparentVariety(parts, foodId, languages) || isSplittableVariety(text, parts, foodId, languages))
     return { parts };
+  const namedParts = markVarietyName(text, parts, foodId);
+  if (isSplittableVariety(text, namedParts, foodId, languages)) return { parts: namedParts };
 
   const varietyName = getSourceSpelling(text, foodId, languages.from);
   const entry = findExactEntry(foodId, languages);

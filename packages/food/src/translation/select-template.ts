@@ -41,9 +41,14 @@ function listFlavourKeys(
   modifier: NounModifier,
   { grammar }: GenerationContext,
 ): string[] {
+  const isCookedInDrink =
+    (isMeatOrSeafood(head) || isPart(head)) &&
+    modifier.conjuncts.every((conjunct) => hasKind(findHeadNoun(conjunct.nounPhrase), 'drink'));
+  if (grammar.modifierPosition === 'before' && isCookedInDrink) return ['in'];
   if (grammar.modifierPosition === 'after' || isShortFlavour(nounPhrase, head, modifier))
     return ['flavoured', 'of'];
-  return hasTrait(head, 'flavoured') && nounPhrase.modifiers.length === 1 ? ['flavoured', 'with'] : ['with'];
+  const isMixedIn = hasTrait(head, 'flavoured') || hasTrait(head, 'precedes_name');
+  return isMixedIn && nounPhrase.modifiers.length === 1 ? ['flavoured', 'with'] : ['with'];
 }
 
 function listMaterialKeys(head: Word, modifier: NounModifier, context: GenerationContext): string[] {
