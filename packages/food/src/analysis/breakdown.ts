@@ -80,10 +80,13 @@ export function findBreakdownIds(phrase: Phrase): readonly string[] | undefined 
   return hasMinorIngredient(foodIds) || entryCount >= MIN_FULL_LIST_LENGTH ? foodIds : undefined;
 }
 
-/** "(mainly cumin)" and "(e.g. cumin)". On a label, what they leave out has no allergen. */
+function startsWithProse({ terms: [firstTerm] }: Phrase): boolean {
+  return isStopWord(firstTerm?.term) || firstTerm?.term.type === 'unknown';
+}
+
+/** "(mainly cumin)" and "(cumin and others)". On a label, what they leave out has no allergen. */
 function listsOnlyExamples({ children, label }: Phrase): boolean {
-  const firstTerm = children[0]?.terms[0]?.term;
-  return !label && (isStopWord(firstTerm) || firstTerm?.type === 'unknown');
+  return !label && children.some(startsWithProse);
 }
 
 function namesSource(childIds: readonly string[], foodId: string): boolean {

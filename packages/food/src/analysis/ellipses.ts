@@ -13,10 +13,10 @@ const PLACEHOLDER_NOUN_IDS = ['ingredient', 'side_dishes', 'extras'];
 function impliesFood({ term, scope }: ScopedTerm): boolean {
   if (scope !== 'named' || term.marker) return false;
   return term.foods.some(({ foodId }) => {
-    const { wordClass, freeFrom } = getFoodEntry(foodId);
+    const { wordClass, freeFrom, isPhysicalState } = getFoodEntry(foodId);
     return (
       PLACEHOLDER_NOUN_IDS.includes(foodId) ||
-      ((wordClass === 'adjective' || wordClass === 'part') && !freeFrom)
+      ((wordClass === 'adjective' || wordClass === 'part') && !freeFrom && !isPhysicalState)
     );
   });
 }

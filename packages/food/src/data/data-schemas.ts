@@ -23,6 +23,8 @@ const foodEntrySchema = z.strictObject({
   isMixture: flagSchema,
   /** As a heading it groups unlike dishes, whereas every dish under "Wraps" is a wrap. */
   isCourse: flagSchema,
+  /** An adjective that never stands for a food, so alone it is harmless: "onion, diced". */
+  isPhysicalState: flagSchema,
   /** An adjective of place. */
   isOrigin: flagSchema,
   isUsuallyPlural: flagSchema,
