@@ -27,14 +27,22 @@ export interface PhraseState {
 
 const MAX_TRANSITION_COUNT = 256;
 
+function hasLongerPhrase(phrases: readonly PhraseStep[], segmentCount: number): boolean {
+  return phrases.some((phrase) => phrase.segmentCount > segmentCount);
+}
+
+function selectCompletePhrases(phrases: readonly PhraseStep[], segmentCount: number): PhraseStep[] {
+  return phrases.filter((phrase) => phrase.segmentCount === segmentCount);
+}
+
 function createState(
   segmentCount: number,
   nativePhrases: readonly PhraseStep[],
   loanPhrases: readonly PhraseStep[],
   meaning?: Meaning,
 ): PhraseState {
-  const isIncomplete = (phrase: PhraseStep): boolean => phrase.segmentCount > segmentCount;
-  const hasSplitWord = nativePhrases.some(isIncomplete) || loanPhrases.some(isIncomplete);
+  const hasSplitWord =
+    hasLongerPhrase(nativePhrases, segmentCount) || hasLongerPhrase(loanPhrases, segmentCount);
   return { segmentCount, nativePhrases, loanPhrases, hasSplitWord, meaning, nextStates: undefined };
 }
 
@@ -81,10 +89,9 @@ function computeNextState(state: PhraseState, part: SegmentPart, dictionary: Dic
   if (nativePhrases.length === 0 && loanPhrases.length === 0) return FAILED_STATE;
 
   const segmentCount = state.segmentCount + 1;
-  const isComplete = (phrase: PhraseStep): boolean => phrase.segmentCount === segmentCount;
   const meaning =
-    mergeMeanings(nativePhrases.filter(isComplete), dictionary) ??
-    selectLoanMeaning(loanPhrases.filter(isComplete));
+    mergeMeanings(selectCompletePhrases(nativePhrases, segmentCount), dictionary) ??
+    selectLoanMeaning(selectCompletePhrases(loanPhrases, segmentCount));
   return createState(segmentCount, nativePhrases, loanPhrases, meaning);
 }
 

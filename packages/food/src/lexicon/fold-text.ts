@@ -31,15 +31,33 @@ export function foldPhrase(text: string): string {
   return foldText(text).replace(/\s+/g, ' ').trim();
 }
 
+/** Chinese has hundreds of variants, which Hermes matches ten times faster as a class than as alternatives. */
+function createVariantPattern(variants: readonly string[], flags?: string): RegExp {
+  const characterClass = `[${variants.filter((variant) => variant.length === 1).join('')}]`;
+  const longerVariants = variants.filter((variant) => variant.length > 1);
+  return new RegExp([...longerVariants, characterClass].join('|'), flags);
+}
+
 /** `foldText` followed by one language's own spelling variants. */
 export function createTextFolder(foldings: Record<string, string> = {}): (text: string) => string {
   const variants = Object.keys(foldings);
   if (variants.length === 0) return foldText;
-  // Chinese has hundreds of variants, which Hermes matches ten times faster as a class than as alternatives.
-  const characterClass = `[${variants.filter((variant) => variant.length === 1).join('')}]`;
-  const longerVariants = variants.filter((variant) => variant.length > 1);
-  const variantPattern = new RegExp([...longerVariants, characterClass].join('|'), 'g');
+  const variantPattern = createVariantPattern(variants, 'g');
   return (text) => foldText(text).replace(variantPattern, (variant) => foldings[variant] ?? variant);
+}
+
+/**
+ * A character other than a space and the common letters that `foldText` never changes: lower-case Latin without
+ * accents, lower-case Cyrillic, Hebrew, Arabic, kana, Han and Hangul.
+ */
+const NON_PLAIN_CHARACTER_PATTERN =
+  /[^ a-z\u0430-\u044f\u0454-\u0457\u05d0-\u05ea\u0621-\u063a\u0641-\u064a\u3041-\u3096\u30a1-\u30fa\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
+
+/** Returns a test for text of letters and spaces that is certain to be folded already. It is faster than folding. */
+export function createPlainTextTest(foldings: Record<string, string> = {}): (text: string) => boolean {
+  const plainVariants = Object.keys(foldings).filter((variant) => !NON_PLAIN_CHARACTER_PATTERN.test(variant));
+  const variantPattern = plainVariants.length > 0 ? createVariantPattern(plainVariants) : undefined;
+  return (text) => !NON_PLAIN_CHARACTER_PATTERN.test(text) && !variantPattern?.test(text);
 }
 
 const STROKED_LETTERS: Record<string, string> = { ł: 'l', đ: 'd', ø: 'o' };
