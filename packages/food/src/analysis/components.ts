@@ -3,26 +3,8 @@ import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { foldPhrase } from '../lexicon/fold-text';
 import { matchTerms, type Term } from '../lexicon/match-terms';
-import { memoiseByKey } from '../memoise';
+import { getStemTable, listCandidateIndices, listNameStems, mayNameComponent } from './component-names';
 import type { Component, DishText } from './dish-input';
-
-const MAX_CACHED_NAME_COUNT = 5000;
-const MIN_STEM_LENGTH = 4;
-const MAX_ENDING_LENGTH = 2;
-
-/** Each word of the name without its last letters, so that "potatoes" is found in "potato". */
-const listNameStems = memoiseByKey(
-  (name: string): string[] =>
-    (foldPhrase(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
-      word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH)),
-    ),
-  MAX_CACHED_NAME_COUNT,
-);
-
-function mayNameComponent(foldedText: string, { name }: Component): boolean {
-  const stems = listNameStems(name);
-  return stems.length > 0 && stems.every((stem) => foldedText.includes(stem));
-}
 
 /** The components whose name occurs, in any inflection, in the dish's text or in another such component. */
 export function listUsedComponents<Item extends Component>(
@@ -30,17 +12,19 @@ export function listUsedComponents<Item extends Component>(
   components: readonly Item[],
 ): Item[] {
   if (components.length === 0) return [];
-  const usedComponents = new Set<Item>();
+  const stemTable = getStemTable(components);
+  const usedIndices = new Set<number>();
   const pendingTexts = [dish.name, dish.description ?? '', ...dish.ingredients];
   for (let text = pendingTexts.pop(); text !== undefined; text = pendingTexts.pop()) {
     const foldedText = foldPhrase(text);
-    for (const component of components) {
-      if (!mayNameComponent(foldedText, component) || usedComponents.has(component)) continue;
-      usedComponents.add(component);
+    for (const index of listCandidateIndices(foldedText, stemTable)) {
+      const component = components[index] as Item;
+      if (usedIndices.has(index) || !mayNameComponent(foldedText, component)) continue;
+      usedIndices.add(index);
       pendingTexts.push(...component.ingredients);
     }
   }
-  return components.filter((component) => usedComponents.has(component));
+  return [...usedIndices].sort((first, second) => first - second).map((index) => components[index] as Item);
 }
 
 export interface ComponentReference {

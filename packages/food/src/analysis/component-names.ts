@@ -1,0 +1,81 @@
+import { foldPhrase } from '../lexicon/fold-text';
+import { EMPTY_TEXT_HASH, extendHash } from '../lexicon/key-filter';
+import { memoiseByKey } from '../memoise';
+import type { Component } from './dish-input';
+
+/** Finds the few components that a text can name, without testing every name against it. */
+interface StemTable {
+  names: readonly string[];
+  /** Indices of `names`, by the hash of the start of the name's least common stem. */
+  indicesByHash: Map<number, number[]>;
+}
+
+const MAX_CACHED_NAME_COUNT = 5000;
+const MIN_STEM_LENGTH = 4;
+const MAX_ENDING_LENGTH = 2;
+const MAX_HASHED_LENGTH = 3;
+
+const stemTables = new WeakMap<readonly Component[], StemTable>();
+
+/** Each word of the name without its last letters, so that "potatoes" is found in "potato". */
+export const listNameStems = memoiseByKey(
+  (name: string): string[] =>
+    (foldPhrase(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
+      word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH)),
+    ),
+  MAX_CACHED_NAME_COUNT,
+);
+
+export function mayNameComponent(foldedText: string, { name }: Component): boolean {
+  const stems = listNameStems(name);
+  return stems.length > 0 && stems.every((stem) => foldedText.includes(stem));
+}
+
+function hashStemStart(stem: string): number {
+  let hash = EMPTY_TEXT_HASH;
+  for (let offset = 0; offset < Math.min(stem.length, MAX_HASHED_LENGTH); offset++) {
+    hash = extendHash(hash, stem.charCodeAt(offset));
+  }
+  return hash;
+}
+
+function createStemTable(names: readonly string[]): StemTable {
+  const indicesByHash = new Map<number, number[]>();
+  const countIndices = (hash: number): number => indicesByHash.get(hash)?.length ?? 0;
+  names.forEach((name, index) => {
+    const [hash] = listNameStems(name)
+      .map(hashStemStart)
+      .sort((first, second) => countIndices(first) - countIndices(second));
+    if (hash !== undefined) indicesByHash.set(hash, [...(indicesByHash.get(hash) ?? []), index]);
+  });
+  return { names, indicesByHash };
+}
+
+/** A cached table is checked against the names, because the caller may have changed its array since. */
+export function getStemTable(components: readonly Component[]): StemTable {
+  const cachedTable = stemTables.get(components);
+  const isCurrent =
+    cachedTable?.names.length === components.length &&
+    components.every(({ name }, index) => name === cachedTable.names[index]);
+  if (isCurrent) return cachedTable;
+  const stemTable = createStemTable(components.map(({ name }) => name));
+  stemTables.set(components, stemTable);
+  return stemTable;
+}
+
+/** A superset of the indices of the components for which `mayNameComponent` is true. */
+export function listCandidateIndices(foldedText: string, { indicesByHash }: StemTable): number[] {
+  const matchedLists = new Set<number[]>();
+  for (let start = 0; start < foldedText.length; start++) {
+    const end = Math.min(foldedText.length, start + MAX_HASHED_LENGTH);
+    let hash = EMPTY_TEXT_HASH;
+    for (let offset = start; offset < end; offset++) {
+      hash = extendHash(hash, foldedText.charCodeAt(offset));
+      const indices = indicesByHash.get(hash);
+      if (indices) matchedLists.add(indices);
+    }
+  }
+  const candidateIndices: number[] = [];
+  matchedLists.forEach((indices) => candidateIndices.push(...indices));
+  return candidateIndices;
+}
