@@ -89,8 +89,11 @@ function assignNegation(context: ScopeContext, index: number, direction: Directi
   assignScope(context, coordinatedIndices, 'possibly_negated');
 }
 
+function isJoiner(term: Term | undefined): boolean {
+  return term?.type === 'separator' || isConjunction(term);
+}
+
 function isCoordinated(terms: readonly Term[], index: number): boolean {
-  const isJoiner = (term: Term | undefined): boolean => term?.type === 'separator' || isConjunction(term);
   return isJoiner(terms[index + 1]) || (index > 0 && isJoiner(terms[index - 1]));
 }
 
@@ -159,7 +162,8 @@ export function assignScopes(text: string, terms: readonly Term[]): Scope[] {
   const context = { text, terms, scopes: terms.map((): Scope => 'named') };
   terms.forEach((term, index) => {
     if (term.marker) assignMarkerScope(context, index, term.marker);
-    else if (isCoordinated(terms, index) && isClaimTerm(term) && !hasSense(term, DIET_CLAIM_IDS))
+    if (term.marker || term.foods.length === 0) return;
+    if (isCoordinated(terms, index) && isClaimTerm(term) && !hasSense(term, DIET_CLAIM_IDS))
       assignSharedClaim(context, index);
   });
   return context.scopes;

@@ -95,22 +95,19 @@ function parseText(
   return parsedText;
 }
 
+function createFieldLocation(field: TextSpan['field'], index = 0): TextLocation {
+  return { field, index, componentSpan: undefined };
+}
+
 export function parseDishTexts(dish: DishInput, language: LanguageCode): ParsedText[] {
   const context: DishContext = { language, parsedTexts: [], ingredientIdsByComponent: new Map() };
   const components = listUsedComponents(dish, dish.components ?? []);
-  const parseField = (text: string | undefined, field: TextSpan['field'], index = 0): void => {
-    if (text)
-      parseText(
-        text,
-        { field, index, componentSpan: undefined },
-        field === 'section' ? [] : components,
-        context,
-      );
-  };
   // Ingredients come first, because a reason that quotes one is the most convincing.
-  dish.ingredients.forEach((ingredient, index) => parseField(ingredient, 'ingredients', index));
-  parseField(dish.name, 'name');
-  parseField(dish.description, 'description');
-  parseField(dish.section, 'section');
+  dish.ingredients.forEach((ingredient, index) => {
+    if (ingredient) parseText(ingredient, createFieldLocation('ingredients', index), components, context);
+  });
+  if (dish.name) parseText(dish.name, createFieldLocation('name'), components, context);
+  if (dish.description) parseText(dish.description, createFieldLocation('description'), components, context);
+  if (dish.section) parseText(dish.section, createFieldLocation('section'), [], context);
   return context.parsedTexts;
 }
