@@ -1,4 +1,4 @@
-import { getCoreEntries } from '../graph/food-graph';
+import { getCoreEntries, getFoodEntry } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { describeDish } from './describe-dish';
 import type { Fragment } from './fill-template';

@@ -12,6 +12,7 @@ import {
   isSplittableVariety,
   isTransparentName,
   isTransparentVariety,
+  markVarietyName,
   splitName,
 } from './name-parts';
 import { createLoanEntry, findSpelling, getOwnName, getSourceSpelling, isReadable } from './own-names';
