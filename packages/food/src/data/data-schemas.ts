@@ -5,6 +5,46 @@ const textSchema = z.string().min(1);
 const textListSchema = z.array(textSchema);
 const flagSchema = z.literal(true).optional();
 
+/** How a word behaves in translation. An entry has the traits of its kinds and of its `translateAs` entry too. */
+const traitSchema = z.enum([
+  /** A way of cooking, which can take a food as its means: "honey glazed". */
+  'method',
+  /** An adjective that describes an ingredient rather than the dish that it is in: "smoked salmon salad". */
+  'ingredient_quality',
+  /** An adjective that describes a whole dish, even after its ingredient: "tarta de queso casera". */
+  'dish_quality',
+  /** A participle that is incomplete without the complement after it: "wrapped in ham". */
+  'takes_complement',
+  'adverb',
+  'numeral',
+  /** Qualifies the number after it. */
+  'approximator',
+  'unit',
+  /** Says how a food is made, and is no ingredient: "al estilo de Segovia". */
+  'manner',
+  /** Holds a list of foods: "selection of meats and cheeses". */
+  'assortment',
+  'dishware',
+  /** Assembled from prepared ingredients, and not itself grilled or smoked. */
+  'assembled',
+  /** Made of any number of listed foods: "ensalada de tomate, cebolla y atún". */
+  'mixture',
+  /** Served beside a main food, and not made of it: "poulet frites". */
+  'side_dish',
+  /** Flavoured with a food rather than made of it: "glace à la vanille". */
+  'flavoured',
+  /** Precedes its own name in every language: "pizza Napoli", "spaghetti carbonara". */
+  'precedes_name',
+  /** A plant, fungus or sea animal. Another food in its name is a comparison: "beef tomato". */
+  'species',
+  /** Flavours another food, and is not itself what is grilled or steamed. */
+  'seasoning',
+  /** A general word that the noun before it completes: "miso sauce". Kinds do not inherit this. */
+  'generic',
+  /** Alone it is a heading, which is plural even where the source does not mark number. Kinds do not inherit this. */
+  'heading',
+]);
+
 /** A node of the food graph: a food, or a menu word when `wordClass` is set. */
 const foodEntrySchema = z.strictObject({
   wordClass: z.enum(['adjective', 'part', 'noun', 'phrase']).optional(),
@@ -49,6 +89,7 @@ const foodEntrySchema = z.strictObject({
   englishName: textSchema.optional(),
   /** The id whose names translate this entry. */
   translateAs: textSchema.optional(),
+  traits: z.array(traitSchema).optional(),
   ruling: textSchema.optional(),
 });
 
@@ -129,6 +170,8 @@ export const grammarSchema = z.strictObject({
   adjectivePosition: positionSchema,
   marksPlural: z.boolean(),
   joinsCompounds: flagSchema,
+  /** A compound is hyphenated if this matches it with a hyphen between its parts: "vanille-ijs". */
+  hyphenationPattern: textSchema.optional(),
   /** Every word of a multi-word noun inflects, not only the last. */
   inflectsEveryWord: flagSchema,
   templates: z.record(z.string(), textSchema),
@@ -187,3 +230,4 @@ export type InflectionRule = z.infer<typeof inflectionRuleSchema>;
 export type FormRules = z.infer<typeof formRulesSchema>;
 export type Grammar = z.infer<typeof grammarSchema>;
 export type CardSentences = z.infer<typeof cardSentencesSchema>;
+export type Trait = z.infer<typeof traitSchema>;

@@ -3,7 +3,7 @@ import { capitaliseNoun } from './capitalise-text';
 import { type Fragment, joinWithSpaces } from './fill-template';
 import { hasTrait } from './food-traits';
 import { type GenerationContext, getFeatures } from './generation-context';
-import { inflectNoun } from './inflect-name';
+import { compilePattern, inflectNoun } from './inflect-name';
 import { createWord, findHeadNoun, type NounPhrase, type Word } from './syntax-tree';
 
 /** A longer compound of three or more nouns is hyphenated. */
@@ -32,9 +32,11 @@ export function appendVarietyNames(fragments: Fragment[], { languages }: Generat
 }
 
 /** A compound is hyphenated where a loan word, another hyphen or its length would obscure its parts. */
-function joinCompound(parts: readonly Fragment[], { languages }: GenerationContext): Fragment[] {
+function joinCompound(parts: readonly Fragment[], { languages, grammar }: GenerationContext): Fragment[] {
   const compound = parts.map(({ text }) => text).join('');
+  const hyphenatedCompound = parts.map(({ text }) => text).join('-');
   const isHyphenated =
+    (grammar.hyphenationPattern && compilePattern(grammar.hyphenationPattern).test(hyphenatedCompound)) ||
     compound.includes('-') ||
     parts.some(({ word }) => word?.entry.isInvariant && (word.nameOrigin === 'source' || word.isSynonym)) ||
     (parts.length > 2 && compound.length > MAX_CLOSED_COMPOUND_LENGTH);
