@@ -39,7 +39,11 @@ export function listGlosses(words: readonly Word[], language: LanguageCode): Pic
     const name =
       nameOrigin === 'source' ? entry.name : nameOrigin === 'target' && hasKind(word, 'dish') && varietyName;
     const description = name && describeDish(foodId, language);
-    if (description && description !== entry.name && glosses.every((gloss) => gloss.name !== name))
+    if (
+      description &&
+      description !== entry.name &&
+      glosses.every((gloss) => gloss.name !== name && gloss.description !== description)
+    )
       glosses.push({ name, description });
   }
   return glosses.length > 0 ? { glosses } : {};

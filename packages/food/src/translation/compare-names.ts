@@ -3,7 +3,7 @@ import { getCoreEntries, getFoodEntry, isKindOf, isMenuWord } from '../graph/foo
 import type { Term } from '../lexicon/match-terms';
 import type { EnglishName } from './english-names';
 import { hasTrait } from './food-traits';
-import { listPartIds } from './literal-parts';
+import { isInRecipe, listPartIds } from './literal-parts';
 
 /** Whether a reader of the first word is told of the second: "tomato sauce" tells of tomato, and "親子" of no egg. */
 function implies(foodId: string, otherId: string): boolean {
@@ -25,7 +25,7 @@ function listUnrelatedIds(ids: readonly string[], otherIds: readonly string[]): 
 
 /** Whether the English name confirms that each part is meant literally: the "sauer" of "Sauerbraten" is not. */
 export function confirmsParts({ foodIds }: EnglishName, parts: readonly Term[], foodId: string): boolean {
-  return listUnrelatedIds(listPartIds(parts), foodIds).every((id) => isKindOf(foodId, id));
+  return listUnrelatedIds(listPartIds(parts), foodIds).every((id) => isInRecipe(id, foodId));
 }
 
 /**

@@ -48,7 +48,10 @@ function listMainIngredientIds(foodId: string, kindId: string | undefined): stri
   const listInformativeIds = (ids: readonly string[]): string[] =>
     ids.flatMap((id) => findCoreKindId(id) ?? []).filter(isInformative);
   const definingIds = listInformativeIds(listDefiningIds(foodId));
-  const usualIds = definingIds.length < MIN_INGREDIENT_COUNT ? (getFoodEntry(foodId).often ?? []) : [];
+  const usualIds =
+    definingIds.length < MIN_INGREDIENT_COUNT && !isMenuWord(foodId)
+      ? (getFoodEntry(foodId).often ?? [])
+      : [];
   const ids = removeDuplicates([...definingIds, ...listInformativeIds(usualIds)]);
   const specificIds = ids.filter((id) => !ids.some((otherId) => otherId !== id && isKindOf(otherId, id)));
   const getRank = (id: string): number =>

@@ -38,7 +38,9 @@ function isCoreSense({ foodId, isVariety }: FoodSense): boolean {
 
 /** Splits each name that other languages lack. The food's own name becomes an unknown word, to stay as written. */
 function splitIntoCoreTerms(term: Term, text: string, foodId: string): Term[] {
-  const coreSenses = term.foods.filter(isCoreSense);
+  // The "pepper" of "stuffed pepper" is the one in the recipe.
+  const recipeSenses = term.foods.filter((sense) => isCoreSense(sense) && isInRecipe(sense.foodId, foodId));
+  const coreSenses = recipeSenses.length > 0 ? recipeSenses : term.foods.filter(isCoreSense);
   if (term.foods.length === 0 || coreSenses.length > 0) return [{ ...term, foods: coreSenses }];
   const isOwnName = term.foods.some((sense) => sense.foodId === foodId);
   const isSplittable = !isOwnName || term.end - term.start === text.length;

@@ -75,7 +75,10 @@ function generateComplements(
       });
     const template = findTemplate(listTemplateKeys(complement, index), conjuncts, context);
     // "Crusted with almonds, with cava sauce".
-    const repeatsPreposition = connective === 'with' && complements[index - 1]?.connective === 'with';
+    const repeatsPreposition =
+      connective === 'with' &&
+      (complements[index - 1]?.connective === 'with' ||
+        head[head.length - 1]?.text.includes(template.literalText));
     if (repeatsPreposition && /^ \p{L}+ $/u.test(template.literalText) && template.endsWithObject)
       head.push({ text: findTemplate(['comma'], [], context).literalText.trim() });
     const object = generateList(

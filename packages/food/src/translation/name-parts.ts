@@ -115,7 +115,8 @@ export function isTransparentVariety(
 /** Whether the name describes its food in words that can each be translated: "risotto ai funghi". */
 export function isTransparentName(parts: readonly Term[], foodId: string, languages: LanguagePair): boolean {
   const partIds = listPartIds(parts);
-  const areUsable = parts.every((part) => hasName(part, languages) || hasKind(part.foods[0], 'dish'));
+  const unnamedParts = parts.filter((part) => !hasName(part, languages));
+  const areUsable = unnamedParts.length < 2 && unnamedParts.every(({ foods }) => hasKind(foods[0], 'dish'));
   if (!isWellFormed(parts) || !areUsable || partIds.includes(foodId) || !describesFood(parts, foodId))
     return false;
   const englishName = findEnglishName(foodId);

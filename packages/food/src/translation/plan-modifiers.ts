@@ -12,7 +12,7 @@ import {
   type NounPhrase,
   type Word,
 } from './syntax-tree';
-import { hasKind, isPart, isStockPhrase } from './word-roles';
+import { hasKind, isPart, isPasta, isStockPhrase } from './word-roles';
 
 export interface TemplateModifier extends NounModifier {
   template: Template;
@@ -53,7 +53,7 @@ function findRelationalAdjective({ adjectives, compoundParts }: ModifierPlan): W
 
 /** "Pilzrisotto" and "Safranreis" are compounds, but pasta and "ham glazed with honey" take a preposition. */
 function takesFlavourCompound({ adjectives }: NounPhrase, head: Word, flavour: Word | undefined): boolean {
-  if (hasKind(head, 'pasta')) return false;
+  if (isPasta(head)) return false;
   if (hasKind(head, 'dish') || hasTrait(head, 'assembled')) return true;
   const isSpice = hasTrait(flavour, 'seasoning') && !hasKind(flavour, 'drink') && !hasKind(flavour, 'sauce');
   return isSpice && !adjectives.some((adjective) => hasTrait(adjective, 'method'));

@@ -4,7 +4,7 @@ import { type Template } from './fill-template';
 import { hasTrait } from './food-traits';
 import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
 import { findHeadNoun, isAttributive, type NounModifier, type NounPhrase, type Word } from './syntax-tree';
-import { hasKind, isDish, isFood, isMeatOrSeafood, isPart } from './word-roles';
+import { hasKind, isDish, isFood, isMeatOrSeafood, isPart, isPasta } from './word-roles';
 
 /** Whether words follow the phrase's noun, so that it cannot stand directly before another noun. */
 function hasTrailingWords({ quantity, nouns, adjectives, modifiers }: NounPhrase): boolean {
@@ -28,8 +28,10 @@ function isDescribedDish(head: Word): boolean {
 /** Before its head, a flavour reads well only when it is short and alone ("mushroom risotto"), and never with pasta. */
 function isShortFlavour(nounPhrase: NounPhrase, head: Word, { conjuncts }: NounModifier): boolean {
   const flavour = conjuncts.length === 1 ? conjuncts[0]?.nounPhrase : undefined;
-  if (!flavour || flavour.modifiers.length > 0 || hasKind(head, 'pasta')) return false;
-  const isOneWord = flavour.adjectives.length === 0 && !findHeadNoun(flavour)?.entry.name.includes(' ');
+  if (!flavour || flavour.modifiers.length > 0 || isPasta(head)) return false;
+  const isOneWord =
+    flavour.adjectives.length + nounPhrase.adjectives.length === 0 &&
+    !findHeadNoun(flavour)?.entry.name.includes(' ');
   const isAlone =
     nounPhrase.modifiers.length === 1 && !nounPhrase.adjectives.some((word) => hasTrait(word, 'method'));
   return isAlone && (isOneWord || hasTrait(head, 'flavoured') || hasTrait(head, 'assembled'));

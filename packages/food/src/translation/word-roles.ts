@@ -45,6 +45,10 @@ export function isDish(word: FoodReference): boolean {
   return hasKind(word, 'dish') || hasTrait(word, 'precedes_name');
 }
 
+export function isPasta(word: FoodReference): boolean {
+  return hasTrait(word, 'precedes_name') && !hasKind(word, 'pizza');
+}
+
 export function isMeatOrSeafood(word: FoodReference): boolean {
   return hasKind(word, 'meat') || hasKind(word, 'seafood');
 }
