@@ -90,7 +90,7 @@ describe('attachment', () => {
       'crêpe banane chocolat',
       'crêpe with banana and chocolate',
     ],
-    ['a sauce after its dish', 'ja', 'en', 'チキンカツタルタルソース', 'Chicken katsu with tartare sauce'],
+    ['a sauce after its dish', 'ja', 'en', 'オムレツタルタルソース', 'Omelette with tartare sauce'],
     ['a seasoning before its method', 'ja', 'en', '鶏肉のマーマレード焼き', 'Grilled chicken with marmalade'],
     ['a measure after its food', 'ja', 'en', '餃子6個', 'Gyoza (6 pieces)'],
     ['a place name', 'es', 'de', 'Gambas de Zorblat', 'Zorblat-Garnelen'],

@@ -28,7 +28,7 @@ function isApposition(first: Word, second: Word, grammar: Grammar): boolean {
   if (isDish(first) !== isDish(second)) return !isFood(second) && !isPart(second);
   const takesModifier =
     isPart(first) || isCompositeFood(first) || hasTrait(first, 'assembled') || hasKind(first, 'cheese');
-  return !takesModifier || !isFood(second) || isKindOf(second.foodId, first.foodId) || isDish(second);
+  return !takesModifier || !isFood(second) || isKindOf(second.foodId, first.foodId);
 }
 
 /** Whether the adjective belongs to the noun before it, by the language's order or by its own. */

@@ -1,15 +1,17 @@
 import { getCertainIds } from '../graph/composition';
 import { getCoreEntries, getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { Term } from '../lexicon/match-terms';
-import type { EnglishName } from './english-names';
+import { type EnglishName, findEnglishName } from './english-names';
 import { hasTrait } from './food-traits';
 import { isInRecipe, listPartIds } from './literal-parts';
+import { getRole } from './word-roles';
 
 /** Whether a reader of the first word is told of the second: "tomato sauce" tells of tomato, and "親子" of no egg. */
 function implies(foodId: string, otherId: string): boolean {
   const { translateAs = foodId, isSimple, often = [] } = getFoodEntry(foodId);
   const generalId = getFoodEntry(otherId).translateAs ?? otherId;
   if (isKindOf(foodId, generalId) || (isSimple && often.includes(otherId))) return true;
+  if (findEnglishName(foodId)?.foodIds.join() === otherId) return true;
   const hasPlainMeaning = getCoreEntries().has(translateAs) || getFoodEntry(foodId).always?.length === 1;
   return hasPlainMeaning && getCertainIds(translateAs).includes(generalId);
 }
@@ -44,6 +46,16 @@ export function translatesName({ foodIds }: EnglishName, parts: readonly Term[],
     isKindOf(foodId, 'dish') && (isKindOf(id, 'dish') || id === 'sauce');
   const isIngredient = (id: string): boolean => !isMenuWord(id) && !isForm(id) && !isKindOf(foodId, id);
   const addedFormCount = addedIds.filter(isForm).length;
-  const droppedCount = listUnrelatedIds(listPartIds(parts), foodIds).filter(isIngredient).length;
-  return !addedIds.some(isIngredient) && addedFormCount <= 1 && droppedCount <= addedFormCount;
+  const droppedIds = listUnrelatedIds(listPartIds(parts), foodIds);
+  // One noun may stand for another: the "mare" of "insalata di mare" is seafood.
+  const isSubstitution =
+    addedIds.length === 1 &&
+    droppedIds.length === 1 &&
+    droppedIds.every((id) => getRole({ foodId: id }) === 'noun');
+  if (isSubstitution && foodIds.length > 1) return true;
+  return (
+    !addedIds.some(isIngredient) &&
+    addedFormCount <= 1 &&
+    droppedIds.filter(isIngredient).length <= addedFormCount
+  );
 }

@@ -1,6 +1,6 @@
 import { capitaliseText } from './capitalise-text';
 import { isPlainIngredient } from './coordinate-lists';
-import { applyContractions, fillTemplate, type Fragment } from './fill-template';
+import { applyContractions, fillTemplate, type Fragment, type Template } from './fill-template';
 import { hasTrait } from './food-traits';
 import { generateList } from './generate-noun-phrase';
 import { endsSentence, generatePunctuation } from './generate-punctuation';
@@ -56,6 +56,19 @@ function attachAccompaniments(
   return [{ conjuncts: createList([{ ...nounPhrase, modifiers }]) }, ...otherComplements];
 }
 
+/** Whether a second "with" needs a comma: it does in "crusted with almonds, with sauce", but not after "with dip". */
+function repeatsPreposition(
+  head: readonly Fragment[],
+  previousComplement: Complement | undefined,
+  { literalText, endsWithObject }: Template,
+): boolean {
+  if (!endsWithObject || !/^ \p{L}+ $/u.test(literalText)) return false;
+  const { connective, conjuncts = [] } = previousComplement ?? {};
+  if (connective === 'with')
+    return !hasTrait(findHeadNoun(conjuncts[conjuncts.length - 1]?.nounPhrase), 'generic');
+  return head[head.length - 1]?.text.includes(literalText) ?? false;
+}
+
 function generateComplements(
   sourceComplements: readonly Complement[],
   context: GenerationContext,
@@ -74,12 +87,7 @@ function generateComplements(
         text: `${grammar.wordSeparation === 'none' ? '' : ' '}${grammar.markers.et_cetera?.[0] ?? ''}`,
       });
     const template = findTemplate(listTemplateKeys(complement, index), conjuncts, context);
-    // "Crusted with almonds, with cava sauce".
-    const repeatsPreposition =
-      connective === 'with' &&
-      (complements[index - 1]?.connective === 'with' ||
-        head[head.length - 1]?.text.includes(template.literalText));
-    if (repeatsPreposition && /^ \p{L}+ $/u.test(template.literalText) && template.endsWithObject)
+    if (connective === 'with' && repeatsPreposition(head, complements[index - 1], template))
       head.push({ text: findTemplate(['comma'], [], context).literalText.trim() });
     const object = generateList(
       conjuncts,

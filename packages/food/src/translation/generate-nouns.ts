@@ -9,7 +9,7 @@ import { createWord, findHeadNoun, type NounPhrase, type Word } from './syntax-t
 /** A longer compound of three or more nouns is hyphenated. */
 const MAX_CLOSED_COMPOUND_LENGTH = 20;
 
-export function generateNoun(
+function generateNoun(
   word: Word,
   grammaticalCase: string | undefined,
   { grammar }: GenerationContext,

@@ -16,7 +16,7 @@ function isAdjectiveTerm(term: Term | undefined): boolean {
 }
 
 /** A compound with an unknown part stays whole, because a partial translation would be a guess. */
-export function mergeUnknownCompounds(terms: Term[], text: string): Term[] {
+function mergeUnknownCompounds(terms: Term[], text: string): Term[] {
   if (terms.every(({ type }) => type !== 'unknown')) return terms;
   const compounds: Term[][] = [];
   for (const term of terms) {

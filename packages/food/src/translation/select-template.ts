@@ -56,11 +56,13 @@ function listFlavourKeys(
 function listMaterialKeys(head: Word, modifier: NounModifier, context: GenerationContext): string[] {
   const { flavoured, with: withTemplate, of: ofTemplate } = context.grammar.templates;
   const noun = findHeadNoun(modifier.conjuncts[0]?.nounPhrase);
-  // Where "of" is generated as "with", it must not be used for a place, or for the animal that a food comes from.
+  // Where "of" is generated as "with", it must not be used for a place, or for what a food is made from.
   if (ofTemplate === withTemplate && hasTrait(head, 'dishware')) return ['of'];
   const isAnimal =
     isMeatOrSeafood(noun) && modifier.conjuncts.length === 1 && !isDish(head) && !hasTrait(head, 'assembled');
-  const isSource = isAnimal || (!isFood(noun) && !isPart(noun));
+  const isMaterial =
+    hasTrait(head, 'side_dish') && isDish(head) && hasKind(noun, 'vegetable') && !hasTrait(noun, 'seasoning');
+  const isSource = isAnimal || isMaterial || (!isFood(noun) && !isPart(noun));
   if (isPart(head) || (ofTemplate === withTemplate && isSource)) return ['part_of', 'of'];
   if (!isFood(noun) && !isPart(noun)) return ['of'];
   // A juxtaposed noun would modify the last word of a multi-word name instead of the whole name.

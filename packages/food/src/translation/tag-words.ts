@@ -9,8 +9,8 @@ import { removeInitialCapital } from './capitalise-text';
 import { hasTrait } from './food-traits';
 import type { LanguagePair } from './language-pair';
 import { mergeNames } from './merge-names';
-import { type NameRendering, selectRendering } from './select-rendering';
-import { shiftTerms } from './split-term';
+import { type NameRendering, type Rendering, selectRendering } from './select-rendering';
+import { shiftTerms, splitTerm } from './split-term';
 import { createWord, type Word } from './syntax-tree';
 import { getRole, hasNounSense, isFood } from './word-roles';
 
@@ -75,23 +75,32 @@ function createOtherWord({ type, marker, start, end }: Term, text: string): Word
   return word;
 }
 
+/** The preposition of an untranslated phrase ("de Burgos") can be translated even so. */
+function splitPreposition(term: Term, text: string, language: LanguageCode): Rendering | undefined {
+  if (term.marker || !text.includes(' ')) return undefined;
+  const [preposition, nextTerm] = splitTerm(text, language);
+  if (preposition?.marker !== 'of' || !nextTerm) return undefined;
+  return { parts: [preposition, { ...term, start: nextTerm.start, end: text.length }] };
+}
+
 /** Tags each term, or its parts where its name is translated by them. */
 function tagTerms(terms: readonly Term[], text: string, languages: LanguagePair): TaggedTerm[] {
   const taggedTerms: TaggedTerm[] = [];
   terms.forEach((term, index) => {
     const termText = text.slice(term.start, term.end);
     const sense = E_NUMBER_PATTERN.test(termText) ? undefined : selectSense(terms, index, languages.from);
-    const rendering =
-      sense &&
-      selectRendering(term.start === 0 ? removeInitialCapital(termText) : termText, sense, languages);
-    if (!rendering) {
-      taggedTerms.push({ term, word: createOtherWord(term, termText) });
-    } else if ('parts' in rendering) {
+    const name = term.start === 0 ? removeInitialCapital(termText) : termText;
+    const rendering = sense
+      ? selectRendering(name, sense, languages)
+      : splitPreposition(term, termText, languages.from);
+    if (rendering && 'parts' in rendering) {
       const taggedParts = tagTerms(shiftTerms(rendering.parts, term.start), text, languages);
       for (const { word } of taggedParts) word.isProperName = word.role === 'unknown';
       taggedTerms.push(...taggedParts);
-    } else {
+    } else if (sense && rendering) {
       taggedTerms.push({ term, word: createFoodWord(term, termText, sense, rendering, languages.from) });
+    } else {
+      taggedTerms.push({ term, word: createOtherWord(term, termText) });
     }
   });
   return taggedTerms;
