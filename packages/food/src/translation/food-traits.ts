@@ -1,6 +1,7 @@
 import type { Trait } from '../data/data-schemas';
 import { getFoodEntry, getIdentityIds } from '../graph/food-graph';
 import { memoiseByKey } from '../memoise';
+import type { FoodReference } from './word';
 
 const UNINHERITED_TRAITS: readonly string[] = ['generic', 'heading'];
 
@@ -26,6 +27,6 @@ const getTraits = memoiseByKey((foodId: string): ReadonlySet<Trait | 'origin'> =
 });
 
 /** Whether the entry, an ancestor or its `translateAs` entry has the trait. */
-export function hasTrait(word: { foodId?: string } | undefined, trait: Trait | 'origin'): boolean {
+export function hasTrait(word: FoodReference, trait: Trait | 'origin'): boolean {
   return word?.foodId !== undefined && getTraits(word.foodId).has(trait);
 }

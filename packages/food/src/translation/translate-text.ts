@@ -2,31 +2,38 @@ import { isMenuWord } from '../graph/food-graph';
 import { removeDuplicates } from '../graph/id-lists';
 import { resolveLanguage } from '../languages';
 import { getFoodName } from '../lexicon/food-names';
-import { listGlosses, locateWords } from './annotate-translation';
+import { GenerationalCache } from '../memoise';
+import { listGlosses } from './annotation/list-glosses';
+import { locateWords } from './annotation/locate-words';
 import { capitaliseText } from './capitalise-text';
-import { joinFragments } from './fill-template';
-import { generateTranslation, listFoodIds } from './generate-translation';
+import { joinFragments } from './generation/fragments';
+import { generateTranslation } from './generation/generate-translation';
 import type { LanguagePair } from './language-pair';
-import { normaliseTerms } from './normalise-terms';
-import { paraphraseText } from './paraphrase-text';
-import type { Word } from './syntax-tree';
-import { tagWords } from './tag-words';
+import { expandEnglishNames } from './parsing/expand-english-names';
+import { parseClauses } from './parsing/parse-clauses';
+import { rewriteWords } from './rewriting/rewrite-words';
+import { tagWords } from './tagging/tag-words';
+import { listFoodIds } from './terms/list-food-ids';
+import { normaliseTerms } from './terms/normalise-terms';
+import { paraphraseText } from './terms/paraphrase-text';
 import type { Translation } from './translation';
+import type { Word } from './word';
 
 /** Ingredients and headings are this short, and repeat within a menu and between menus. */
 const MAX_CACHED_TEXT_LENGTH = 32;
-const MAX_CACHED_TEXT_COUNT = 10_000;
+const CACHE_GENERATION_TEXT_COUNT = 5_000;
 
-const translationCache = new Map<string, Translation>();
+const translationCache = new GenerationalCache<string, Translation>(CACHE_GENERATION_TEXT_COUNT);
 
 /** A proper name counts as one word, however long it is. */
 function isMostlyUnknown(words: readonly Word[]): boolean {
-  let balance = 0;
+  let knownCount = 0;
+  let unknownCount = 0;
   for (const { role, text, foodId, isProperName } of words) {
-    if (foodId) balance++;
-    if (role === 'unknown') balance -= isProperName ? 1 : text.split(' ').length;
+    if (foodId) knownCount++;
+    if (role === 'unknown') unknownCount += isProperName ? 1 : text.split(' ').length;
   }
-  return balance < 0;
+  return unknownCount > knownCount;
 }
 
 function createOriginalTranslation(text: string, { from, to }: LanguagePair): Translation {
@@ -35,14 +42,19 @@ function createOriginalTranslation(text: string, { from, to }: LanguagePair): Tr
   return { text, isOriginal: true, ...(recognisedFoods.length > 0 && { recognisedFoods }) };
 }
 
+/** Each stage has a directory: terms, tagging (which uses names), rewriting, parsing, generation and annotation. */
 function computeTranslation(text: string, languages: LanguagePair): Translation {
   const { from, to } = languages;
   const paraphrase = paraphraseText(text, from);
-  const words = tagWords(normaliseTerms(paraphrase.terms, paraphrase.text, from), paraphrase.text, languages);
+  const terms = normaliseTerms(paraphrase.terms, paraphrase.text, from);
+  const words = tagWords(terms, paraphrase.text, languages);
   const glosses = listGlosses(words, to);
   if (isMostlyUnknown(words)) return { ...createOriginalTranslation(text, languages), ...glosses };
 
-  const fragments = generateTranslation(words, paraphrase.text, languages);
+  const sourceClauses = parseClauses(rewriteWords(words, from), from);
+  const hasEnglishNames = to !== 'en' && words.some(({ nameOrigin }) => nameOrigin === 'english');
+  const clauses = hasEnglishNames ? expandEnglishNames(sourceClauses, to) : sourceClauses;
+  const fragments = generateTranslation(clauses, paraphrase.text, languages);
   const translatedText = joinFragments(fragments);
   if (translatedText === '') return { text, isOriginal: true };
   return {
@@ -64,8 +76,9 @@ export function translateText(text: string, fromTag: string, toTag: string): Tra
   if (text.length > MAX_CACHED_TEXT_LENGTH) return computeTranslation(text, { from, to });
 
   const cacheKey = `${from} ${to} ${text}`;
-  const translation = translationCache.get(cacheKey) ?? computeTranslation(text, { from, to });
-  if (translationCache.size >= MAX_CACHED_TEXT_COUNT) translationCache.clear();
+  const cachedTranslation = translationCache.get(cacheKey);
+  if (cachedTranslation) return cachedTranslation;
+  const translation = computeTranslation(text, { from, to });
   translationCache.set(cacheKey, translation);
   return translation;
 }

@@ -1,0 +1,29 @@
+import type { LanguageCode } from '../../languages';
+import { getGrammar } from '../../lexicon/load-dictionary';
+import type { Word } from '../word';
+import { isContentWord } from '../word-predicates';
+import { disambiguatePrepositions } from './disambiguate-prepositions';
+import { groupAdjectives } from './group-adjectives';
+import { insertImpliedMarkers } from './insert-implied-markers';
+import { mergeRepetitions } from './merge-repetitions';
+import { normaliseMarkers } from './normalise-markers';
+import { postposeMeans } from './postpose-means';
+
+/** In a language written without spaces, the analyser reads a space as a separator. */
+function isSpace({ role, text }: Word): boolean {
+  return role === 'punctuation' && /^[^\S\n]*$/.test(text);
+}
+
+/** Rewrites the constructions of every language into the few that the parser reads. */
+export function rewriteWords(sourceWords: Word[], language: LanguageCode): Word[] {
+  if (sourceWords.length === 1 && isContentWord(sourceWords[0])) return sourceWords;
+  const grammar = getGrammar(language);
+  const markedWords = normaliseMarkers(disambiguatePrepositions(mergeRepetitions(sourceWords), language));
+  const groupedWords = groupAdjectives(
+    markedWords.filter((word) => !isSpace(word)),
+    grammar,
+  );
+  const words = insertImpliedMarkers(groupedWords, language);
+  const isHeadFinal = grammar.adjectivePosition === 'before' && grammar.modifierPosition === 'before';
+  return isHeadFinal ? postposeMeans(words) : words;
+}
