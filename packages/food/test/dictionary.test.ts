@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createPlainTextTest, foldText } from '../src/lexicon/fold-text';
-import { EMPTY_TEXT_HASH, extendHash, KeyFilter } from '../src/lexicon/key-filter';
+import { KeyFilter } from '../src/lexicon/key-filter';
+import { computeTextHash } from '../src/lexicon/text-hash';
 import { tokeniseText } from '../src/lexicon/tokenise-text';
 
 describe('createPlainTextTest', () => {
@@ -32,14 +33,10 @@ describe('KeyFilter', () => {
     return filter;
   }
 
-  function computeHash(text: string): number {
-    return [...text].reduce((hash, character) => extendHash(hash, character.charCodeAt(0)), EMPTY_TEXT_HASH);
-  }
-
   it('accepts every added key', () => {
     const property = fc.property(keysArbitrary, (keys) => {
       const filter = createFilter(keys);
-      return keys.every((key) => filter.mayHaveKey(computeHash(key)));
+      return keys.every((key) => filter.mayHaveKey(computeTextHash(key)));
     });
     fc.assert(property, { seed: 1 });
   });
@@ -47,12 +44,12 @@ describe('KeyFilter', () => {
   it('accepts every prefix of an added key', () => {
     const property = fc.property(keysArbitrary, fc.integer({ min: 1, max: 10 }), (keys, prefixLength) => {
       const filter = createFilter(keys);
-      return keys.every((key) => filter.mayHavePrefix(computeHash(key.slice(0, prefixLength))));
+      return keys.every((key) => filter.mayHavePrefix(computeTextHash(key.slice(0, prefixLength))));
     });
     fc.assert(property, { seed: 1 });
   });
 
   it('does not accept a proper prefix as a key', () => {
-    expect(createFilter(['えび']).mayHaveKey(computeHash('え'))).toBe(false);
+    expect(createFilter(['えび']).mayHaveKey(computeTextHash('え'))).toBe(false);
   });
 });

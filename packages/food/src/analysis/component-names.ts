@@ -1,5 +1,5 @@
 import { foldPhrase } from '../lexicon/fold-text';
-import { EMPTY_TEXT_HASH, extendHash } from '../lexicon/key-filter';
+import { computeTextHash, EMPTY_TEXT_HASH, extendHash } from '../lexicon/text-hash';
 import { memoiseByKey } from '../memoise';
 import type { Component } from './dish-input';
 
@@ -31,20 +31,12 @@ export function mayNameComponent(foldedText: string, { name }: Component): boole
   return stems.length > 0 && stems.every((stem) => foldedText.includes(stem));
 }
 
-function hashStemStart(stem: string): number {
-  let hash = EMPTY_TEXT_HASH;
-  for (let offset = 0; offset < Math.min(stem.length, MAX_HASHED_LENGTH); offset++) {
-    hash = extendHash(hash, stem.charCodeAt(offset));
-  }
-  return hash;
-}
-
 function createStemTable(names: readonly string[]): StemTable {
   const indicesByHash = new Map<number, number[]>();
   const countIndices = (hash: number): number => indicesByHash.get(hash)?.length ?? 0;
   names.forEach((name, index) => {
     const [hash] = listNameStems(name)
-      .map(hashStemStart)
+      .map((stem) => computeTextHash(stem.slice(0, MAX_HASHED_LENGTH)))
       .sort((first, second) => countIndices(first) - countIndices(second));
     if (hash !== undefined) indicesByHash.set(hash, [...(indicesByHash.get(hash) ?? []), index]);
   });

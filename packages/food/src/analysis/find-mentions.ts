@@ -1,5 +1,6 @@
 import type { LanguageCode } from '../languages';
 import { matchTerms } from '../lexicon/match-terms';
+import { computeTextHash, HASH_VALUE_COUNT } from '../lexicon/text-hash';
 import { GenerationalCache } from '../memoise';
 import { appendCodeMentions } from './code-mentions';
 import { listEllipsisMentions, listSharedHeadMentions } from './ellipses';
@@ -12,8 +13,7 @@ import { isUnknownTerm, listUnknownMentions, listUnspecificWarnings } from './un
 
 interface CacheEntry {
   language: LanguageCode;
-  /** Undefined while the entry only records that the text has occurred. */
-  mentions: Mentions | undefined;
+  mentions: Mentions;
 }
 
 const CACHE_GENERATION_CHARACTER_COUNT = 100_000;
@@ -23,6 +23,17 @@ const mentionCache = new GenerationalCache<string, CacheEntry>(
   CACHE_GENERATION_CHARACTER_COUNT,
   (text) => text.length,
 );
+
+/** The length of the last text with each hash. A collision only makes a text be cached earlier or later. */
+const textLengthsByHash = new Uint16Array(HASH_VALUE_COUNT);
+
+/** Returns whether `text` has probably been recorded before. */
+function recordOccurrence(text: string): boolean {
+  const hash = computeTextHash(text);
+  const hasOccurred = textLengthsByHash[hash] === text.length;
+  textLengthsByHash[hash] = text.length;
+  return hasOccurred;
+}
 
 function appendPhraseMentions(
   mentions: MentionLists,
@@ -58,10 +69,9 @@ function computeMentions(text: string, language: LanguageCode): Mentions {
  */
 export function findMentions(text: string, language: LanguageCode, isLikelyToRecur = true): Mentions {
   const cacheEntry = mentionCache.get(text);
-  if (cacheEntry?.mentions && cacheEntry.language === language) return cacheEntry.mentions;
+  if (cacheEntry?.language === language) return cacheEntry.mentions;
 
   const mentions = computeMentions(text, language);
-  const isCached = isLikelyToRecur || cacheEntry !== undefined;
-  mentionCache.set(text, { language, mentions: isCached ? mentions : undefined });
+  if (isLikelyToRecur || recordOccurrence(text)) mentionCache.set(text, { language, mentions });
   return mentions;
 }

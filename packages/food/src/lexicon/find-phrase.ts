@@ -25,7 +25,7 @@ export interface PhraseState {
   nextStates: Map<number, PhraseState> | undefined;
 }
 
-const MAX_TRANSITION_COUNT = 256;
+const MAX_TRANSITION_COUNT = 1024;
 
 function hasLongerPhrase(phrases: readonly PhraseStep[], segmentCount: number): boolean {
   return phrases.some((phrase) => phrase.segmentCount > segmentCount);

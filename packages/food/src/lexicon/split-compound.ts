@@ -1,7 +1,6 @@
 import { getCertainAllergens } from '../graph/composition';
 import { memoiseByKey } from '../memoise';
 import type { Dictionary, Meaning } from './dictionary';
-import { EMPTY_TEXT_HASH, extendHash } from './key-filter';
 import {
   createUninflectedLemma,
   isPlainRule,
@@ -14,6 +13,7 @@ import {
 import { selectLoanMeaning, type WordLookup } from './look-up-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
 import { getScriptLimitsAt, type ScriptLimits } from './script-limits';
+import { EMPTY_TEXT_HASH, extendHash } from './text-hash';
 
 /** A part of a folded word, with offsets in that word. */
 export interface WordPart extends WordLookup {

@@ -58,6 +58,9 @@ export const PICTOGRAPH_PATTERN = /^[\u{1f000}-\u{1faff}\ufffd]/u;
 /** A character with the marks that NFKC composes with it: accents, Hangul jamo, half-width voicing marks. */
 const CHARACTER_CLUSTER_PATTERN = /[^][\p{M}\u1160-\u11ff\uff9e\uff9f]*/gu;
 
+/** Text of only printable ASCII and Latin-1 letters is already normalised. */
+const NON_BASIC_CHARACTER_PATTERN = /[^ -~À-ÿ]/;
+
 /** Both characters are typed as apostrophes, but Unicode classes them as a letter and an accent. */
 const APOSTROPHE_SUBSTITUTE_PATTERN = /[ʼ´]/g;
 
@@ -123,6 +126,7 @@ function tokeniseNormalisedText(text: string): Token[] {
 }
 
 export function tokeniseText(originalText: string): Token[] {
+  if (!NON_BASIC_CHARACTER_PATTERN.test(originalText)) return tokeniseNormalisedText(originalText);
   const text = originalText.replace(APOSTROPHE_SUBSTITUTE_PATTERN, "'");
   if (text.normalize('NFKC') === text) return tokeniseNormalisedText(text);
 
