@@ -13,6 +13,7 @@ import { expandEnglishNames } from './parsing/expand-english-names';
 import { parseClauses } from './parsing/parse-clauses';
 import { rewriteWords } from './rewriting/rewrite-words';
 import { tagWords } from './tagging/tag-words';
+import { hasQualifiedClaim } from './terms/disambiguate-markers';
 import { listFoodIds } from './terms/list-food-ids';
 import { normaliseTerms } from './terms/normalise-terms';
 import { paraphraseText } from './terms/paraphrase-text';
@@ -49,7 +50,8 @@ function computeTranslation(text: string, languages: LanguagePair): Translation 
   const terms = normaliseTerms(paraphrase.terms, paraphrase.text, from);
   const words = tagWords(terms, paraphrase.text, languages);
   const glosses = listGlosses(words, to);
-  if (isMostlyUnknown(words)) return { ...createOriginalTranslation(text, languages), ...glosses };
+  if (isMostlyUnknown(words) || hasQualifiedClaim(paraphrase.terms, paraphrase.text, from))
+    return { ...createOriginalTranslation(text, languages), ...glosses };
 
   const sourceClauses = parseClauses(rewriteWords(words, from), from);
   const hasEnglishNames = to !== 'en' && words.some(({ nameOrigin }) => nameOrigin === 'english');

@@ -1,3 +1,4 @@
+import { isClaimTerm, isConjunction } from '../analysis/clause-terms';
 import { getComposition } from '../graph/composition';
 import { getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import type { FoodSense } from '../lexicon/dictionary';
@@ -12,6 +13,16 @@ export function getRole({ foodId }: FoodSense): 'noun' | 'adjective' | 'phrase' 
 
 export function hasNounSense(term: Term | undefined): boolean {
   return term?.foods.some((sense) => getRole(sense) === 'noun') ?? false;
+}
+
+/** A "without", or a claim such as "gluten-free". */
+export function isFreeFromTerm(term: Term | undefined): boolean {
+  return term?.marker === 'without' || term?.marker === 'without_suffix' || isClaimTerm(term);
+}
+
+/** A conjunction, a comma or a slash. */
+export function isListSeparator(word: Word | undefined): boolean {
+  return isConjunction(word) || isComma(word) || word?.text === '/';
 }
 
 export function isContentWord(word: Word | undefined): boolean {

@@ -25,7 +25,7 @@ export interface Word {
   isSynonym: boolean;
   /** An unknown word that names a place or a variety. */
   isProperName: boolean;
-  /** A "without" reaches this word, by the analyser's own rules. */
+  /** A "without" applies to this word. */
   isNegated: boolean;
   followsSpace: boolean;
   /** The adverb of an adjective. */
@@ -68,3 +68,8 @@ export function createImpliedMarker(marker: MarkerId, { start }: Word): Word {
 
 /** A word or a sense, or none at the edge of a text. */
 export type FoodReference = { foodId?: string } | undefined;
+
+/** Creates a punctuation mark that the source implies before `word`. Its range is empty. */
+export function createImpliedPunctuation(text: string, { start }: Word): Word {
+  return createWord('punctuation', text, start, start);
+}

@@ -1,7 +1,7 @@
 import { getFoodEntry } from '../../graph/food-graph';
 import type { LanguageCode } from '../../languages';
 import type { Fragment } from '../generation/fragments';
-import { getSourceRange, type ParaphrasedText } from '../terms/paraphrase-text';
+import type { ParaphrasedText } from '../terms/paraphrase-text';
 import type { Translation } from '../translation';
 import type { Word } from '../word';
 import { describeDish } from './describe-dish';
@@ -23,7 +23,7 @@ export function locateWords(
   for (const { text, word } of fragments) {
     if (word && isUntranslated(word, language)) unknownRanges.push([offset, offset + text.length]);
     if (word && word.role !== 'number')
-      alignments.push([...getSourceRange(word.start, word.end, paraphrase), offset, offset + text.length]);
+      alignments.push([...paraphrase.getSourceRange(word.start, word.end), offset, offset + text.length]);
     offset += text.length;
   }
   return { ...(unknownRanges.length > 0 && { unknownRanges }), ...(alignments.length > 0 && { alignments }) };

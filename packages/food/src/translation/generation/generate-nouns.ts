@@ -58,7 +58,7 @@ function orderNouns(nouns: readonly Word[], { languages, grammar }: GenerationCo
   const foods = nouns.filter(({ foodId }) => foodId);
   const hasSameOrder = getGrammar(languages.from).modifierPosition === grammar.modifierPosition;
   if (
-    names.length === 0 ||
+    names.length !== 1 ||
     hasTrait(nouns[0], 'precedes_name') ||
     (hasSameOrder && !names.some(({ isProperName }) => isProperName))
   )

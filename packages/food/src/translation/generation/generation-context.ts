@@ -53,6 +53,11 @@ export function findTemplate(
   return parseTemplate(variant ?? (grammar.templates[key] as string));
 }
 
+/** The target language's comma, with the space that follows it. */
+export function getComma(context: GenerationContext): string {
+  return findTemplate(['comma'], [], context).literalText;
+}
+
 export function listConnectiveKeys(connective: MarkerId): string[] {
   const fallbackKey = FALLBACK_TEMPLATE_KEYS[connective];
   return fallbackKey ? [connective, fallbackKey] : [connective];

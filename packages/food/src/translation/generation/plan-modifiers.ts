@@ -13,7 +13,7 @@ import {
 import type { Word } from '../word';
 import { hasKind, isPart, isPasta, isStockPhrase } from '../word-predicates';
 import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
-import { selectTemplate } from './select-template';
+import { selectModifierTemplate } from './select-template';
 
 export interface TemplateModifier extends NounModifier {
   template: Template;
@@ -153,7 +153,7 @@ export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext
       plan.adjectives.unshift(...chain.adjectives);
       plan.compoundParts = chain.compoundParts;
     } else {
-      addTemplateModifier(plan, modifier, selectTemplate(nounPhrase, modifier, context), context);
+      addTemplateModifier(plan, modifier, selectModifierTemplate(nounPhrase, modifier, context), context);
     }
   }
   return plan;

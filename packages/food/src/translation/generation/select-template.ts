@@ -3,6 +3,7 @@ import { hasTrait } from '../food-traits';
 import type { Template } from '../grammar/parse-template';
 import { findEnglishName } from '../names/english-names';
 import {
+  type Complement,
   findFirstNoun,
   findHeadNoun,
   findOnlyPhrase,
@@ -107,7 +108,7 @@ function listModifierKeys(
 }
 
 /** Selects the template that joins a modifier to its head. */
-export function selectTemplate(
+export function selectModifierTemplate(
   nounPhrase: NounPhrase,
   modifier: NounModifier,
   context: GenerationContext,
@@ -118,4 +119,20 @@ export function selectTemplate(
   const isPostposition = typeof template.parts[template.parts.length - 1] === 'string';
   const isNested = keys[0] === 'with' && isPostposition && context.isObject && !context.separatesNouns;
   return isNested ? findTemplate(['flavoured', 'with'], modifier.conjuncts, context) : template;
+}
+
+/** A noun-modifying marker that has no noun to modify is generated as a plain preposition, or not at all. */
+function listComplementKeys({ connective }: Complement, index: number): string[] {
+  if (connective === 'of') return index > 0 ? ['portion_of', 'of'] : [];
+  if (connective === 'flavoured') return ['with'];
+  return connective ? listConnectiveKeys(connective) : [];
+}
+
+/** Selects the template that joins the complement at `index` of its clause to those before it. */
+export function selectComplementTemplate(
+  complement: Complement,
+  index: number,
+  context: GenerationContext,
+): Template {
+  return findTemplate(listComplementKeys(complement, index), complement.conjuncts, context);
 }

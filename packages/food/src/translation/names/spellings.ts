@@ -6,7 +6,7 @@ import { getGrammar } from '../../lexicon/load-dictionary';
 const MAX_ACRONYM_LENGTH = 4;
 const MAX_ENDING_LENGTH = 3;
 
-function listSpellings(foodId: string, language: LanguageCode): string[] {
+export function listSpellings(foodId: string, language: LanguageCode): string[] {
   const entry = findNameEntry(foodId, language);
   return entry
     ? [entry.name, entry.plural ?? entry.name, ...(entry.synonyms ?? []), ...(entry.varieties ?? [])]

@@ -2,13 +2,10 @@ import { getCoreEntries } from '../../graph/food-graph';
 import type { LanguageCode } from '../../languages';
 import type { FoodSense } from '../../lexicon/dictionary';
 import type { Term } from '../../lexicon/match-terms';
-import { shiftTerms, splitTerm } from '../terms/split-term';
+import { createUnknownTerm, shiftTerms } from '../terms/create-terms';
+import { splitTerm } from '../terms/split-term';
 import { describesVariety, isGeneralPart, isInRecipe } from './literal-parts';
 import { lacksAccents } from './spellings';
-
-function createUnknownPart(part: Term): Term {
-  return { ...part, type: 'unknown', foods: [] };
-}
 
 /** Keeps the senses of a part that its food's entry supports: the "nöt" of "nötkärnor" is nut, not beef. */
 function narrowSenses(part: Term, text: string, foodId: string, language: LanguageCode): Term {
@@ -17,7 +14,7 @@ function narrowSenses(part: Term, text: string, foodId: string, language: Langua
   // The "lang" of "rau lang" is not "làng".
   const isOtherWord =
     part.foods[0] && lacksAccents(text.slice(part.start, part.end), part.foods[0].foodId, language);
-  return isOtherWord && !lacksAccents(text, foodId, language) ? createUnknownPart(part) : part;
+  return isOtherWord && !lacksAccents(text, foodId, language) ? createUnknownTerm(part) : part;
 }
 
 /** Splits a name, and again each part that is a shorter name of the same food but not that of its general kind. */
@@ -31,7 +28,7 @@ export function splitName(text: string, { foodId, isVariety }: FoodSense, langua
     if (isVariety ? describesVariety(subparts, foodId) : subparts.length > 0)
       return shiftTerms(subparts, part.start);
     // In "queijo da serra" the last word is a variety by itself, and would repeat the general name.
-    return isVariety ? createUnknownPart(part) : part;
+    return isVariety ? createUnknownTerm(part) : part;
   });
 }
 
@@ -50,5 +47,5 @@ export function addInnerFoods(text: string, parts: readonly Term[], language: La
 /** Reads the word beside the general food as a name, whatever else it means: the "bomba" of "arroz bomba". */
 export function markVarietyName(text: string, parts: readonly Term[], foodId: string): Term[] {
   if (parts.length !== 2 || !text.includes(' ')) return [];
-  return parts.map((part) => (part.marker || isGeneralPart(part, foodId) ? part : createUnknownPart(part)));
+  return parts.map((part) => (part.marker || isGeneralPart(part, foodId) ? part : createUnknownTerm(part)));
 }

@@ -105,6 +105,9 @@ class ClauseParser {
       // "No onion, cheese" has cheese, so a negated list ends at the first word that is not negated.
       if (isNegated && conjunction !== 'space' && !this.peekWord(1)?.isNegated) break;
       if (conjunction === 'comma' && this.startsParticipleClause(1)) break;
+      // The number that ends "salmon with rice 12.50" belongs to the whole dish.
+      if (!isDishName && conjuncts.length > 0 && this.peekWord()?.role === 'number' && !this.peekWord(1))
+        break;
       if (conjunction !== 'space') this.index++;
       const isFirstOfClause = isDishName && conjuncts.length === 0;
       const isInOpenList = !isFirstOfClause && conjunction !== 'and' && conjunction !== 'or';

@@ -4,7 +4,7 @@ import { findNameEntry } from '../../lexicon/food-names';
 import { getGrammar } from '../../lexicon/load-dictionary';
 import { needsPreposition } from '../../lexicon/word-order';
 import { hasTrait } from '../food-traits';
-import { createImpliedMarker, createWord, type Word } from '../word';
+import { createImpliedMarker, createImpliedPunctuation, type Word } from '../word';
 import { hasKind, isContentWord, isDish, isFood, isMeatOrSeafood, isPart } from '../word-predicates';
 
 /** The most nouns that modify a sauce in "ロースカツ おろしポン酢" or "steak red wine shallot sauce". */
@@ -76,9 +76,7 @@ function findImpliedWord(words: readonly Word[], index: number, language: Langua
     grammar.joinsCompounds && word.followsSpace && findNameEntry(previousId, language)?.isPortion;
   if (followsPortion && !isFood(words[index - 2])) return createImpliedMarker('of', word);
   if (!word.isNegated && startsAccompaniment(words, index, grammar)) return createImpliedMarker('with', word);
-  return startsNewItem(words, index, grammar)
-    ? createWord('punctuation', ',', word.start, word.start)
-    : undefined;
+  return startsNewItem(words, index, grammar) ? createImpliedPunctuation(',', word) : undefined;
 }
 
 /** The particle of "鶏と根菜の黒酢あん" adds a sauce to the chicken, and does not make one of it. */

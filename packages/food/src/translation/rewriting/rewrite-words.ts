@@ -18,12 +18,11 @@ function isSpace({ role, text }: Word): boolean {
 export function rewriteWords(sourceWords: Word[], language: LanguageCode): Word[] {
   if (sourceWords.length === 1 && isContentWord(sourceWords[0])) return sourceWords;
   const grammar = getGrammar(language);
-  const markedWords = normaliseMarkers(disambiguatePrepositions(mergeRepetitions(sourceWords), language));
-  const groupedWords = groupAdjectives(
-    markedWords.filter((word) => !isSpace(word)),
-    grammar,
-  );
-  const words = insertImpliedMarkers(groupedWords, language);
+  let words = mergeRepetitions(sourceWords);
+  words = disambiguatePrepositions(words, language);
+  words = normaliseMarkers(words, language).filter((word) => !isSpace(word));
+  words = groupAdjectives(words, grammar);
+  words = insertImpliedMarkers(words, language);
   const isHeadFinal = grammar.adjectivePosition === 'before' && grammar.modifierPosition === 'before';
   return isHeadFinal ? postposeMeans(words) : words;
 }

@@ -1,18 +1,26 @@
+import type { Grammar } from '../../data/data-schemas';
 import { listDefiningIds } from '../../graph/composition';
 import { isKindOf } from '../../graph/food-graph';
+import { getGrammar } from '../../lexicon/load-dictionary';
 import type { LanguagePair } from '../language-pair';
 import { hasReadableScript } from '../names/loan-names';
 import { createWord, type Word } from '../word';
-import { hasKind } from '../word-predicates';
+import { hasKind, isFood } from '../word-predicates';
 
 const TITLE_CASE_PATTERN = /^\p{Lu}\p{Ll}+(?:[ -]\p{Lu}\p{Ll}+){0,2}$/u;
 
 /** Adjacent unknown words become one, so that they keep their order and spacing. */
-function mergeUnknownWords(words: readonly Word[], text: string): Word[] {
+function mergeUnknownWords(words: readonly Word[], text: string, { adjectivePosition }: Grammar): Word[] {
   const mergedWords: Word[] = [];
   for (const word of words) {
     const previousWord = mergedWords[mergedWords.length - 1];
-    if (word.role !== 'unknown' || previousWord?.role !== 'unknown') {
+    // Where adjectives precede their noun, the "of" in "tofu instead of chicken" belongs to the unknown word.
+    const isGovernedMarker =
+      word.marker === 'of' &&
+      adjectivePosition === 'before' &&
+      isFood(mergedWords[mergedWords.length - 2]) &&
+      /^\p{Ll}/u.test(previousWord?.text ?? '');
+    if ((word.role !== 'unknown' && !isGovernedMarker) || previousWord?.role !== 'unknown') {
       mergedWords.push(word);
       continue;
     }
@@ -77,5 +85,5 @@ export function mergeNames(words: Word[], text: string, languages: LanguagePair)
     if (pair) mergedWords.splice(-distance, distance, ...pair);
     else mergedWords.push(word);
   }
-  return mergeUnknownWords(mergedWords, text);
+  return mergeUnknownWords(mergedWords, text, getGrammar(languages.from));
 }

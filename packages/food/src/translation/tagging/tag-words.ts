@@ -1,5 +1,3 @@
-import { assignScopes } from '../../analysis/assign-scopes';
-import { getFoodEntry } from '../../graph/food-graph';
 import type { LanguageCode } from '../../languages';
 import type { FoodSense } from '../../lexicon/dictionary';
 import { findNameEntry } from '../../lexicon/food-names';
@@ -9,9 +7,11 @@ import { removeInitialCapital } from '../capitalise-text';
 import { hasTrait } from '../food-traits';
 import type { LanguagePair } from '../language-pair';
 import { type NameRendering, type Rendering, selectRendering } from '../names/select-rendering';
-import { shiftTerms, splitTerm } from '../terms/split-term';
+import { shiftTerms } from '../terms/create-terms';
+import { splitTerm } from '../terms/split-term';
 import { createWord, type Word } from '../word';
 import { getRole, hasNounSense, isFood } from '../word-predicates';
+import { markNegations } from './mark-negations';
 import { mergeNames } from './merge-names';
 
 interface TaggedTerm {
@@ -19,7 +19,8 @@ interface TaggedTerm {
   word: Word;
 }
 
-const E_NUMBER_PATTERN = /^[eеε][\s-]*\d{3}/i;
+/** An E-number or a vitamin's code. */
+const ADDITIVE_CODE_PATTERN = /^(?:[eеε][\s-]*\d{3}|[bdk]\d\d?$)/i;
 
 /** A word that is both noun and adjective ("arrosto") is an adjective where a noun is next to it. */
 function selectSense(terms: readonly Term[], index: number, language: LanguageCode): FoodSense | undefined {
@@ -66,7 +67,7 @@ function createFoodWord(
 }
 
 function createOtherWord({ type, marker, start, end }: Term, text: string): Word {
-  if (type === 'number' || type === 'percentage' || E_NUMBER_PATTERN.test(text))
+  if (type === 'number' || type === 'percentage' || ADDITIVE_CODE_PATTERN.test(text))
     return createWord('number', text, start, end);
   if ((type !== 'known' && type !== 'unknown') || /^[.…+]/.test(text))
     return createWord('punctuation', text, start, end);
@@ -88,7 +89,9 @@ function tagTerms(terms: readonly Term[], text: string, languages: LanguagePair)
   const taggedTerms: TaggedTerm[] = [];
   terms.forEach((term, index) => {
     const termText = text.slice(term.start, term.end);
-    const sense = E_NUMBER_PATTERN.test(termText) ? undefined : selectSense(terms, index, languages.from);
+    const sense = ADDITIVE_CODE_PATTERN.test(termText)
+      ? undefined
+      : selectSense(terms, index, languages.from);
     const name = term.start === 0 ? removeInitialCapital(termText) : termText;
     const rendering = sense
       ? selectRendering(name, sense, languages)
@@ -106,19 +109,6 @@ function tagTerms(terms: readonly Term[], text: string, languages: LanguagePair)
   return taggedTerms;
 }
 
-function canNegate({ term }: TaggedTerm): boolean {
-  return term.marker?.startsWith('without') || term.foods.some(({ foodId }) => getFoodEntry(foodId).freeFrom);
-}
-
-function markNegations(taggedTerms: readonly TaggedTerm[], text: string): void {
-  if (!taggedTerms.some(canNegate)) return;
-  const terms = taggedTerms.map(({ term }) => term);
-  const scopes = assignScopes(text, terms);
-  taggedTerms.forEach(({ word }, index) => {
-    word.isNegated = scopes[index] === 'negated' || scopes[index] === 'possibly_negated';
-  });
-}
-
 function markHeading(words: readonly Word[], language: LanguageCode): void {
   const noun = words.find(({ role }) => role !== 'adjective');
   if (!noun || !hasTrait(noun, 'heading')) return;
@@ -129,8 +119,12 @@ function markHeading(words: readonly Word[], language: LanguageCode): void {
 /** Decides the part of speech and the target name of each term. */
 export function tagWords(terms: readonly Term[], text: string, languages: LanguagePair): Word[] {
   const taggedTerms = tagTerms(terms, text, languages);
-  markNegations(taggedTerms, text);
   const words = taggedTerms.map(({ word }) => word);
+  markNegations(
+    words,
+    taggedTerms.map(({ term }) => term),
+    text,
+  );
   for (const word of words) word.followsSpace = word.start > 0 && text.charAt(word.start - 1).trim() === '';
   markHeading(words, languages.from);
   return mergeNames(words, text, languages);

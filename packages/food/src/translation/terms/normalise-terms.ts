@@ -1,15 +1,12 @@
-import { findCodeLists, isSingleLetter } from '../../analysis/allergen-codes';
 import type { LanguageCode } from '../../languages';
-import { getGrammar } from '../../lexicon/load-dictionary';
 import { matchTerms, type Term } from '../../lexicon/match-terms';
 import { getScriptLimits } from '../../lexicon/script-limits';
 import { isGeneralPart } from '../names/literal-parts';
 import { getRole, hasNounSense } from '../word-predicates';
-import { shiftTerms, splitTerm } from './split-term';
-
-function listSubterms({ start, end }: Term, text: string, language: LanguageCode): Term[] {
-  return shiftTerms(splitTerm(text.slice(start, end), language), start);
-}
+import { shiftTerms } from './create-terms';
+import { disambiguateMarkers } from './disambiguate-markers';
+import { markLiterals } from './mark-literals';
+import { listSubterms } from './split-term';
 
 function isAdjectiveTerm(term: Term | undefined): boolean {
   return term?.foods[0] !== undefined && getRole(term.foods[0]) === 'adjective';
@@ -53,33 +50,9 @@ function splitOverlaps(terms: readonly Term[], text: string, language: LanguageC
   return splitTerms;
 }
 
-/** Menu codes stay as written, as numbers do: the G of "(A, G)" is not a gram. */
-function markCodes(terms: Term[], text: string, language: LanguageCode): Term[] {
-  if (!terms.some((term) => isSingleLetter(term, text))) return terms;
-  const codeLists = findCodeLists(text, terms, getGrammar(language));
-  return terms.map((term) => {
-    const isCode =
-      isSingleLetter(term, text) &&
-      codeLists.some(({ start, end }) => term.start >= start && term.end <= end);
-    return isCode ? { ...term, type: 'number', foods: [], marker: undefined } : term;
-  });
-}
-
-/** Merges the letter, the sign and the digits of "n°3" into one number. */
-function mergeNumberSigns(terms: Term[], text: string): Term[] {
-  const ranges = [...text.matchAll(/\bn[°º] ?\d+/gi)].map(
-    ({ index, 0: match }) => [index, index + match.length] as const,
-  );
-  return terms.flatMap((term) => {
-    const [start, end] = ranges.find((range) => term.start >= range[0] && term.start < range[1]) ?? [];
-    if (end === undefined) return term;
-    return term.end < end ? [] : { ...term, start: start ?? term.start };
-  });
-}
-
 /** A name with a number in it ("pizza 4 formaggi") is translated by its parts, which keeps the number. */
 function splitAtNumbers(term: Term, text: string, language: LanguageCode): Term[] {
-  if (term.type !== 'known' || !/(?:^|\s)\d/.test(text.slice(term.start, term.end))) return [term];
+  if (term.type !== 'known' || !/(?:^|\s)[a-z]?\d/i.test(text.slice(term.start, term.end))) return [term];
   const subterms = listSubterms(term, text, language);
   return subterms.length > 1
     ? subterms.flatMap((subterm) => splitAtNumbers(subterm, text, language))
@@ -103,9 +76,10 @@ function splitAtAlternatives(terms: Term[], text: string, language: LanguageCode
 
 /** Regroups the analyser's terms into the units that translation needs. */
 export function normaliseTerms(sourceTerms: Term[], text: string, language: LanguageCode): Term[] {
-  const disjointTerms = splitOverlaps(mergeUnknownCompounds(sourceTerms, text), text, language);
-  const terms = splitAtAlternatives(markCodes(disjointTerms, text, language), text, language);
-  return /\d/.test(text)
-    ? mergeNumberSigns(terms, text).flatMap((term) => splitAtNumbers(term, text, language))
-    : terms;
+  let terms = mergeUnknownCompounds(sourceTerms, text);
+  terms = splitOverlaps(terms, text, language);
+  terms = splitAtAlternatives(terms, text, language);
+  if (/\d/.test(text)) terms = terms.flatMap((term) => splitAtNumbers(term, text, language));
+  terms = markLiterals(terms, text, language);
+  return disambiguateMarkers(terms, text, language);
 }

@@ -2,19 +2,14 @@ import { PARAPHRASE_LOADERS } from '../../data/data-loaders';
 import type { LanguageCode } from '../../languages';
 import { matchTerms, type Term } from '../../lexicon/match-terms';
 import { memoiseByKey } from '../../memoise';
-
-/** The `text` that replaces the source text from `start` to `end`. */
-interface Replacement {
-  start: number;
-  end: number;
-  text: string;
-}
+import { applyReplacements, listCompositions, mapRangeToSource, type Replacement } from './replace-text';
 
 export interface ParaphrasedText {
   text: string;
   /** The terms of `text`. */
   terms: Term[];
-  replacements: Replacement[];
+  /** Maps a range of `text` to the source text. */
+  getSourceRange: (start: number, end: number) => [number, number];
 }
 
 const MAX_PHRASE_TERM_COUNT = 5;
@@ -55,35 +50,15 @@ function findReplacements(text: string, terms: readonly Term[], language: Langua
 
 /** Replaces idioms with wordings that translate by their parts, and removes words such as "our". */
 export function paraphraseText(sourceText: string, language: LanguageCode): ParaphrasedText {
-  const sourceTerms = matchTerms(sourceText, language);
-  const replacements = findReplacements(sourceText, sourceTerms, language);
-  if (replacements.length === 0) return { text: sourceText, terms: sourceTerms, replacements };
-
-  let text = '';
-  let sourceOffset = 0;
-  for (const replacement of replacements) {
-    text += sourceText.slice(sourceOffset, replacement.start) + replacement.text;
-    sourceOffset = replacement.end;
-  }
-  text += sourceText.slice(sourceOffset);
-  return { text, terms: matchTerms(text, language), replacements };
-}
-
-/** Maps a range of the paraphrased text to the source text. A part of a replacement maps to all that it replaced. */
-export function getSourceRange(
-  start: number,
-  end: number,
-  { replacements }: ParaphrasedText,
-): [number, number] {
-  const range: [number, number] = [start, end];
-  let shift = 0;
-  for (const replacement of replacements) {
-    const textStart = replacement.start + shift;
-    const textEnd = textStart + replacement.text.length;
-    if (end <= textStart) break;
-    shift = textEnd - replacement.end;
-    if (start >= textStart) range[0] = start < textEnd ? replacement.start : start - shift;
-    range[1] = Math.max(end - shift, replacement.end);
-  }
-  return range;
+  const compositions = listCompositions(sourceText);
+  const composedText = applyReplacements(sourceText, compositions);
+  const composedTerms = matchTerms(composedText, language);
+  const paraphrases = findReplacements(composedText, composedTerms, language);
+  const text = applyReplacements(composedText, paraphrases);
+  return {
+    text,
+    terms: paraphrases.length > 0 ? matchTerms(text, language) : composedTerms,
+    getSourceRange: (start, end) =>
+      mapRangeToSource(...mapRangeToSource(start, end, paraphrases), compositions),
+  };
 }

@@ -1,10 +1,7 @@
 import type { LanguageCode } from '../../languages';
 import { getDictionary } from '../../lexicon/load-dictionary';
 import { matchSubterms, type Term } from '../../lexicon/match-terms';
-
-export function shiftTerms(terms: readonly Term[], offset: number): Term[] {
-  return terms.map((term) => ({ ...term, start: term.start + offset, end: term.end + offset }));
-}
+import { shiftTerms } from './create-terms';
 
 /** Divides the text of one term into smaller terms, including a compound whose folded spelling is longer ("Klöße"). */
 export function splitTerm(text: string, language: LanguageCode): Term[] {
@@ -23,4 +20,9 @@ export function splitTerm(text: string, language: LanguageCode): Term[] {
     start: unfoldOffset(term.start),
     end: unfoldOffset(term.end),
   }));
+}
+
+/** The parts of a term of `text`, with offsets into `text`. */
+export function listSubterms({ start, end }: Term, text: string, language: LanguageCode): Term[] {
+  return shiftTerms(splitTerm(text.slice(start, end), language), start);
 }

@@ -1,0 +1,130 @@
+import { isAllergenicIngredient, isFoodTerm, isWord, listClauseIndices } from '../../analysis/clause-terms';
+import type { MarkerId } from '../../data/data-schemas';
+import type { LanguageCode } from '../../languages';
+import { getGrammar } from '../../lexicon/load-dictionary';
+import type { Term } from '../../lexicon/match-terms';
+import { hasTrait } from '../food-traits';
+import { parseTemplate } from '../grammar/parse-template';
+import { listSpellings } from '../names/spellings';
+import { getRole, isFreeFromTerm } from '../word-predicates';
+import { createUnknownTerm } from './create-terms';
+
+interface SourceText {
+  text: string;
+  terms: readonly Term[];
+  language: LanguageCode;
+}
+
+const SUFFIX_MARKERS: Partial<Record<MarkerId, MarkerId>> = {
+  without: 'without_suffix',
+  contains: 'contains_suffix',
+  may_contain: 'may_contain_suffix',
+};
+
+function getTermText({ start, end }: Term, { text }: SourceText): string {
+  return text.slice(start, end).toLowerCase();
+}
+
+function createMenuWordTerm(term: Term, foodId: string): Term {
+  return { ...term, marker: undefined, foods: [{ foodId }] };
+}
+
+function getTemplateText(marker: MarkerId, { language }: SourceText): string {
+  return parseTemplate(getGrammar(language).templates[marker] ?? '')
+    .literalText.replace(/\p{P}/gu, '')
+    .trim();
+}
+
+/** "Almost", "except" and "cannot" are `not` markers too, but only the language's plain negation means "not". */
+function isQualifier(term: Term, index: number, source: SourceText): boolean {
+  if (term.marker !== 'not') return false;
+  if (source.text.charAt(term.end) === '-' || source.terms[index + 1]?.marker === 'of') return false;
+  const text = getTermText(term, source);
+  return (
+    text !== getGrammar(source.language).markers.not?.[0] && !text.startsWith(getTemplateText('not', source))
+  );
+}
+
+/** A negating suffix needs a food before it. Where the word also means "free of charge", it may be an offer. */
+function disambiguateNegatingSuffix(term: Term, index: number, source: SourceText): Term {
+  const { terms, text, language } = source;
+  const previousTerm = terms[index - 1];
+  if (text.charAt(term.start - 1) === '-') return term;
+
+  const canBeOffer = listSpellings('free_of_charge', language).some(
+    (spelling) => spelling.split(' ')[0] === getTermText(term, source),
+  );
+  const precedesNoun = (terms[index + 1]?.foods.length ?? 0) > 0;
+  const [object] = previousTerm?.foods ?? [];
+  if (object) {
+    const isOfferedItem =
+      !precedesNoun && !isAllergenicIngredient(previousTerm) && !hasTrait(object, 'species');
+    const isAmbiguous = canBeOffer && (isOfferedItem || getRole(object) !== 'noun');
+    return isAmbiguous ? createUnknownTerm(term) : term;
+  }
+  const startsPhrase = !isWord(previousTerm) || previousTerm?.marker !== undefined;
+  if (!startsPhrase) return createUnknownTerm(term);
+  if (!canBeOffer) return precedesNoun && !previousTerm ? createUnknownTerm(term) : term;
+  return precedesNoun ? createMenuWordTerm(term, 'free_of_charge') : createUnknownTerm(term);
+}
+
+/** The analyser reads "not suitable for" and "not safe for" as "may contain", which is not their translation. */
+function isUnsuitability(term: Term, source: SourceText): boolean {
+  const text = getTermText(term, source);
+  const forMarkers = getGrammar(source.language).markers.for ?? [];
+  return (
+    text.includes(getTemplateText('suitable_for', source)) ||
+    forMarkers.some((marker) => text.endsWith(` ${marker}`))
+  );
+}
+
+function replaceMarker(term: Term, markers: readonly MarkerId[]): Term[] {
+  return markers.map((marker) => ({ ...term, marker }));
+}
+
+/** Where word order is free, a statement's verb can follow its object: "орехов не содержит". */
+function isSentenceFinal(index: number, { terms }: SourceText): boolean {
+  const nextType = terms[index + 1]?.type ?? 'sentence_end';
+  return isFoodTerm(terms[index - 1]) && (nextType === 'sentence_end' || nextType === 'close_bracket');
+}
+
+function disambiguateMarker(term: Term, index: number, source: SourceText): Term | Term[] {
+  const { marker } = term;
+  const { terms } = source;
+  if (!marker) return term;
+  if (marker === 'without_suffix') return disambiguateNegatingSuffix(term, index, source);
+  if (marker === 'may_contain' && isUnsuitability(term, source))
+    return replaceMarker(term, ['not', 'suitable_for']);
+  if (marker === 'may_contain_suffix' && isUnsuitability(term, source))
+    return replaceMarker(term, ['suitable_for_suffix', 'not']);
+  if (marker in SUFFIX_MARKERS && isSentenceFinal(index, source))
+    return { ...term, marker: SUFFIX_MARKERS[marker] };
+
+  // "Gluten-free option available" is no recommendation.
+  const isOption =
+    marker.startsWith('suggestion') && (isFreeFromTerm(terms[index - 1]) || isFreeFromTerm(terms[index + 1]));
+  if (isOption && term.foods.length === 0) return createMenuWordTerm(term, 'on_request');
+  // "E.g." and "main ingredients" also tell the analyser that a list is incomplete, but do not mean "etc.".
+  const introducesList =
+    marker === 'et_cetera' && (isFoodTerm(terms[index + 1]) || terms[index + 1]?.type === 'colon');
+  return introducesList || isQualifier(term, index, source) ? createUnknownTerm(term) : term;
+}
+
+/** A marker groups the wordings that have one effect on a verdict. This separates those that translate differently. */
+export function disambiguateMarkers(terms: Term[], text: string, language: LanguageCode): Term[] {
+  if (terms.every(({ marker }) => !marker)) return terms;
+  const source = { text, terms, language };
+  return terms.flatMap((term, index) => disambiguateMarker(term, index, source));
+}
+
+/** Whether a claim depends on a word that has no translation, so that the rest would mislead: "almost nut-free". */
+export function hasQualifiedClaim(terms: readonly Term[], text: string, language: LanguageCode): boolean {
+  const source = { text, terms, language };
+  const isClaim = (index: number): boolean =>
+    isFreeFromTerm(terms[index]) || /^(?:suitable_for|contains)/.test(terms[index]?.marker ?? '');
+  return terms.some(
+    (term, index) =>
+      isQualifier(term, index, source) &&
+      [...listClauseIndices(terms, index, -1), ...listClauseIndices(terms, index, 1)].some(isClaim),
+  );
+}
