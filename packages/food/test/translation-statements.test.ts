@@ -37,6 +37,8 @@ describe('negation', () => {
       'Sesame-free bread and hummus',
       'Brot (ohne Sesam) und Hummus',
     ],
+    ['a marker before and a verb after', 'de', 'en', 'Keine Nüsse enthalten', 'Without nuts'],
+    ['"not" before a comma', 'de', 'ja', 'nicht vegan, Reis', 'ヴィーガンではありません、ライス'],
     ['a sentence-final verb', 'hu', 'en', 'Tejet és tojást nem tartalmaz', 'Without milk and egg'],
     ['"not" before "without"', 'en', 'ja', 'not free from nuts', 'ナッツ抜きではありません'],
     ['a sentence-final "not"', 'ja', 'en', 'グルテンフリーではありません', 'Not gluten-free'],
@@ -53,12 +55,16 @@ describe('negation', () => {
     expect(translateText('pizza, salad without egg', 'en', 'ko').text).toMatch(/^피자, 샐러드/);
   });
 
+  it('does not translate "neither" as "or"', () => {
+    expect(translateText('Ni sésame ni lait', 'fr', 'en').text).not.toMatch(/^Or/);
+  });
+
   it('gives each postposition of "with or without" its object', () => {
     expect(translateText('with or without cheese', 'en', 'ja').text).toBe('チーズ添えまたはチーズ抜き');
   });
 
-  it.each(['Almost nut-free cake', 'Cakes except brownies: gluten-free'])(
-    'shows "%s" in the original, because its qualifier has no translation',
+  it.each(['Almost nut-free cake', 'Cakes except brownies: gluten-free', 'No traces of nuts'])(
+    'shows "%s" in the original, because no template expresses its negation',
     (text) => {
       expect(translateText(text, 'en', 'de').isOriginal).toBe(true);
     },
@@ -71,6 +77,12 @@ describe('allergen statement', () => {
     ['tr', 'Eser miktarda susam içerebilir'],
   ])('has one verb where %s has a marker on each side', (from, text) => {
     expect(translateText(text, from, 'en').text).toBe('May contain sesame');
+  });
+
+  it('has one verb when a bracket interrupts its list', () => {
+    expect(translateText('Kann Spuren von Nüssen (Mandeln) und Soja enthalten', 'de', 'en').text).toBe(
+      'May contain nuts (almonds) and soy',
+    );
   });
 
   it('covers the food after a slash', () => {

@@ -103,9 +103,81 @@ describe('attachment', () => {
       'pizza senza mozzarella al pomodoro',
       'pizza without mozzarella with tomato',
     ],
+    ['a partitive after a conjunction', 'fr', 'ja', 'Contient du lait et des œufs', '牛乳と卵を含む'],
+    [
+      'a participle at the end of its clause',
+      'de',
+      'en',
+      'Forelle in Butter gebraten',
+      'Trout fried in butter',
+    ],
+    ['a comma after "on"', 'en', 'ja', 'salmon on rice, salad', 'ライスにのせたサーモン、サラダ'],
+    [
+      'an adjective of a second ingredient',
+      'en',
+      'de',
+      'pear and smoked trout soup',
+      'Suppe mit Birne und geräucherter Forelle',
+    ],
+    ['a filling of the last food', 'en', 'ja', 'rice, chicken stuffed with cheese', 'ライス、チーズ入り鶏肉'],
+    [
+      'a means shared by two vegetables',
+      'en',
+      'de',
+      'Honey-roasted carrots and parsnips',
+      'Gebratene Karotten und Pastinaken mit Honig',
+    ],
+    [
+      'desserts in an assortment',
+      'en',
+      'de',
+      'Selection of ice creams and sorbets',
+      'Auswahl von Eis und Sorbets',
+    ],
+    ['a number before a suffix', 'ja', 'en', '卵2個入り', 'With egg (2 pieces)'],
+    ['an abbreviated unit', 'ro', 'en', 'Mici (4 buc.)', 'Mici (4 pieces)'],
+    ['a suspended hyphen', 'de', 'it', 'Apfel- oder Mangosaft', 'Succo di mela o mango'],
+    [
+      'two foods without a suspended hyphen',
+      'de',
+      'it',
+      'Lachs und Dillmayonnaise',
+      'Salmone e maionese di aneto',
+    ],
+    ['a range of numbers', 'it', 'en', 'da 2 a 4 persone', '2–4 people'],
     ['a stock phrase', 'it', 'en', 'Un caffè gratis', 'Complimentary coffee'],
   ])('reads %s', (_, from, to, text, expected) => {
     expect(translateText(text, from, to).text).toBe(expected);
+  });
+});
+
+describe('generation', () => {
+  it.each([
+    ['an adjective as part of a compound', 'en', 'de', 'Soup of the day', 'Tagessuppe'],
+    ['a flavour as a relational adjective', 'it', 'ru', 'Sorbetto al limone', 'Лимонный сорбет'],
+    [
+      'a filling with "with" where "of" means "made from"',
+      'it',
+      'sv',
+      'Ravioli di ricotta e spinaci',
+      'Ravioli med ricotta och spenat',
+    ],
+    ['a seasoning with a preposition where "of" has none', 'en', 'ar', 'garlic spinach', 'سبانخ بالثوم'],
+    ['a side ingredient after a plain food', 'fr', 'en', 'Veau aux morilles', 'Veal with morels'],
+    [
+      "a menu word by the name of another cuisine's equivalent",
+      'de',
+      'it',
+      'Pizza Elsässer Art',
+      "Pizza all'alsaziana",
+    ],
+    ['the regular plural of an English name', 'it', 'en', '10 timbri', '10 stamps'],
+  ])('generates %s', (_, from, to, text, expected) => {
+    expect(translateText(text, from, to).text).toBe(expected);
+  });
+
+  it('makes a predicate agree with its noun', () => {
+    expect(translateText('Vitello impanato e fritto nel burro', 'it', 'ru').text).toContain('жареная');
   });
 });
 

@@ -8,10 +8,15 @@ export function capitaliseText(text: string, language: LanguageCode): string {
   return upperCharacter.length === 1 ? upperCharacter + text.slice(1) : text;
 }
 
+export function capitalisesNouns(language: LanguageCode): boolean {
+  return /^[A-Z]/.test(findNameEntry('dish', language)?.name ?? '');
+}
+
 /** Capitalises a Latin-script loan word in a language that capitalises its common nouns. */
 export function capitaliseNoun(noun: string, language: LanguageCode): string {
-  const capitalisesNouns = /^[A-Z]/.test(findNameEntry('dish', language)?.name ?? '');
-  return capitalisesNouns && /^[a-z\u00e0-\u024f]/.test(noun) ? capitaliseText(noun, language) : noun;
+  return capitalisesNouns(language) && /^[a-z\u00e0-\u024f]/.test(noun)
+    ? capitaliseText(noun, language)
+    : noun;
 }
 
 /** Removes the capital that a name has only because it starts its text. */

@@ -11,7 +11,7 @@ export interface NounPhrase {
 
 export interface NounModifier {
   /** `of` and `flavoured` can be generated as compounds; any other connective has its own template. */
-  relation: MarkerId;
+  relation: Connective;
   conjuncts: Conjunct[];
 }
 
@@ -21,9 +21,12 @@ export interface Conjunct {
   nounPhrase: NounPhrase;
 }
 
+/** `made_with` has a template but no marker, because only a generated description uses it. */
+export type Connective = MarkerId | 'made_with';
+
 /** A list and the connective that introduces it. */
 export interface Complement {
-  connective?: MarkerId;
+  connective?: Connective;
   conjuncts: Conjunct[];
 }
 
@@ -61,6 +64,16 @@ export function findFirstNoun(conjuncts: readonly Conjunct[] = []): Word | undef
 /** The phrase of a list that has exactly one element. */
 export function findOnlyPhrase(conjuncts: readonly Conjunct[] = []): NounPhrase | undefined {
   return conjuncts.length === 1 ? conjuncts[0]?.nounPhrase : undefined;
+}
+
+export function moveAdjectives(
+  source: NounPhrase,
+  target: NounPhrase,
+  isMoved: (adjective: Word) => boolean,
+): void {
+  const movedAdjectives = source.adjectives.filter(isMoved);
+  source.adjectives = source.adjectives.filter((adjective) => !movedAdjectives.includes(adjective));
+  target.adjectives.push(...movedAdjectives);
 }
 
 export function isAttributive({ relation }: NounModifier): boolean {

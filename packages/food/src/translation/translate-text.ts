@@ -13,10 +13,10 @@ import { expandEnglishNames } from './parsing/expand-english-names';
 import { parseClauses } from './parsing/parse-clauses';
 import { rewriteWords } from './rewriting/rewrite-words';
 import { tagWords } from './tagging/tag-words';
-import { hasQualifiedClaim } from './terms/disambiguate-markers';
 import { listFoodIds } from './terms/list-food-ids';
 import { normaliseTerms } from './terms/normalise-terms';
 import { paraphraseText } from './terms/paraphrase-text';
+import { hasUntranslatableNegation } from './terms/untranslatable-negations';
 import type { Translation } from './translation';
 import type { Word } from './word';
 
@@ -50,7 +50,7 @@ function computeTranslation(text: string, languages: LanguagePair): Translation 
   const terms = normaliseTerms(paraphrase.terms, paraphrase.text, from);
   const words = tagWords(terms, paraphrase.text, languages);
   const glosses = listGlosses(words, to);
-  if (isMostlyUnknown(words) || hasQualifiedClaim(paraphrase.terms, paraphrase.text, from))
+  if (isMostlyUnknown(words) || hasUntranslatableNegation(paraphrase.terms, paraphrase.text, from))
     return { ...createOriginalTranslation(text, languages), ...glosses };
 
   const sourceClauses = parseClauses(rewriteWords(words, from), from);

@@ -28,6 +28,7 @@ export interface Word {
   /** A "without" applies to this word. */
   isNegated: boolean;
   followsSpace: boolean;
+  precedesHyphen: boolean;
   /** The adverb of an adjective. */
   adverb: Word | undefined;
   /** The next adjective of "mixed or green". */
@@ -55,6 +56,7 @@ export function createWord(role: Word['role'], text: string, start: number, end:
     isProperName: false,
     isNegated: false,
     followsSpace: false,
+    precedesHyphen: false,
     adverb: undefined,
     coordinate: undefined,
     scope: 'noun',

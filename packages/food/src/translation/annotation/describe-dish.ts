@@ -70,7 +70,8 @@ function buildGraphDescription(foodId: string, language: LanguageCode): Clause[]
 
   const kind = createNounPhrase(kindId ? [createTargetWord(kindId, language)] : [], methods);
   const complements: Complement[] = kindId || methods.length > 0 ? [{ conjuncts: createList([kind]) }] : [];
-  if (ingredients.length > 0) complements.push({ connective: 'with', conjuncts: createList(ingredients) });
+  if (ingredients.length > 0)
+    complements.push({ connective: kindId ? 'made_with' : 'with', conjuncts: createList(ingredients) });
   return [{ complements }];
 }
 

@@ -1,14 +1,14 @@
 import { needsPreposition } from '../../lexicon/word-order';
 import type { GrammaticalFeatures } from '../grammar/form-keys';
-import { inflectAdjective } from '../grammar/inflect-name';
+import { inflectAdjective, inflectNoun } from '../grammar/inflect-name';
 import type { Word } from '../word';
 import { isPart, isStockPhrase } from '../word-predicates';
 import { type Fragment, joinWithSpaces } from './fragments';
 import { appendVarietyNames } from './generate-nouns';
-import { findTemplate, type GenerationContext } from './generation-context';
+import { findTemplate, type GenerationContext, getFeatures } from './generation-context';
 import type { ModifierPlan } from './plan-modifiers';
 
-/** `noun` slots are inside the noun's attributes, and `phrase` slots outside. A predicate is not inflected. */
+/** `noun` slots are inside the noun's attributes, and `phrase` slots outside.  A predicate follows the phrase. */
 export type AdjectiveSlot = 'before_phrase' | 'before_noun' | 'after_noun' | 'after_phrase' | 'predicate';
 
 function listCoordinates(adjective: Word): Word[] {
@@ -51,6 +51,24 @@ export function selectAdjectiveSlot(
   return isJuxtaposed || isPart(head) || isLong ? 'after_phrase' : 'after_noun';
 }
 
+/** The features with which an adjective agrees, or undefined if it is not inflected. */
+export function getAgreementFeatures(
+  slot: AdjectiveSlot,
+  head: Word | undefined,
+  grammaticalCase: string | undefined,
+  { grammar }: GenerationContext,
+): GrammaticalFeatures | undefined {
+  // The languages with closed compounds do not inflect a predicate: "Forelle gebraten in Butter".
+  if (!head || (slot === 'predicate' && grammar.joinsCompounds)) return undefined;
+  const features = getFeatures(head, grammaticalCase);
+  if (!grammar.adjectiveForms?.definite || head.entry.isInvariant) return features;
+  // A name that already has its article makes its adjectives definite: "زهر الكوسا المقلي".
+  const definiteFeatures = { ...features, grammaticalCase: 'definite' };
+  const { name } = head.entry;
+  const isDefinite = name.includes(' ') && inflectNoun(head.entry, definiteFeatures, grammar) === name;
+  return isDefinite ? definiteFeatures : features;
+}
+
 function generateWithAdverb(
   word: Word,
   features: GrammaticalFeatures | undefined,
@@ -79,7 +97,7 @@ export function generateAdjective(
     // Where the inflected form is a particle before the dictionary form ("のグリル"), only the first takes it.
     const isUninflected = context.grammar.wordSeparation === 'none';
     fragments.push(
-      { text: findTemplate([next.conjunction], [], context).literalText },
+      { text: findTemplate([`adjective_${next.conjunction}`, next.conjunction], [], context).literalText },
       ...generateWithAdverb(next.word, isUninflected ? undefined : features, context),
     );
   }

@@ -1,7 +1,6 @@
-import type { MarkerId } from '../../data/data-schemas';
 import { hasTrait } from '../food-traits';
 import type { Template } from '../grammar/parse-template';
-import { type Complement, findHeadNoun } from '../syntax-tree';
+import { type Complement, type Connective, findHeadNoun } from '../syntax-tree';
 import { applyContractions } from './apply-contractions';
 import { attachComplements } from './attach-complements';
 import { fillTemplate } from './fill-template';
@@ -54,7 +53,7 @@ function appendComplement(
   });
 }
 
-function isBareConnective(complement: Complement | undefined, connective: MarkerId): boolean {
+function isBareConnective(complement: Complement | undefined, connective: Connective): boolean {
   return complement?.connective === connective && complement.conjuncts.length === 0;
 }
 

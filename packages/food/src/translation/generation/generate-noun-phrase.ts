@@ -5,7 +5,12 @@ import type { Word } from '../word';
 import { isPart } from '../word-predicates';
 import { fillTemplate } from './fill-template';
 import { type Fragment, joinWithSpaces } from './fragments';
-import { type AdjectiveSlot, generateAdjective, selectAdjectiveSlot } from './generate-adjectives';
+import {
+  type AdjectiveSlot,
+  generateAdjective,
+  getAgreementFeatures,
+  selectAdjectiveSlot,
+} from './generate-adjectives';
 import { generateNouns } from './generate-nouns';
 import { findTemplate, type GenerationContext, getFeatures } from './generation-context';
 import { planModifiers, type TemplateModifier } from './plan-modifiers';
@@ -57,15 +62,15 @@ function generateNounPhrase(
   };
   for (const adjective of plan.adjectives) {
     const slot = selectAdjectiveSlot(adjective, head, plan, context);
-    const fragments = generateAdjective(
-      adjective,
-      slot === 'predicate' ? undefined : getFeatures(head, grammaticalCase),
-      context,
-    );
+    const features = getAgreementFeatures(slot, head, grammaticalCase, context);
+    const fragments = generateAdjective(adjective, features, context);
     if (slot === 'before_phrase' || slot === 'before_noun') slots[slot].unshift(fragments);
     else slots[slot].push(fragments);
   }
-  if (quantity) slots.before_phrase.unshift([generateQuantity(quantity, getFeatures(head, grammaticalCase))]);
+  // The number of "three scoops of ice cream" stays beside the scoops where they follow the ice cream.
+  const quantitySlot =
+    head?.entry.isPortion && slots.before_phrase.length === 0 ? 'before_noun' : 'before_phrase';
+  if (quantity) slots[quantitySlot].unshift([generateQuantity(quantity, getFeatures(head, grammaticalCase))]);
 
   const headCase = plan.attributes[0]?.template.cases.head ?? grammaticalCase;
   const nouns = generateNouns(nounPhrase, plan.compoundParts, headCase, context);

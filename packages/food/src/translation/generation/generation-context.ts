@@ -1,10 +1,10 @@
-import type { Grammar, MarkerId } from '../../data/data-schemas';
+import type { Grammar } from '../../data/data-schemas';
 import { getFoodEntry } from '../../graph/food-graph';
 import { getGrammar } from '../../lexicon/load-dictionary';
 import { findByKeys, type GrammaticalFeatures, listFormKeys } from '../grammar/form-keys';
 import { parseTemplate, type Template } from '../grammar/parse-template';
 import type { LanguagePair } from '../language-pair';
-import { type Conjunct, findHeadNoun } from '../syntax-tree';
+import { type Conjunct, type Connective, findHeadNoun } from '../syntax-tree';
 import type { Word } from '../word';
 
 export interface GenerationContext {
@@ -18,7 +18,8 @@ export interface GenerationContext {
 }
 
 /** The template to use where a language has none of its own for a connective. */
-const FALLBACK_TEMPLATE_KEYS: Partial<Record<MarkerId, string>> = {
+const FALLBACK_TEMPLATE_KEYS: Partial<Record<Connective, string>> = {
+  made_with: 'with',
   served_with: 'with',
   stuffed_with: 'with',
   topped_with: 'with',
@@ -58,7 +59,7 @@ export function getComma(context: GenerationContext): string {
   return findTemplate(['comma'], [], context).literalText;
 }
 
-export function listConnectiveKeys(connective: MarkerId): string[] {
+export function listConnectiveKeys(connective: Connective): string[] {
   const fallbackKey = FALLBACK_TEMPLATE_KEYS[connective];
   return fallbackKey ? [connective, fallbackKey] : [connective];
 }

@@ -134,6 +134,16 @@ function addTemplateModifier(
   mergeModifier(plan.complements, modifier);
 }
 
+/** An adjective that has a `modifier` form becomes the first part of the compound: "Babykartoffeln", "Tagessuppe". */
+function compoundAdjective(plan: ModifierPlan, head: Word): void {
+  const adjective = plan.adjectives.find(
+    ({ entry, adverb, coordinate }) => entry.modifier && !adverb && !coordinate,
+  );
+  if (!adjective || !head.foodId || head.entry.name.includes(' ')) return;
+  plan.adjectives = plan.adjectives.filter((word) => word !== adjective);
+  plan.compoundParts.unshift(adjective);
+}
+
 export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext): ModifierPlan {
   const head = findHeadNoun(nounPhrase);
   const adjectives = sortAdjectives(nounPhrase.adjectives, head);
@@ -142,7 +152,8 @@ export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext
   for (const modifier of nounPhrase.modifiers) {
     const needsTemplate = !head || head.entry.isPortion || context.separatesNouns || !isAttributive(modifier);
     const chain = needsTemplate ? undefined : flattenModifier(modifier, context);
-    const relationalAdjective = chain && modifier.relation === 'of' && findRelationalAdjective(chain);
+    const takesAdjective = modifier.relation === 'of' || (hasTrait(head, 'flavoured') && !isPasta(head));
+    const relationalAdjective = chain && takesAdjective && findRelationalAdjective(chain);
     const canAddCompound =
       context.grammar.joinsCompounds &&
       plan.compoundParts.length === 0 &&
@@ -156,5 +167,6 @@ export function planModifiers(nounPhrase: NounPhrase, context: GenerationContext
       addTemplateModifier(plan, modifier, selectModifierTemplate(nounPhrase, modifier, context), context);
     }
   }
+  if (head && context.grammar.joinsCompounds) compoundAdjective(plan, head);
   return plan;
 }

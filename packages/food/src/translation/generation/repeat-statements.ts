@@ -1,12 +1,11 @@
-import type { MarkerId } from '../../data/data-schemas';
-import type { Clause } from '../syntax-tree';
+import type { Clause, Connective } from '../syntax-tree';
 import { isComma } from '../word-predicates';
 import { findTemplate, type GenerationContext } from './generation-context';
 
-const STATEMENT_CONNECTIVES: readonly (MarkerId | undefined)[] = ['contains', 'may_contain'];
+const STATEMENT_CONNECTIVES: readonly (Connective | undefined)[] = ['contains', 'may_contain'];
 
 /** The statement whose list the bracket that ends at `closingIndex` interrupts. */
-function findInterruptedStatement(clauses: readonly Clause[], closingIndex: number): MarkerId | undefined {
+function findInterruptedStatement(clauses: readonly Clause[], closingIndex: number): Connective | undefined {
   const { complements = [], terminator } = clauses[closingIndex - 1] ?? {};
   const connective = complements[complements.length - 1]?.connective;
   const isBracketed = terminator?.text === '(' && clauses[closingIndex]?.terminator?.text === ')';

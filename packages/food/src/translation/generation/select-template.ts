@@ -12,7 +12,15 @@ import {
   type NounPhrase,
 } from '../syntax-tree';
 import type { Word } from '../word';
-import { hasKind, isDish, isFood, isMeatOrSeafood, isPart, isPasta } from '../word-predicates';
+import {
+  hasKind,
+  isCompositeFood,
+  isDish,
+  isFood,
+  isMeatOrSeafood,
+  isPart,
+  isPasta,
+} from '../word-predicates';
 import { findTemplate, type GenerationContext, listConnectiveKeys } from './generation-context';
 
 /** Whether words follow the phrase's noun, so that it cannot stand directly before another noun. */
@@ -38,6 +46,9 @@ function isDescribedDish(head: Word): boolean {
 function isShortFlavour(nounPhrase: NounPhrase, head: Word, { conjuncts }: NounModifier): boolean {
   const flavour = findOnlyPhrase(conjuncts);
   if (!flavour || flavour.modifiers.length > 0 || isPasta(head)) return false;
+  // Before a plain food only a seasoning reads as its flavour: "garlic prawns", but not "oil beans".
+  const isPlainFood = isMeatOrSeafood(head) || hasTrait(head, 'species');
+  if (isPlainFood && !isCompositeFood(head) && !hasTrait(findHeadNoun(flavour), 'seasoning')) return false;
   const isOneWord =
     flavour.adjectives.length + nounPhrase.adjectives.length === 0 &&
     !findHeadNoun(flavour)?.entry.name.includes(' ');
@@ -62,24 +73,37 @@ function listFlavourKeys(
   return isMixedIn && nounPhrase.modifiers.length === 1 ? ['flavoured', 'with'] : ['with'];
 }
 
+/** Whether the head is made from the noun, or the noun is no food. Otherwise the noun is one of its ingredients. */
+function isSourceNoun(head: Word, { conjuncts }: NounModifier): boolean {
+  const noun = findFirstNoun(conjuncts);
+  if (!isFood(noun) && !isPart(noun)) return true;
+  if (isDish(head))
+    return hasTrait(head, 'side_dish') && hasKind(noun, 'vegetable') && !hasTrait(noun, 'seasoning');
+  return isMeatOrSeafood(noun) && conjuncts.length === 1 && !hasTrait(head, 'assembled');
+}
+
 function listMaterialKeys(head: Word, modifier: NounModifier, context: GenerationContext): string[] {
-  const { flavoured, with: withTemplate, of: ofTemplate } = context.grammar.templates;
+  const { templates, modifierPosition } = context.grammar;
   const noun = findFirstNoun(modifier.conjuncts);
   // Where "of" is generated as "with", it must not be used for a place, or for what a food is made from.
-  if (ofTemplate === withTemplate && hasTrait(head, 'dishware')) return ['of'];
-  const isAnimal =
-    isMeatOrSeafood(noun) && modifier.conjuncts.length === 1 && !isDish(head) && !hasTrait(head, 'assembled');
-  const isMaterial =
-    hasTrait(head, 'side_dish') && isDish(head) && hasKind(noun, 'vegetable') && !hasTrait(noun, 'seasoning');
-  const isSource = isAnimal || isMaterial || (!isFood(noun) && !isPart(noun));
-  if (isPart(head) || (ofTemplate === withTemplate && isSource)) return ['part_of', 'of'];
+  const generatesOfAsWith = templates.of === templates.with;
+  if (generatesOfAsWith && hasTrait(head, 'dishware')) return ['of'];
+  if (isPart(head) || (generatesOfAsWith && isSourceNoun(head, modifier))) return ['part_of', 'of'];
   if (!isFood(noun) && !isPart(noun)) return ['of'];
-  // A juxtaposed noun would modify the last word of a multi-word name instead of the whole name.
-  if (/^\{head[^}]*\} \{object/.test(ofTemplate ?? '') && head.entry.name.includes(' '))
+
+  // A juxtaposed noun would modify the last word of a multi-word name, or read as a species: "mushroom garlic".
+  const { literalText, endsWithObject, cases } = findTemplate(['of'], [], context);
+  const isSeasonedSpecies = hasTrait(head, 'species') && hasTrait(noun, 'seasoning');
+  if (endsWithObject && literalText === ' ' && (head.entry.name.includes(' ') || isSeasonedSpecies))
     return ['flavoured', 'of'];
+  // Only a general preposition such as "de" can introduce a filling. "Из" and "av" mean "made from".
+  const hasGeneralPreposition = modifierPosition === 'after' && !cases.object;
+  const isFilled = (hasTrait(head, 'precedes_name') || hasKind(head, 'sandwich')) && !isDish(noun);
+  if (isFilled && endsWithObject && !hasGeneralPreposition) return ['flavoured', 'with'];
+
   const sourceMarksFlavour = getGrammar(context.languages.from).markers.flavoured !== undefined;
   const isFlavour = hasTrait(head, 'flavoured') && (!sourceMarksFlavour || hasKind(head, 'dessert'));
-  return isFlavour && flavoured !== withTemplate ? ['flavoured', 'of'] : ['of'];
+  return isFlavour && templates.flavoured !== templates.with ? ['flavoured', 'of'] : ['of'];
 }
 
 function listModifierKeys(

@@ -38,14 +38,19 @@ function splitIntoCoreTerms(term: Term, text: string, foodId: string): Term[] {
   return shiftTerms(subterms, term.start).flatMap((subterm) => splitIntoCoreTerms(subterm, text, foodId));
 }
 
-function createEnglishEntry(name: string, terms: readonly Term[]): NameEntry {
-  if (/(?:^| )(?:in|with|on|of|from|à|a la) /.test(name)) return { name, position: 'after' };
+function createEnglishEntry(name: string, terms: readonly Term[], foodId: string): NameEntry {
+  const { wordClass } = getFoodEntry(foodId);
+  // A foreign adjective keeps its position: "sole meunière".
+  const isForeignAdjective = wordClass === 'adjective' && /[à-ÿ]\w*e$/.test(name);
+  if (isForeignAdjective || /(?:^| )(?:in|with|on|of|from|à|a la) /.test(name))
+    return { name, position: 'after' };
   const lastId = terms[terms.length - 1]?.foods[0]?.foodId;
   const head = lastId ? findNameEntry(lastId, 'en') : undefined;
   if (head?.plural && name.endsWith(head.plural))
     return { name, modifier: name.slice(0, -head.plural.length) + head.name };
   if (head?.plural && name.endsWith(head.name))
     return { name, plural: name.slice(0, -head.name.length) + head.plural };
+  if (!head && wordClass === 'noun' && /^[a-z]+[^hsxy]$/.test(name)) return { name, plural: `${name}s` };
   return { name, modifier: name.replace(/berries$/, 'berry') };
 }
 
@@ -58,5 +63,5 @@ export const findEnglishName = memoiseByKey((foodId: string): EnglishName | null
   const isDescription = terms.some(
     ({ marker, foods }) => marker ?? (foods[0] && getRole(foods[0]) !== 'noun'),
   );
-  return { text, terms, foodIds, entry: createEnglishEntry(englishName, terms), isDescription };
+  return { text, terms, foodIds, entry: createEnglishEntry(englishName, terms, foodId), isDescription };
 });

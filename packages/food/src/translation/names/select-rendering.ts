@@ -1,13 +1,16 @@
 import type { NameEntry } from '../../data/data-schemas';
 import { getFoodEntry, isKindOf } from '../../graph/food-graph';
 import type { FoodSense } from '../../lexicon/dictionary';
-import { findNameEntry, getNameEntries } from '../../lexicon/food-names';
+import { findNameEntry } from '../../lexicon/food-names';
 import { getGrammar } from '../../lexicon/load-dictionary';
 import type { Term } from '../../lexicon/match-terms';
+import { capitalisesNouns } from '../capitalise-text';
 import type { LanguagePair } from '../language-pair';
 import type { Word } from '../word';
+import { getRole } from '../word-predicates';
 import { translatesName } from './compare-names';
 import { type EnglishName, findEnglishName } from './english-names';
+import { findExactEntry } from './find-exact-entry';
 import { createLoanEntry, getLoanName, hasReadableScript } from './loan-names';
 import { containsName, findSpelling, getSourceSpelling } from './spellings';
 import { addInnerFoods, markVarietyName, splitName } from './split-name';
@@ -22,20 +25,6 @@ export interface NameRendering {
 
 /** How a name is translated: whole, or by `parts`, whose offsets are relative to the name. */
 export type Rendering = NameRendering | { parts: Term[] };
-
-/** Whether the target language names the food only by a `translateAs` entry that is more general. */
-function hasOnlyGeneralName(foodId: string, { from, to }: LanguagePair): boolean {
-  const { translateAs, englishName, internationalNames } = getFoodEntry(foodId);
-  if (!translateAs || foodId in getNameEntries(to)) return false;
-  // A cuisine can shadow a core food's own name, to give it another recipe.
-  if (getNameEntries(from)[foodId]?.name === findNameEntry(translateAs, from)?.name) return false;
-  if (englishName) return englishName !== findNameEntry(translateAs, 'en')?.name;
-  return internationalNames !== undefined && isKindOf(foodId, translateAs);
-}
-
-function findExactEntry(foodId: string, languages: LanguagePair): NameEntry | undefined {
-  return hasOnlyGeneralName(foodId, languages) ? undefined : findNameEntry(foodId, languages.to);
-}
 
 function isRecipe(foodId: string): boolean {
   return isKindOf(foodId, 'dish') || isKindOf(foodId, 'drink');
@@ -86,7 +75,10 @@ function renderUnnamedFood(text: string, parts: Term[], foodId: string, language
   // Without spaces, a name abbreviates what its English description spells out: "水煮鱼" is not boiled fish.
   const isAbbreviation =
     !englishName && findEnglishName(foodId) && getGrammar(from).wordSeparation === 'none';
-  const isNamedKind = !isRecipe(foodId) && isSplittableVariety(text, parts, foodId, languages);
+  const isNamedKind =
+    getRole({ foodId }) === 'noun' &&
+    !isRecipe(foodId) &&
+    isSplittableVariety(text, parts, foodId, languages);
   if ((isTransparent && !isAbbreviation) || isNamedKind) return { parts };
   const generalEntry = findNameEntry(foodId, to);
   return generalEntry
@@ -115,11 +107,10 @@ export function selectRendering(text: string, sense: FoodSense, languages: Langu
   if (entry && !isVariety) return { nameOrigin: 'target', entry };
   const sharedName = findSpelling(text, foodId, languages.to);
   if (sharedName) {
-    // Dictionaries list many proper names in lower case.
-    const name =
-      isVariety && sharedName === sharedName.toLowerCase()
-        ? getSourceSpelling(text, foodId, languages.from)
-        : sharedName;
+    // Dictionaries list many proper names in lower case, so the source decides unless it capitalises every noun.
+    const keepsCapitals =
+      isVariety && sharedName === sharedName.toLowerCase() && !capitalisesNouns(languages.from);
+    const name = keepsCapitals ? getSourceSpelling(text, foodId, languages.from) : sharedName;
     return { nameOrigin: 'target', entry: createLoanEntry(name, foodId, languages.to) };
   }
   const parts = splitName(text, sense, languages.from);

@@ -5,7 +5,14 @@ import { findNameEntry } from '../../lexicon/food-names';
 import { getGrammar } from '../../lexicon/load-dictionary';
 import { needsPreposition } from '../../lexicon/word-order';
 import { hasTrait } from '../food-traits';
-import { createList, createModifier, createNounPhrase, findHeadNoun, type NounPhrase } from '../syntax-tree';
+import {
+  createList,
+  createModifier,
+  createNounPhrase,
+  findHeadNoun,
+  moveAdjectives,
+  type NounPhrase,
+} from '../syntax-tree';
 import type { Word } from '../word';
 import { hasKind, isCompositeFood, isDish, isFood, isMeatOrSeafood, isPart } from '../word-predicates';
 
@@ -108,14 +115,12 @@ function attachChain(head: NounPhrase, chain: readonly NounPhrase[], relation: '
 }
 
 /** An adjective before a chain of nouns belongs to its head in "grilled beef fillet", but not in "grilled beef salad". */
-function detachOuterAdjectives(outerGroup: NounPhrase, head: NounPhrase, grammar: Grammar): Word[] {
+function raiseOuterAdjectives(outerGroup: NounPhrase, head: NounPhrase, grammar: Grammar): void {
   const hasAssembledHead = hasTrait(findHeadNoun(head), 'assembled') && !grammar.joinsCompounds;
   const isAttached = (adjective: Word): boolean =>
     adjective.start > (outerGroup.nouns[0]?.start ?? 0) ||
     (hasAssembledHead && hasTrait(adjective, 'ingredient_quality'));
-  const detachedAdjectives = outerGroup.adjectives.filter((adjective) => !isAttached(adjective));
-  outerGroup.adjectives = outerGroup.adjectives.filter(isAttached);
-  return detachedAdjectives;
+  moveAdjectives(outerGroup, head, (adjective) => !isAttached(adjective));
 }
 
 /** Whether a dish is followed by its ingredients without a preposition: "gnocchi speck", "Pizza Salami". */
@@ -154,7 +159,7 @@ export function buildNounPhrase(words: readonly Word[], language: LanguageCode):
 
   const head = groups.find(({ nouns }) => !nouns[0]?.isModifier) ?? groups[0] ?? firstGroup;
   if (grammar.adjectivePosition === 'before' && firstGroup !== head)
-    head.adjectives.push(...detachOuterAdjectives(firstGroup, head, grammar));
+    raiseOuterAdjectives(firstGroup, head, grammar);
   head.adjectives.push(...trailingAdjectives);
   attachChain(
     head,

@@ -1,7 +1,6 @@
 import type { Grammar } from '../../data/data-schemas';
 import { hasTrait } from '../food-traits';
-import { type Conjunct, findFirstNoun, findHeadNoun, type NounPhrase } from '../syntax-tree';
-import type { Word } from '../word';
+import { type Conjunct, findFirstNoun, findHeadNoun, moveAdjectives, type NounPhrase } from '../syntax-tree';
 import { hasKind, isCompositeFood, isDish, isFood, isMeatOrSeafood, isPart } from '../word-predicates';
 import { findServedDish } from './attach-modifiers';
 
@@ -66,12 +65,14 @@ function shareHead(conjuncts: Conjunct[], isDishName: boolean): Conjunct[] {
     { ...firstModifier, conjunction: headConjunct.conjunction },
     ...otherModifiers,
   ];
-  // The first adjective of "homemade apple and plum crumble" is the crumble's.
-  const firstPhrase = leadingConjuncts[0].nounPhrase;
-  const isOwnAdjective = (word: Word): boolean =>
-    hasTrait(word, 'ingredient_quality') || hasTrait(word, 'origin');
-  headConjunct.nounPhrase.adjectives.push(...firstPhrase.adjectives.filter((word) => !isOwnAdjective(word)));
-  firstPhrase.adjectives = firstPhrase.adjectives.filter(isOwnAdjective);
+  // In "homemade pear and whipped ricotta tart" the second adjective is the ricotta's, and the first is the tart's.
+  const modifierStart = firstModifier.nounPhrase.nouns[0]?.start ?? 0;
+  moveAdjectives(headConjunct.nounPhrase, firstModifier.nounPhrase, ({ start }) => start < modifierStart);
+  moveAdjectives(
+    leadingConjuncts[0].nounPhrase,
+    headConjunct.nounPhrase,
+    (word) => !hasTrait(word, 'ingredient_quality') && !hasTrait(word, 'origin'),
+  );
   const sharedConjunct = { ...headConjunct, conjunction: leadingConjuncts[0].conjunction };
   return [...conjuncts.slice(0, start), sharedConjunct, ...conjuncts.slice(headIndex + 1)];
 }
@@ -100,5 +101,8 @@ function shareMethod(conjuncts: readonly Conjunct[], { adjectivePosition }: Gram
 export function coordinateList(conjuncts: Conjunct[], isDishName: boolean, grammar: Grammar): Conjunct[] {
   if (conjuncts.length < 2) return conjuncts;
   if (isDishName) shareMethod(conjuncts, grammar);
-  return grammar.modifierPosition === 'before' ? shareHead(conjuncts, isDishName) : conjuncts;
+  // A closed compound shares its head only with a word that has a suspended hyphen: "Apfel- oder Orangensaft".
+  const canShareHead =
+    !grammar.joinsCompounds || conjuncts.some(({ nounPhrase }) => findHeadNoun(nounPhrase)?.precedesHyphen);
+  return grammar.modifierPosition === 'before' && canShareHead ? shareHead(conjuncts, isDishName) : conjuncts;
 }

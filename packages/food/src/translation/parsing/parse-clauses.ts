@@ -1,5 +1,5 @@
 import { isConjunction } from '../../analysis/clause-terms';
-import type { Grammar } from '../../data/data-schemas';
+import type { Grammar, MarkerId } from '../../data/data-schemas';
 import type { LanguageCode } from '../../languages';
 import { getGrammar } from '../../lexicon/load-dictionary';
 import { hasTrait } from '../food-traits';
@@ -14,7 +14,7 @@ import {
   type NounPhrase,
 } from '../syntax-tree';
 import type { Conjunction, Word } from '../word';
-import { isComma, isContentWord, isFood, isNumber } from '../word-predicates';
+import { hasKind, isComma, isContentWord, isFood, isNumber } from '../word-predicates';
 import { attachModifier, attachToServedDish } from './attach-modifiers';
 import { buildNounPhrase } from './build-noun-phrase';
 import { coordinateList, isPlainIngredient } from './coordinate-lists';
@@ -79,7 +79,7 @@ class ClauseParser {
       const isDishName = complements.length === 0 && !word.marker;
       complements.push({
         connective: word.marker,
-        conjuncts: this.parseList(isDishName, word.marker === 'without'),
+        conjuncts: this.parseList(word.marker, isDishName),
       });
     }
     return complements;
@@ -94,7 +94,19 @@ class ClauseParser {
     return isComma(word) ? 'comma' : undefined;
   }
 
-  private parseList(isDishName: boolean, isNegated: boolean): Conjunct[] {
+  /** Whether the list of `connective` ends at the comma or conjunction at the current index. */
+  private endsList(connective: MarkerId | undefined, conjunction: Conjunction): boolean {
+    // "No onion, cheese" has cheese, so a negated list ends at the first word that is not negated.
+    if (connective === 'without' && !this.peekWord(1)?.isNegated) return true;
+    if (conjunction !== 'comma') return false;
+    if (connective === 'not' || this.startsParticipleClause(1)) return true;
+    // The fish of "fish on rice, salad" is not on the salad. That of "fish on rice, peas and leeks" is on all three.
+    if (connective !== 'on' && connective !== 'in') return false;
+    const nextWords = this.words.slice(this.index, this.index + MAX_RUN_LENGTH);
+    return !isConjunction(nextWords.find((word) => !isContentWord(word) && !isComma(word)));
+  }
+
+  private parseList(connective: MarkerId | undefined, isDishName: boolean): Conjunct[] {
     const conjuncts: Conjunct[] = [];
     if (!this.startsNounPhrase()) return conjuncts;
     // A list that was moved behind its head ends where the source order resumes.
@@ -102,9 +114,7 @@ class ClauseParser {
     const listEnd = !isDishName && (this.peekWord() as Word).start < headStart ? headStart : Infinity;
     for (let conjunction = this.peekConjunction(); conjunction; conjunction = this.peekConjunction()) {
       if ((this.peekWord() as Word).start > listEnd) break;
-      // "No onion, cheese" has cheese, so a negated list ends at the first word that is not negated.
-      if (isNegated && conjunction !== 'space' && !this.peekWord(1)?.isNegated) break;
-      if (conjunction === 'comma' && this.startsParticipleClause(1)) break;
+      if (conjunction !== 'space' && this.endsList(connective, conjunction)) break;
       // The number that ends "salmon with rice 12.50" belongs to the whole dish.
       if (!isDishName && conjuncts.length > 0 && this.peekWord()?.role === 'number' && !this.peekWord(1))
         break;
@@ -183,7 +193,7 @@ class ClauseParser {
   }
 
   /** Parses the rest of a list of bare ingredients, up to its conjunction. Empty if no such list follows. */
-  private parseIngredients(): Conjunct[] {
+  private parseIngredients(head: Word | undefined): Conjunct[] {
     const conjuncts: Conjunct[] = [];
     for (
       let conjunction = this.peekConjunction();
@@ -193,12 +203,10 @@ class ClauseParser {
       this.index++;
       const nounPhrase = this.parseRun();
       conjuncts.push({ conjunction, nounPhrase });
-      if (
-        !isPlainIngredient(nounPhrase) ||
-        this.peekWord()?.marker === 'of' ||
-        conjuncts.length > MAX_RUN_LENGTH
-      )
-        break;
+      const isListed =
+        isPlainIngredient(nounPhrase) ||
+        (hasTrait(head, 'assortment') && hasKind(findHeadNoun(nounPhrase), 'dessert'));
+      if (!isListed || this.peekWord()?.marker === 'of' || conjuncts.length > MAX_RUN_LENGTH) break;
       if (conjunction !== 'comma') return conjuncts;
     }
     return [];
@@ -208,7 +216,7 @@ class ClauseParser {
     const head = findHeadNoun(nounPhrase);
     if (!canStartList(head, modifier)) return;
     const listStart = this.index;
-    const ingredients = this.parseIngredients();
+    const ingredients = this.parseIngredients(head);
     const isOuterListContinued = this.peekConjunction() !== undefined && this.peekWord(1)?.role === 'noun';
     if (continuesModifier(head, modifier, ingredients, isInOpenList && !isOuterListContinued))
       modifier.conjuncts.push(...ingredients);

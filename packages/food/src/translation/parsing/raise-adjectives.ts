@@ -4,7 +4,7 @@ import { findNameEntry } from '../../lexicon/food-names';
 import { getGrammar } from '../../lexicon/load-dictionary';
 import { hasTrait } from '../food-traits';
 import { inflectAdjective } from '../grammar/inflect-name';
-import { findHeadNoun, type NounModifier, type NounPhrase } from '../syntax-tree';
+import { findHeadNoun, moveAdjectives, type NounModifier, type NounPhrase } from '../syntax-tree';
 import type { Word } from '../word';
 import { isFood, isStockPhrase } from '../word-predicates';
 
@@ -41,7 +41,8 @@ export function raiseAdjectives(
   const lastPhrase = modifier.conjuncts[modifier.conjuncts.length - 1]?.nounPhrase;
   const head = findHeadNoun(headPhrase);
   const noun = findHeadNoun(lastPhrase);
-  if (!head || !noun || !lastPhrase?.adjectives.length) return;
+  const endsLongList = modifier.conjuncts.length > 2;
+  if (!head || !noun || !lastPhrase?.adjectives.length || endsLongList) return;
   // A side ingredient is cooked by itself: "poulet aux légumes grillés".
   const isSideIngredient = modifier.relation === 'flavoured' && !hasTrait(noun, 'seasoning');
   const isRaised = (adjective: Word): boolean =>
@@ -52,6 +53,5 @@ export function raiseAdjectives(
       !lacksAgreement(adjective, noun, language)
     ) &&
     describesHead(adjective, head, noun, language);
-  headPhrase.adjectives.push(...lastPhrase.adjectives.filter(isRaised));
-  lastPhrase.adjectives = lastPhrase.adjectives.filter((adjective) => !isRaised(adjective));
+  moveAdjectives(lastPhrase, headPhrase, isRaised);
 }

@@ -16,6 +16,8 @@ function subsumesWord(word: Word, other: Word): boolean {
 function findSubsumingWord(first: Word, second: Word): Word | undefined {
   if (!first.foodId || !second.foodId || first.isVariety || second.isVariety) return undefined;
   if (first.foodId === second.foodId || subsumesWord(first, second)) return first;
+  // "Roman" says all that "Roman-style" does.
+  if (hasTrait(first, 'origin') && hasTrait(second, 'manner') && !second.followsSpace) return first;
   return (first.foodId === 'cooked' && hasTrait(second, 'method')) || subsumesWord(second, first)
     ? second
     : undefined;

@@ -17,10 +17,15 @@ function canBeMeans(word: Word | undefined): boolean {
   return word?.role === 'noun' && (isFood(word) || hasTrait(word, 'seasoning')) && !word.isNegated;
 }
 
-function findRunEnd(words: readonly Word[], index: number): number {
-  let runEnd = index;
-  while (isContentWord(words[runEnd])) runEnd++;
-  return runEnd;
+/** The index after the food that the method describes, or after both of "roasted carrots and parsnips". */
+function findCookedFoodEnd(words: readonly Word[], methodIndex: number): number {
+  let end = methodIndex;
+  while (isContentWord(words[end])) end++;
+  const isPair =
+    words[end]?.marker === 'and' &&
+    hasKind(words[end - 1], 'vegetable') &&
+    hasKind(words[end + 1], 'vegetable');
+  return isPair && !isContentWord(words[end + 2]) ? end + 2 : end;
 }
 
 /** The index of the preposition of "in Butter geschwenkte Spätzle", which has no noun of its own before it. */
@@ -52,10 +57,11 @@ function postposeParticipleMeans(words: Word[], methodIndex: number): number | u
   const start = prepositionIndex ?? findCompoundedMeans(words, methodIndex);
   if (start === undefined) return undefined;
 
-  const runEnd = findRunEnd(words, methodIndex);
+  const runEnd = findCookedFoodEnd(words, methodIndex);
   const means = words.slice(start, methodIndex);
+  const hasList = words.slice(start, runEnd).some(isConjunction);
   if (prepositionIndex === undefined)
-    means.unshift(createImpliedMarker(means.length > 1 ? 'with' : 'flavoured', method));
+    means.unshift(createImpliedMarker(hasList ? 'with' : 'flavoured', method));
   if (prepositionIndex !== undefined || hasTrait(method, 'takes_complement')) method.scope = 'complement';
   words.splice(start, runEnd - start, ...words.slice(methodIndex, runEnd), ...means);
   return runEnd;
@@ -95,13 +101,24 @@ function postposeSeasonings(words: Word[], methodIndex: number): number | undefi
   return headEnd + list.length;
 }
 
+/** Rewrites "Forelle in Butter gebraten" as "Forelle gebraten in Butter". Returns whether it applied. */
+function postposeFinalMeans(words: Word[], methodIndex: number): boolean {
+  const method = words[methodIndex] as Word;
+  const prepositionIndex = methodIndex - 2;
+  const hasMeans = words[prepositionIndex]?.marker === 'in' && canBeMeans(words[methodIndex - 1]);
+  if (!hasMeans || !method.followsSpace) return false;
+  words.splice(methodIndex, 1);
+  words.splice(prepositionIndex, 0, { ...method, scope: 'complement' });
+  return true;
+}
+
 /** In a head-final language, moves what a food is cooked with behind that food, where the parser expects it. */
 export function postposeMeans(sourceWords: readonly Word[]): Word[] {
   const words = [...sourceWords];
   for (let index = 1; index < words.length; index++) {
     if (words[index]?.role !== 'adjective' || !hasTrait(words[index], 'method')) continue;
-    const rewrite = isContentWord(words[index + 1]) ? postposeParticipleMeans : postposeSeasonings;
-    index = rewrite(words, index) ?? index;
+    if (isContentWord(words[index + 1])) index = postposeParticipleMeans(words, index) ?? index;
+    else if (!postposeFinalMeans(words, index)) index = postposeSeasonings(words, index) ?? index;
   }
   return words;
 }

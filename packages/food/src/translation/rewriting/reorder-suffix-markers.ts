@@ -2,7 +2,7 @@ import { isConjunction } from '../../analysis/clause-terms';
 import type { MarkerId } from '../../data/data-schemas';
 import { hasTrait } from '../food-traits';
 import { createImpliedMarker, createImpliedPunctuation, type Word } from '../word';
-import { isComma, isContentWord, isDish, isFood, isListSeparator } from '../word-predicates';
+import { isComma, isContentWord, isDish, isFood, isListSeparator, isNumber } from '../word-predicates';
 
 const PREFIX_MARKERS: Partial<Record<MarkerId, MarkerId>> = {
   with_suffix: 'with',
@@ -48,7 +48,8 @@ function findObjectStart(words: readonly Word[], marker: MarkerId, isClauseFinal
       return takesSeveralNouns || word.isModifier || !isSeparateNoun;
     }
     if (word.marker === 'of_suffix') return isStatement || (isClauseFinal && word.followsSpace);
-    if (isComma(word)) return isStatement || /^[・･]$/.test(word.text);
+    if (isComma(word)) return isStatement || (/^[・･]$/.test(word.text) && !isNumber(words[index - 2]));
+    if (word.role === 'number') return word.end === nextWord?.start;
     return isConjunction(word) || word.marker === 'flavoured';
   };
   let start = words.length;

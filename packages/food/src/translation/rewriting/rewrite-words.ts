@@ -5,6 +5,7 @@ import { isContentWord } from '../word-predicates';
 import { disambiguatePrepositions } from './disambiguate-prepositions';
 import { groupAdjectives } from './group-adjectives';
 import { insertImpliedMarkers } from './insert-implied-markers';
+import { mergeNumberRanges } from './merge-number-ranges';
 import { mergeRepetitions } from './merge-repetitions';
 import { normaliseMarkers } from './normalise-markers';
 import { postposeMeans } from './postpose-means';
@@ -19,6 +20,7 @@ export function rewriteWords(sourceWords: Word[], language: LanguageCode): Word[
   if (sourceWords.length === 1 && isContentWord(sourceWords[0])) return sourceWords;
   const grammar = getGrammar(language);
   let words = mergeRepetitions(sourceWords);
+  words = mergeNumberRanges(words);
   words = disambiguatePrepositions(words, language);
   words = normaliseMarkers(words, language).filter((word) => !isSpace(word));
   words = groupAdjectives(words, grammar);

@@ -125,7 +125,10 @@ export function tagWords(terms: readonly Term[], text: string, languages: Langua
     taggedTerms.map(({ term }) => term),
     text,
   );
-  for (const word of words) word.followsSpace = word.start > 0 && text.charAt(word.start - 1).trim() === '';
+  for (const word of words) {
+    word.followsSpace = word.start > 0 && text.charAt(word.start - 1).trim() === '';
+    word.precedesHyphen = text.charAt(word.end) === '-';
+  }
   markHeading(words, languages.from);
   return mergeNames(words, text, languages);
 }

@@ -1,4 +1,4 @@
-import { isAllergenicIngredient, isFoodTerm, isWord, listClauseIndices } from '../../analysis/clause-terms';
+import { isAllergenicIngredient, isFoodTerm, isWord } from '../../analysis/clause-terms';
 import type { MarkerId } from '../../data/data-schemas';
 import type { LanguageCode } from '../../languages';
 import { getGrammar } from '../../lexicon/load-dictionary';
@@ -9,7 +9,7 @@ import { listSpellings } from '../names/spellings';
 import { getRole, isFreeFromTerm } from '../word-predicates';
 import { createUnknownTerm } from './create-terms';
 
-interface SourceText {
+export interface SourceText {
   text: string;
   terms: readonly Term[];
   language: LanguageCode;
@@ -21,7 +21,10 @@ const SUFFIX_MARKERS: Partial<Record<MarkerId, MarkerId>> = {
   may_contain: 'may_contain_suffix',
 };
 
-function getTermText({ start, end }: Term, { text }: SourceText): string {
+/** Each grammar lists its plain negations first among its `not` markers: "non" and "pas". */
+const PLAIN_NEGATION_COUNT = 2;
+
+export function getTermText({ start, end }: Term, { text }: SourceText): string {
   return text.slice(start, end).toLowerCase();
 }
 
@@ -35,14 +38,12 @@ function getTemplateText(marker: MarkerId, { language }: SourceText): string {
     .trim();
 }
 
-/** "Almost", "except" and "cannot" are `not` markers too, but only the language's plain negation means "not". */
-function isQualifier(term: Term, index: number, source: SourceText): boolean {
-  if (term.marker !== 'not') return false;
-  if (source.text.charAt(term.end) === '-' || source.terms[index + 1]?.marker === 'of') return false;
+/** "Almost", "except" and "cannot" are `not` markers too, but do not mean "not". */
+export function isQualifier(term: Term, index: number, source: SourceText): boolean {
+  if (term.marker !== 'not' || source.text.charAt(term.end) === '-') return false;
   const text = getTermText(term, source);
-  return (
-    text !== getGrammar(source.language).markers.not?.[0] && !text.startsWith(getTemplateText('not', source))
-  );
+  const plainNegations = getGrammar(source.language).markers.not?.slice(0, PLAIN_NEGATION_COUNT) ?? [];
+  return !plainNegations.includes(text) && !text.startsWith(getTemplateText('not', source));
 }
 
 /** A negating suffix needs a food before it. Where the word also means "free of charge", it may be an offer. */
@@ -104,6 +105,8 @@ function disambiguateMarker(term: Term, index: number, source: SourceText): Term
   const isOption =
     marker.startsWith('suggestion') && (isFreeFromTerm(terms[index - 1]) || isFreeFromTerm(terms[index + 1]));
   if (isOption && term.foods.length === 0) return createMenuWordTerm(term, 'on_request');
+  if (marker === 'suggestion_suffix' && terms[index - 1]?.type === 'number')
+    return createMenuWordTerm(term, 'optional');
   // "E.g." and "main ingredients" also tell the analyser that a list is incomplete, but do not mean "etc.".
   const introducesList =
     marker === 'et_cetera' && (isFoodTerm(terms[index + 1]) || terms[index + 1]?.type === 'colon');
@@ -115,16 +118,4 @@ export function disambiguateMarkers(terms: Term[], text: string, language: Langu
   if (terms.every(({ marker }) => !marker)) return terms;
   const source = { text, terms, language };
   return terms.flatMap((term, index) => disambiguateMarker(term, index, source));
-}
-
-/** Whether a claim depends on a word that has no translation, so that the rest would mislead: "almost nut-free". */
-export function hasQualifiedClaim(terms: readonly Term[], text: string, language: LanguageCode): boolean {
-  const source = { text, terms, language };
-  const isClaim = (index: number): boolean =>
-    isFreeFromTerm(terms[index]) || /^(?:suitable_for|contains)/.test(terms[index]?.marker ?? '');
-  return terms.some(
-    (term, index) =>
-      isQualifier(term, index, source) &&
-      [...listClauseIndices(terms, index, -1), ...listClauseIndices(terms, index, 1)].some(isClaim),
-  );
 }

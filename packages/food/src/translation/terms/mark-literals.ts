@@ -14,7 +14,7 @@ const NUMERIC_LITERAL_PATTERN = new RegExp(
     '(?:\\bn[or°º]\\.? ?|\\b[a-z]|(?<!\\S)[-+#](?=\\S))?',
     `(?:${CURRENCY} ?)?${DIGITS}`,
     `(?:[-–〜~:/.,]${CURRENCY}?${DIGITS})*`,
-    `(?:%|[a-z]{1,2}(?![\\p{L}'’])|[.,]-| ?${CURRENCY}(?! ?\\d))?`,
+    `(?:[%"]|[a-z]{1,2}(?![\\p{L}'’])|[.,]-| ?${CURRENCY}(?! ?\\d))?`,
   ].join(''),
   'giu',
 );
@@ -45,9 +45,9 @@ function mergeNumericLiterals(terms: readonly Term[], text: string): Term[] {
 
     const start = Math.max(matchStart, terms[firstIndex - 1]?.end ?? 0);
     const end = Math.max((terms[index - 1] as Term).end, Math.min(matchEnd, terms[index]?.start ?? Infinity));
-    mergedTerms.push(
-      createLiteral(CURRENCY_PATTERN.test(match) || match.startsWith('+') ? 'symbol' : 'number', start, end),
-    );
+    const isPrice = CURRENCY_PATTERN.test(match) || match.startsWith('+');
+    const isObject = terms[firstIndex - 1]?.marker === 'for';
+    mergedTerms.push(createLiteral(isPrice && !isObject ? 'symbol' : 'number', start, end));
   }
   return mergedTerms.concat(terms.slice(index));
 }

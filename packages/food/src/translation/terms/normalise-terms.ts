@@ -1,4 +1,5 @@
 import type { LanguageCode } from '../../languages';
+import { getGrammar } from '../../lexicon/load-dictionary';
 import { matchTerms, type Term } from '../../lexicon/match-terms';
 import { getScriptLimits } from '../../lexicon/script-limits';
 import { isGeneralPart } from '../names/literal-parts';
@@ -59,18 +60,18 @@ function splitAtNumbers(term: Term, text: string, language: LanguageCode): Term[
     : [term];
 }
 
-/** In "patate fritte o al forno" the alternative replaces only the adjective of the name before it. */
+/** In "patate fritte o al forno" and "white or brown bread" the alternative replaces only the adjective of a name. */
 function splitAtAlternatives(terms: Term[], text: string, language: LanguageCode): Term[] {
   if (terms.every(({ marker }) => marker !== 'or')) return terms;
+  const direction = getGrammar(language).adjectivePosition === 'after' ? 1 : -1;
   return terms.flatMap((term, index) => {
     const hasAlternative =
-      terms[index + 1]?.marker === 'or' &&
-      isAdjectiveTerm(terms[index + 2]) &&
-      !hasNounSense(terms[index + 3]);
+      terms[index + direction]?.marker === 'or' &&
+      isAdjectiveTerm(terms[index + 2 * direction]) &&
+      !hasNounSense(terms[index + 3 * direction]);
     const subterms = hasAlternative && hasNounSense(term) ? listSubterms(term, text, language) : [];
-    return subterms.length === 2 && hasNounSense(subterms[0]) && isAdjectiveTerm(subterms[1])
-      ? subterms
-      : term;
+    const [noun, adjective] = direction === 1 ? subterms : [...subterms].reverse();
+    return subterms.length === 2 && hasNounSense(noun) && isAdjectiveTerm(adjective) ? subterms : term;
   });
 }
 

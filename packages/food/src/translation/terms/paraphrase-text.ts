@@ -2,6 +2,7 @@ import { PARAPHRASE_LOADERS } from '../../data/data-loaders';
 import type { LanguageCode } from '../../languages';
 import { matchTerms, type Term } from '../../lexicon/match-terms';
 import { memoiseByKey } from '../../memoise';
+import { capitaliseText } from '../capitalise-text';
 import { applyReplacements, listCompositions, mapRangeToSource, type Replacement } from './replace-text';
 
 export interface ParaphrasedText {
@@ -40,7 +41,12 @@ function findReplacements(text: string, terms: readonly Term[], language: Langua
     for (const { end } of terms.slice(index, index + MAX_PHRASE_TERM_COUNT).reverse()) {
       const paraphrase = phrases.get(text.slice(start, end).toLowerCase());
       if (paraphrase === undefined) continue;
-      replacements.push({ start, end, text: paraphrase });
+      const startsSentence = /^[.!?] \p{Lu}/u.test(text.slice(Math.max(0, start - 2), start + 1));
+      replacements.push({
+        start,
+        end,
+        text: startsSentence ? capitaliseText(paraphrase, language) : paraphrase,
+      });
       replacedEnd = end;
       return;
     }
