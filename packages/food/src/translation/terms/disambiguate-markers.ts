@@ -6,7 +6,7 @@ import type { Term } from '../../lexicon/match-terms';
 import { hasTrait } from '../food-traits';
 import { parseTemplate } from '../grammar/parse-template';
 import { listSpellings } from '../names/spellings';
-import { getRole, isFreeFromTerm } from '../word-predicates';
+import { hasNounSense, isFreeFromTerm } from '../word-predicates';
 import { createUnknownTerm } from './create-terms';
 
 export interface SourceText {
@@ -46,27 +46,30 @@ export function isQualifier(term: Term, index: number, source: SourceText): bool
   return !plainNegations.includes(text) && !text.startsWith(getTemplateText('not', source));
 }
 
-/** A negating suffix needs a food before it. Where the word also means "free of charge", it may be an offer. */
-function disambiguateNegatingSuffix(term: Term, index: number, source: SourceText): Term {
-  const { terms, text, language } = source;
-  const previousTerm = terms[index - 1];
-  if (text.charAt(term.start - 1) === '-') return term;
+/** Whether the negating suffix is also the first word of the language's "free of charge". */
+function canMeanFreeOfCharge(term: Term, source: SourceText): boolean {
+  const text = getTermText(term, source);
+  return listSpellings('free_of_charge', source.language).some((spelling) => spelling.split(' ')[0] === text);
+}
 
-  const canBeOffer = listSpellings('free_of_charge', language).some(
-    (spelling) => spelling.split(' ')[0] === getTermText(term, source),
-  );
-  const precedesNoun = (terms[index + 1]?.foods.length ?? 0) > 0;
-  const [object] = previousTerm?.foods ?? [];
-  if (object) {
-    const isOfferedItem =
-      !precedesNoun && !isAllergenicIngredient(previousTerm) && !hasTrait(object, 'species');
-    const isAmbiguous = canBeOffer && (isOfferedItem || getRole(object) !== 'noun');
-    return isAmbiguous ? createUnknownTerm(term) : term;
-  }
+/** "Sesame free" is a negation and "free coffee" an offer. "Coffee free" may be either, so it stays as written. */
+function disambiguateFree(term: Term, index: number, { terms }: SourceText): Term {
+  const previousTerm = terms[index - 1];
+  const precedesKnownWord = (terms[index + 1]?.foods.length ?? 0) > 0;
   const startsPhrase = !isWord(previousTerm) || previousTerm?.marker !== undefined;
-  if (!startsPhrase) return createUnknownTerm(term);
-  if (!canBeOffer) return precedesNoun && !previousTerm ? createUnknownTerm(term) : term;
-  return precedesNoun ? createMenuWordTerm(term, 'free_of_charge') : createUnknownTerm(term);
+  if (startsPhrase && precedesKnownWord) return createMenuWordTerm(term, 'free_of_charge');
+  const followsIngredient =
+    isAllergenicIngredient(previousTerm) || hasTrait(previousTerm?.foods[0], 'species');
+  return followsIngredient || (hasNounSense(previousTerm) && precedesKnownWord)
+    ? term
+    : createUnknownTerm(term);
+}
+
+/** A negating suffix stays as written after an unknown word, which may not be its object: "卵は一切使用していません". */
+function disambiguateNegatingSuffix(term: Term, index: number, source: SourceText): Term {
+  if (source.text.charAt(term.start - 1) === '-') return term;
+  if (canMeanFreeOfCharge(term, source)) return disambiguateFree(term, index, source);
+  return source.terms[index - 1]?.foods.length ? term : createUnknownTerm(term);
 }
 
 /** The analyser reads "not suitable for" and "not safe for" as "may contain", which is not their translation. */
@@ -89,6 +92,14 @@ function isSentenceFinal(index: number, { terms }: SourceText): boolean {
   return isFoodTerm(terms[index - 1]) && (nextType === 'sentence_end' || nextType === 'close_bracket');
 }
 
+/** "Gluten-free option available" and "10% optional" are no recommendations. */
+function disambiguateSuggestion(term: Term, index: number, { terms }: SourceText): Term {
+  const isOption = isFreeFromTerm(terms[index - 1]) || isFreeFromTerm(terms[index + 1]);
+  if (isOption && term.foods.length === 0) return createMenuWordTerm(term, 'on_request');
+  const followsNumber = term.marker === 'suggestion_suffix' && terms[index - 1]?.type === 'number';
+  return followsNumber ? createMenuWordTerm(term, 'optional') : term;
+}
+
 function disambiguateMarker(term: Term, index: number, source: SourceText): Term | Term[] {
   const { marker } = term;
   const { terms } = source;
@@ -101,12 +112,8 @@ function disambiguateMarker(term: Term, index: number, source: SourceText): Term
   if (marker in SUFFIX_MARKERS && isSentenceFinal(index, source))
     return { ...term, marker: SUFFIX_MARKERS[marker] };
 
-  // "Gluten-free option available" is no recommendation.
-  const isOption =
-    marker.startsWith('suggestion') && (isFreeFromTerm(terms[index - 1]) || isFreeFromTerm(terms[index + 1]));
-  if (isOption && term.foods.length === 0) return createMenuWordTerm(term, 'on_request');
-  if (marker === 'suggestion_suffix' && terms[index - 1]?.type === 'number')
-    return createMenuWordTerm(term, 'optional');
+  if (marker.startsWith('suggestion')) return disambiguateSuggestion(term, index, source);
+
   // "E.g." and "main ingredients" also tell the analyser that a list is incomplete, but do not mean "etc.".
   const introducesList =
     marker === 'et_cetera' && (isFoodTerm(terms[index + 1]) || terms[index + 1]?.type === 'colon');

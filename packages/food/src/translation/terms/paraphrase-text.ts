@@ -3,14 +3,11 @@ import type { LanguageCode } from '../../languages';
 import { matchTerms, type Term } from '../../lexicon/match-terms';
 import { memoiseByKey } from '../../memoise';
 import { capitaliseText } from '../capitalise-text';
-import { applyReplacements, listCompositions, mapRangeToSource, type Replacement } from './replace-text';
+import { applyReplacements, listCompositions, type ReplacedText, type Replacement } from './replace-text';
 
-export interface ParaphrasedText {
-  text: string;
+export interface ParaphrasedText extends ReplacedText {
   /** The terms of `text`. */
   terms: Term[];
-  /** Maps a range of `text` to the source text. */
-  getSourceRange: (start: number, end: number) => [number, number];
 }
 
 const MAX_PHRASE_TERM_COUNT = 5;
@@ -56,15 +53,15 @@ function findReplacements(text: string, terms: readonly Term[], language: Langua
 
 /** Replaces idioms with wordings that translate by their parts, and removes words such as "our". */
 export function paraphraseText(sourceText: string, language: LanguageCode): ParaphrasedText {
-  const compositions = listCompositions(sourceText);
-  const composedText = applyReplacements(sourceText, compositions);
-  const composedTerms = matchTerms(composedText, language);
-  const paraphrases = findReplacements(composedText, composedTerms, language);
-  const text = applyReplacements(composedText, paraphrases);
+  const composed = applyReplacements(sourceText, listCompositions(sourceText));
+  const composedTerms = matchTerms(composed.text, language);
+  const { text, getSourceRange } = applyReplacements(
+    composed.text,
+    findReplacements(composed.text, composedTerms, language),
+  );
   return {
     text,
-    terms: paraphrases.length > 0 ? matchTerms(text, language) : composedTerms,
-    getSourceRange: (start, end) =>
-      mapRangeToSource(...mapRangeToSource(start, end, paraphrases), compositions),
+    terms: text === composed.text ? composedTerms : matchTerms(text, language),
+    getSourceRange: (start, end) => composed.getSourceRange(...getSourceRange(start, end)),
   };
 }

@@ -5,6 +5,12 @@ export interface Replacement {
   text: string;
 }
 
+export interface ReplacedText {
+  text: string;
+  /** Maps a range of `text` to the source text. A part of a replacement maps to all that it replaced. */
+  getSourceRange: (start: number, end: number) => [number, number];
+}
+
 /** A character with the accents or Hangul jamo that NFC composes with it. */
 const DECOMPOSED_CHARACTER_PATTERN = /[^][\p{M}\u1160-\u11ff]+/gu;
 
@@ -19,31 +25,29 @@ export function listCompositions(text: string): Replacement[] {
 }
 
 /** `replacements` must be in text order and must not overlap. */
-export function applyReplacements(sourceText: string, replacements: readonly Replacement[]): string {
+export function applyReplacements(sourceText: string, replacements: readonly Replacement[]): ReplacedText {
+  if (replacements.length === 0) return { text: sourceText, getSourceRange: (start, end) => [start, end] };
+
   let text = '';
+  /** By offset in `text`, the source range of that character. */
+  const sourceRanges: { start: number; end: number }[] = [];
   let sourceOffset = 0;
+  const copySourceText = (end: number): void => {
+    text += sourceText.slice(sourceOffset, end);
+    for (let start = sourceOffset; start < end; start++) sourceRanges.push({ start, end: start + 1 });
+  };
   for (const replacement of replacements) {
-    text += sourceText.slice(sourceOffset, replacement.start) + replacement.text;
+    copySourceText(replacement.start);
+    text += replacement.text;
+    while (sourceRanges.length < text.length) sourceRanges.push(replacement);
     sourceOffset = replacement.end;
   }
-  return text + sourceText.slice(sourceOffset);
-}
-
-/** Maps a range of the replaced text to the source text. A part of a replacement maps to all that it replaced. */
-export function mapRangeToSource(
-  start: number,
-  end: number,
-  replacements: readonly Replacement[],
-): [number, number] {
-  const range: [number, number] = [start, end];
-  let shift = 0;
-  for (const replacement of replacements) {
-    const textStart = replacement.start + shift;
-    const textEnd = textStart + replacement.text.length;
-    if (end <= textStart) break;
-    shift = textEnd - replacement.end;
-    if (start >= textStart) range[0] = start < textEnd ? replacement.start : start - shift;
-    range[1] = Math.max(end - shift, replacement.end);
-  }
-  return range;
+  copySourceText(sourceText.length);
+  return {
+    text,
+    getSourceRange: (start, end) => [
+      sourceRanges[start]?.start ?? 0,
+      sourceRanges[end - 1]?.end ?? sourceText.length,
+    ],
+  };
 }
