@@ -59,6 +59,14 @@ describe('negation', () => {
     expect(translateText('Ni sésame ni lait', 'fr', 'en').text).not.toMatch(/^Or/);
   });
 
+  it('does not deny the flavour of the food before it', () => {
+    expect(translateText('bademli pilav kereviz içermez', 'tr', 'en').text).toMatch(/without celery$/);
+  });
+
+  it('ends before a "with" that has no word of its own', () => {
+    expect(translateText('rice without celery, with almonds', 'en', 'fi').text).toContain('lisäkkeenä');
+  });
+
   it('gives each postposition of "with or without" its object', () => {
     expect(translateText('with or without cheese', 'en', 'ja').text).toBe('チーズ添えまたはチーズ抜き');
   });
@@ -82,6 +90,16 @@ describe('allergen statement', () => {
   it('has one verb when a bracket interrupts its list', () => {
     expect(translateText('Kann Spuren von Nüssen (Mandeln) und Soja enthalten', 'de', 'en').text).toBe(
       'May contain nuts (almonds) and soy',
+    );
+  });
+
+  it('keeps the conjunction between two statements', () => {
+    expect(translateText('contains milk and may contain nuts', 'en', 'de').text).toContain('Milch und');
+  });
+
+  it('does not cover its subject', () => {
+    expect(translateText('ケーキはナッツを含む場合があります', 'ja', 'en').text).toBe(
+      'Cake may contain nuts',
     );
   });
 

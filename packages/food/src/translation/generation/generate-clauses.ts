@@ -1,5 +1,6 @@
 import { capitaliseText } from '../capitalise-text';
 import type { Clause } from '../syntax-tree';
+import { delimitNegations } from './delimit-negations';
 import type { Fragment } from './fragments';
 import { generateComplements } from './generate-complements';
 import { endsSentence, generatePunctuation } from './generate-punctuation';
@@ -21,7 +22,7 @@ export function generateClauses(
 ): Fragment[] {
   const fragments: Fragment[] = [];
   let startsSentence = false;
-  for (const { complements, terminator } of repeatStatements(clauses, context)) {
+  for (const { complements, terminator } of delimitNegations(repeatStatements(clauses, context), context)) {
     generateComplements(complements, context).forEach(({ text, word }, index) => {
       fragments.push({
         text: index === 0 && startsSentence ? capitaliseText(text, context.languages.to) : text,

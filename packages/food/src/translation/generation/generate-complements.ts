@@ -57,14 +57,14 @@ function isBareConnective(complement: Complement | undefined, connective: Connec
   return complement?.connective === connective && complement.conjuncts.length === 0;
 }
 
-/** A postposition cannot stand without its object, as the "with" of "with or without cheese" does. */
+/** A postposition or a case ending cannot stand without its object, as the "with" of "with or without cheese" does. */
 function completeConnectives(
   complements: readonly Complement[],
   context: GenerationContext,
 ): readonly Complement[] {
   if (complements.every(({ conjuncts }) => conjuncts.length > 0)) return complements;
   const isPreposition = (index: number): boolean =>
-    selectComplementTemplate(complements[index] as Complement, index, context).endsWithObject;
+    selectComplementTemplate(complements[index] as Complement, index, context).hasPreposition;
   return complements.flatMap((complement, index) => {
     if (complement.conjuncts.length > 0 || index === complements.length - 1) return complement;
     if (complement.connective === 'and') return index === 0 || isPreposition(index + 1) ? complement : [];

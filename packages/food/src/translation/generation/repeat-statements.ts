@@ -1,4 +1,4 @@
-import type { Clause, Connective } from '../syntax-tree';
+import type { Clause, Complement, Connective } from '../syntax-tree';
 import { isComma } from '../word-predicates';
 import { findTemplate, type GenerationContext } from './generation-context';
 
@@ -24,9 +24,15 @@ export function repeatStatements(sourceClauses: readonly Clause[], context: Gene
     if (!firstComplement || firstComplement.connective !== (followsComma ? undefined : 'and')) return;
     const connective = findInterruptedStatement(clauses, followsComma ? index - 2 : index - 1);
     const { conjuncts } = firstComplement;
-    if (!connective || conjuncts.length === 0 || findTemplate([connective], [], context).endsWithObject)
-      return;
-    clauses[index] = { complements: [{ connective, conjuncts }, ...otherComplements], terminator };
+    if (!connective || conjuncts.length === 0) return;
+    const { endsWithObject, hasPreposition } = findTemplate([connective], [], context);
+    if (endsWithObject) return;
+    const conjunction: Complement[] =
+      hasPreposition && !followsComma ? [{ connective: 'and', conjuncts: [] }] : [];
+    clauses[index] = {
+      complements: [...conjunction, { connective, conjuncts }, ...otherComplements],
+      terminator,
+    };
   });
   return clauses;
 }

@@ -10,6 +10,8 @@ export interface Template {
   literalText: string;
   startsWithObject: boolean;
   endsWithObject: boolean;
+  /** A word stands directly after the head and before the object. */
+  hasPreposition: boolean;
 }
 
 export const parseTemplate = memoiseByKey((source: string): Template => {
@@ -27,6 +29,7 @@ export const parseTemplate = memoiseByKey((source: string): Template => {
     parts,
     cases,
     literalText: parts.filter((part) => typeof part === 'string').join(''),
+    hasPreposition: /^\{head[^}]*\} ?\p{L}[^{]*\{object/u.test(source),
     startsWithObject: source.startsWith('{object'),
     endsWithObject: /\{object[^}]*\}$/.test(source),
   };

@@ -101,7 +101,7 @@ class ClauseParser {
     if (conjunction !== 'comma') return false;
     if (connective === 'not' || this.startsParticipleClause(1)) return true;
     // The fish of "fish on rice, salad" is not on the salad. That of "fish on rice, peas and leeks" is on all three.
-    if (connective !== 'on' && connective !== 'in') return false;
+    if (connective !== 'on' && connective !== 'in' && connective !== 'stuffed_with') return false;
     const nextWords = this.words.slice(this.index, this.index + MAX_RUN_LENGTH);
     return !isConjunction(nextWords.find((word) => !isContentWord(word) && !isComma(word)));
   }

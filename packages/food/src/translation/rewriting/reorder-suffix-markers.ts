@@ -44,12 +44,18 @@ function findObjectStart(words: readonly Word[], marker: MarkerId, isClauseFinal
     const word = words[index] as Word;
     const nextWord = words[index + 1];
     if (isContentWord(word)) {
-      const isSeparateNoun = word.role === 'noun' && isContentWord(nextWord) && word.end !== nextWord?.start;
-      return takesSeveralNouns || word.isModifier || !isSeparateNoun;
+      const isSeparateNoun =
+        word.role === 'noun' &&
+        (isContentWord(nextWord) || isNumber(nextWord)) &&
+        word.end !== nextWord?.start;
+      // The cake of "ケーキはナッツを含む" is the subject.
+      const isSubject = isStatement && isDish(word);
+      return (takesSeveralNouns && !isSubject) || word.isModifier || !isSeparateNoun;
     }
     if (word.marker === 'of_suffix') return isStatement || (isClauseFinal && word.followsSpace);
     if (isComma(word)) return isStatement || (/^[・･]$/.test(word.text) && !isNumber(words[index - 2]));
-    if (word.role === 'number') return word.end === nextWord?.start;
+    if (word.role === 'number')
+      return isContentWord(nextWord) && (isClauseFinal || !nextWord?.followsSpace) && !isStatement;
     return isConjunction(word) || word.marker === 'flavoured';
   };
   let start = words.length;
@@ -65,7 +71,7 @@ function completeNegatedList(list: readonly Word[]): Word[] {
 }
 
 /** Brackets a negation that was moved before another food: "sesame-free bun and hummus" says nothing of the hummus. */
-function delimitNegation(movedWords: Word[], sourceWords: readonly Word[], nextIndex: number): Word[] {
+function bracketNegation(movedWords: Word[], sourceWords: readonly Word[], nextIndex: number): Word[] {
   const [marker] = movedWords;
   const nextItem = sourceWords[nextIndex + 1];
   const hasHead = isContentWord(sourceWords[nextIndex - 1]);
@@ -107,7 +113,13 @@ export function reorderSuffixMarkers(sourceWords: Word[]): Word[] {
     const marker = word.marker && PREFIX_MARKERS[word.marker];
     if (marker) {
       // The object of "sarımsaklı yoğurt ile" includes its own flavour.
-      if (deferredWords[0]?.marker === 'flavoured' && word.followsSpace)
+      const isFlavouredObject = marker === 'with' || sourceWords[index - 2]?.marker === 'with_suffix';
+      if (
+        deferredWords[0]?.marker === 'flavoured' &&
+        word.followsSpace &&
+        isFlavouredObject &&
+        marker !== 'without'
+      )
         words.push(...deferredWords.splice(0));
       deferredWords.push(...extractComplement(words, word, marker, nextWord));
       if (STATEMENT_MARKERS.includes(marker)) words.push(...deferredWords.splice(0));
@@ -120,7 +132,7 @@ export function reorderSuffixMarkers(sourceWords: Word[]): Word[] {
       return;
     }
     const continuesHead = isContentWord(word) || word.marker === 'of_suffix';
-    if (!continuesHead) words.push(...delimitNegation(deferredWords.splice(0), sourceWords, index));
+    if (!continuesHead) words.push(...bracketNegation(deferredWords.splice(0), sourceWords, index));
     words.push(word);
   });
   return [...words, ...deferredWords];

@@ -16,7 +16,18 @@ import {
 function isBareIngredient(words: readonly Word[], index: number, direction: Direction): boolean {
   const outerWord = words[index + direction];
   const endsElement = !outerWord || outerWord.role === 'punctuation' || isConjunction(outerWord);
-  return endsElement && isFood(words[index]) && !isDish(words[index]) && !hasKind(words[index], 'drink');
+  // A list before a suffix can follow its head directly: "rizs hagyma vagy fokhagyma nélkül".
+  const followsHead =
+    direction === -1 &&
+    isFood(outerWord) &&
+    words[index + 1]?.marker === 'or' &&
+    words[index]?.followsSpace === true;
+  return (
+    (endsElement || followsHead) &&
+    isFood(words[index]) &&
+    !isDish(words[index]) &&
+    !hasKind(words[index], 'drink')
+  );
 }
 
 /** The ingredients after the negated word, up to the conjunction that completes their list. */
