@@ -46,6 +46,10 @@ export function isFoodTerm(term: Term | undefined): boolean {
   return term?.foods.some(({ foodId }) => !isMenuWord(foodId)) ?? false;
 }
 
+export function isAdjective(term: Term | undefined): boolean {
+  return term?.foods.some(({ foodId }) => getFoodEntry(foodId).wordClass === 'adjective') ?? false;
+}
+
 /** A word such as "gluten-free" or "vegan". */
 export function isClaimTerm(term: Term | undefined): boolean {
   return term?.foods.some(({ foodId }) => getFoodEntry(foodId).freeFrom) ?? false;

@@ -3,8 +3,8 @@ import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { listMissingAllergens } from './breakdown';
-import { hasSense } from './clause-terms';
-import type { Phrase, ScopedTerm } from './parse-phrases';
+import { hasSense, isAdjective } from './clause-terms';
+import type { Phrase } from './parse-phrases';
 import { getOwnLabel } from './product-label';
 import { hasSourceModifier } from './source-modifier';
 
@@ -18,16 +18,16 @@ function modifiesCondiment(
   index: number,
   language: LanguageCode,
 ): boolean {
-  const headIndex = getGrammar(language).modifierPosition === 'before' ? index + 1 : index - 1;
+  const direction = getGrammar(language).modifierPosition === 'before' ? 1 : -1;
+  const head = terms[index + direction];
+  // A symbol between the two joins a dish and its sauce.
+  const isAdjacent = head !== undefined && head.termIndex - direction === terms[index]?.termIndex;
   return (
-    hasSense(terms[headIndex]?.term, CONDIMENT_IDS) &&
+    isAdjacent &&
+    hasSense(head.term, CONDIMENT_IDS) &&
     isKindOf(foodId, 'dish') &&
     getCertainAllergens(foodId).join() === 'gluten'
   );
-}
-
-function isAdjective({ term }: ScopedTerm): boolean {
-  return term.foods.some(({ foodId }) => getFoodEntry(foodId).wordClass === 'adjective');
 }
 
 /** "Soy quark", but not "soy glazed cheese". */
@@ -38,7 +38,7 @@ function isNamedAsImitation(
   language: LanguageCode,
 ): boolean {
   const { imitatedWith } = getFoodEntry(foodId);
-  if (!imitatedWith || terms.slice(1, -1).some(isAdjective)) return false;
+  if (!imitatedWith || terms.slice(1, -1).some(({ term }) => isAdjective(term))) return false;
   return hasSourceModifier((id) => imitatedWith.includes(id), terms, index, getGrammar(language));
 }
 

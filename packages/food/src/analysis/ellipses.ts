@@ -1,7 +1,7 @@
 import { getFoodEntry } from '../graph/food-graph';
 import { getGrammar } from '../lexicon/load-dictionary';
-import { matchSubterms } from '../lexicon/match-terms';
-import { isFoodTerm, isStopWord } from './clause-terms';
+import { matchSubterms, type Term } from '../lexicon/match-terms';
+import { isAdjective, isFoodTerm, isStopWord } from './clause-terms';
 import { createFoodMention, type TextContext } from './food-mentions';
 import type { EllipsisMention, FoodMention } from './mention';
 import { hasFood, type Phrase, type ScopedTerm } from './parse-phrases';
@@ -26,14 +26,28 @@ function hasOnlyStopWords({ terms }: Phrase): boolean {
   return terms.length > 0 && terms.every(({ term }) => isStopWord(term));
 }
 
+/** "Roasted and salted almonds" has one food. A place is excluded: "Swiss and smoked ham" has two. */
+function isCoordinatedAdjective({ term, termIndex }: ScopedTerm, terms: readonly Term[]): boolean {
+  if (!isAdjective(term) || term.foods.some(({ foodId }) => getFoodEntry(foodId).isOrigin)) return false;
+  return [1, -1].some(
+    (direction) =>
+      terms[termIndex + direction]?.marker === 'and' && isAdjective(terms[termIndex + 2 * direction]),
+  );
+}
+
 /** Only the first sentence lists ingredients; later ones and brackets hold notes such as an origin. */
-export function listEllipsisMentions(phrases: readonly Phrase[]): EllipsisMention[] {
+export function listEllipsisMentions(
+  phrases: readonly Phrase[],
+  textTerms: readonly Term[],
+): EllipsisMention[] {
   const mentions: EllipsisMention[] = [];
   phrases.forEach((phrase, index) => {
     const { terms, children, sentenceIndex, connective } = phrase;
     if (hasFood(phrase) || sentenceIndex > 0 || phrase.hasColon || children.some(hasFood)) return;
     const omitsFood = terms.some(impliesFood) || (phrases.length === 1 && hasOnlyStopWords(phrase));
     if (!omitsFood || terms.some(({ term }) => term.type === 'unknown')) return;
+    const isNextToFood = hasFood(phrases[index - 1]) || hasFood(phrases[index + 1]);
+    if (isNextToFood && terms.some((scopedTerm) => isCoordinatedAdjective(scopedTerm, textTerms))) return;
     mentions.push({
       start: terms[0]?.term.start ?? 0,
       end: terms[terms.length - 1]?.term.end ?? 0,

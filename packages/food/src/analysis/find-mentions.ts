@@ -59,7 +59,11 @@ function computeMentions(text: string, language: LanguageCode): Mentions {
   appendPhraseMentions(mentions, phrases, context);
   appendCodeMentions(mentions, phrases, context);
   mentions.unknowns.push(...listUnspecificWarnings(context.terms));
-  return { foods: mentions.foods, unknowns: mentions.unknowns, ellipses: listEllipsisMentions(phrases) };
+  return {
+    foods: mentions.foods,
+    unknowns: mentions.unknowns,
+    ellipses: listEllipsisMentions(phrases, context.terms),
+  };
 }
 
 /**
