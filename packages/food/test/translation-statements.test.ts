@@ -39,6 +39,13 @@ describe('negation', () => {
     ],
     ['a marker before and a verb after', 'de', 'en', 'Keine Nüsse enthalten', 'Without nuts'],
     ['"not" before a comma', 'de', 'ja', 'nicht vegan, Reis', 'ヴィーガンではありません、ライス'],
+    [
+      'alternatives after their head',
+      'hu',
+      'en',
+      'rizs kapor vagy zeller nélkül',
+      'rice without dill or celery',
+    ],
     ['a sentence-final verb', 'hu', 'en', 'Tejet és tojást nem tartalmaz', 'Without milk and egg'],
     ['"not" before "without"', 'en', 'ja', 'not free from nuts', 'ナッツ抜きではありません'],
     ['a sentence-final "not"', 'ja', 'en', 'グルテンフリーではありません', 'Not gluten-free'],

@@ -120,15 +120,12 @@ function markHeading(words: readonly Word[], language: LanguageCode): void {
 export function tagWords(terms: readonly Term[], text: string, languages: LanguagePair): Word[] {
   const taggedTerms = tagTerms(terms, text, languages);
   const words = taggedTerms.map(({ word }) => word);
-  markNegations(
-    words,
-    taggedTerms.map(({ term }) => term),
-    text,
-  );
   for (const word of words) {
     word.followsSpace = word.start > 0 && text.charAt(word.start - 1).trim() === '';
     word.precedesHyphen = text.charAt(word.end) === '-';
   }
+  const wordTerms = taggedTerms.map(({ term }) => term);
+  markNegations(words, wordTerms, text);
   markHeading(words, languages.from);
   return mergeNames(words, text, languages);
 }
