@@ -16,10 +16,12 @@ function isClaimPart({ term, scope }: ScopedTerm): boolean {
   return scope === 'negated' || scope === 'possibly_negated' || (scope === 'named' && isClaimTerm(term));
 }
 
+function isClaimOrMarker(scopedTerm: ScopedTerm): boolean {
+  return isClaimPart(scopedTerm) || scopedTerm.term.marker !== undefined;
+}
+
 /** "Pasta (gluten-free)" is a claim; "pasta (gluten-free available)" and "cheese (or vegan)" are offers. */
 function hasOnlyClaims({ terms, isAlternative, children }: Phrase): boolean {
-  const isClaimOrMarker = (scopedTerm: ScopedTerm): boolean =>
-    isClaimPart(scopedTerm) || scopedTerm.term.marker !== undefined;
   return !isAlternative && children.length === 0 && terms.every(isClaimOrMarker);
 }
 

@@ -16,17 +16,18 @@ import type { IngredientList } from './ingredient-list';
 import type { FoodMention } from './mention';
 import type { ParsedText } from './parse-dish-texts';
 import { hasFood } from './parse-phrases';
+import { getCertainComposition } from './refine-composition';
 
 const MIN_RECIPE_LENGTH = 3;
 
 const GENERAL_KIND_PARENT_IDS = ['dish', 'sauce'];
 
 /** "Pad thai" implies one recipe. "Soup", "dip" and "creamy" imply none. */
-function isGeneralKind(foodId: string): boolean {
+const isGeneralKind = memoiseByKey((foodId: string): boolean => {
   const { is = [], unverified = [], wordClass, isCourse = false } = getFoodEntry(foodId);
   const isTopLevel = is.every((parentId) => GENERAL_KIND_PARENT_IDS.includes(parentId));
   return wordClass !== undefined || isCourse || (isTopLevel && unverified.includes('all'));
-}
+});
 
 function hasBreakdown({ foodId, composition }: FoodMention): boolean {
   return !composition.isComposite && getComposition(foodId).isComposite === true;
@@ -36,6 +37,17 @@ function isCertainInList(foodId: string, listedFoods: readonly FoodMention[]): b
   return listedFoods.some(
     ({ composition }) => composition.is?.includes(foodId) || composition.always?.includes(foodId),
   );
+}
+
+/** The certain foods of the mention that the list also has. */
+function selectListedFoods({ foodId, composition }: FoodMention, { foods }: IngredientList): Composition {
+  // The usual case needs no search per id: the name and the list both have the plain food.
+  if (composition === getComposition(foodId) && foods.some((food) => food.composition === composition))
+    return getCertainComposition(foodId);
+  return createComposition({
+    is: composition.is?.filter((id) => isCertainInList(id, foods)),
+    always: composition.always?.filter((id) => isCertainInList(id, foods)),
+  });
 }
 
 /** "Seafood" spans several allergens, so one listed species does not account for it. */
@@ -76,9 +88,9 @@ function hasListedAncestor(foodId: string, listedFoods: readonly FoodMention[]):
 }
 
 /** The plain ingredients that define the food. A list can name a processed one in too many ways. */
-function listRequiredIds(foodId: string): string[] {
-  return listDefiningIds(foodId).filter((id) => !isMenuWord(id) && !getFoodEntry(id).always);
-}
+const listRequiredIds = memoiseByKey((foodId: string): readonly string[] =>
+  listDefiningIds(foodId).filter((id) => !isMenuWord(id) && !getFoodEntry(id).always),
+);
 
 /** Whether the mention is the dish itself, or a way of cooking it, rather than one of its parts. */
 function isWholeDish({ foodId, phrase }: FoodMention, source: ParsedText): boolean {
@@ -154,13 +166,12 @@ export function reconcileWithList(
 ): Composition {
   const { foodId, composition } = mention;
   const { is, always = [] } = composition;
-  const isConfirmed = (id: string): boolean => isCertainInList(id, list.foods);
   if (mention.isMenuWord ? isListedModifier(mention, list.foods) : isListed(foodId, list.foods))
-    return createComposition({ is: is?.filter(isConfirmed), always: always.filter(isConfirmed) });
+    return selectListedFoods(mention, list);
   if ((!composition.isComposite && !mention.isMenuWord) || isAllergenGroup(foodId)) return composition;
   // "Of your choice" and "ask our staff" refer to what no list has.
   if (getFoodEntry(foodId).wordClass === 'phrase') return composition;
-  if (always.some((id) => isAllergenCode(id) && !isConfirmed(id)))
+  if (always.some((id) => isAllergenCode(id) && !isCertainInList(id, list.foods)))
     return applyListedConstituents(mention, list);
 
   const isDish = isWholeDish(mention, source);

@@ -15,9 +15,9 @@ import { TRACKED_FOOD_IDS } from '../restrictions';
 import type { Claim } from './claims';
 
 /** The food without its recipe, for when the text states what it is made of. */
-export const getIdentityComposition = memoiseByKey((foodId: string): Composition => ({
-  is: getIdentityIds(foodId),
-}));
+export const getIdentityComposition = memoiseByKey((foodId: string): Composition =>
+  createComposition({ is: getIdentityIds(foodId) }),
+);
 
 /** The food with only what it contains by definition. */
 export const getCertainComposition = memoiseByKey((foodId: string): Composition => {

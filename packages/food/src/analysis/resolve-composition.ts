@@ -23,7 +23,7 @@ import {
 } from './breakdown';
 import type { Claim } from './claims';
 import { hasDoubtfulAllergens } from './doubtful-allergens';
-import type { Phrase } from './parse-phrases';
+import type { Phrase, ScopedTerm } from './parse-phrases';
 import { getOwnLabel } from './product-label';
 import {
   applyClaim,
@@ -50,6 +50,21 @@ function listSpelledAllergens({ quote, language }: FoodOccurrence): string[] {
     .flatMap(({ foodId }) => getCertainAllergens(foodId));
 }
 
+function isReplaced(
+  allergen: string,
+  food: FoodOccurrence,
+  ingredientIds: readonly string[],
+  label: Phrase['label'],
+): boolean {
+  const { removable = [] } = getFoodEntry(food.foodId);
+  // A full label omits no allergen, but one that lacks its flour is of a filling only.
+  const mayBeAbsent =
+    removable.includes(allergen) ||
+    hasSubstitute(allergen, ingredientIds) ||
+    (label === 'full' && allergen !== 'gluten');
+  return mayBeAbsent && !listSpelledAllergens(food).includes(allergen);
+}
+
 /**
  * The composition of a food whose ingredients are listed; undefined when the list lacks something that the food
  * must have. A breakdown replaces the recipe of a composite food. A simple food keeps what it is made from.
@@ -59,15 +74,9 @@ export function applyBreakdown(
   ingredientIds: readonly string[],
   label?: Phrase['label'],
 ): Composition | undefined {
-  const { removable = [] } = getFoodEntry(food.foodId);
-  // A full label omits no allergen, but one that lacks its flour is of a filling only.
-  const mayBeAbsent = (allergen: string): boolean =>
-    removable.includes(allergen) ||
-    hasSubstitute(allergen, ingredientIds) ||
-    (label === 'full' && allergen !== 'gluten');
-  const isReplaced = (allergen: string): boolean =>
-    mayBeAbsent(allergen) && !listSpelledAllergens(food).includes(allergen);
-  if (!listMissingAllergens(food.foodId, ingredientIds).every(isReplaced)) return undefined;
+  const missingAllergens = listMissingAllergens(food.foodId, ingredientIds);
+  if (!missingAllergens.every((allergen) => isReplaced(allergen, food, ingredientIds, label)))
+    return undefined;
   const { is, often, isComposite } = getComposition(food.foodId);
   // A cook's short list omits the cream of "creamy" and the coating of "crispy".
   const mayOmitPreparation = isMenuWord(food.foodId) && !label && ingredientIds.length < MIN_FULL_LIST_LENGTH;
@@ -95,15 +104,16 @@ function repeatsParent(foodId: string, { parent, connective, foodIds, children }
   return parent.children.length === 1 && parent.foodIds.includes(foodId);
 }
 
+function namesKindOf(scopedTerm: ScopedTerm | undefined, foodId: string): boolean {
+  if (scopedTerm?.scope !== 'named') return false;
+  const classId = isAdditiveClass(foodId) ? 'additive' : foodId;
+  return scopedTerm.term.foods.some((sense) => sense.foodId !== foodId && isKindOf(sense.foodId, classId));
+}
+
 /** In "salsa pesto" and "emulsifier E471" the next word says which kind of the general word is meant. */
 function isNextToOwnKind(foodId: string, { terms }: Phrase, index: number): boolean {
-  const classId = isAdditiveClass(foodId) ? 'additive' : foodId;
-  const namesKind = (neighbourIndex: number): boolean =>
-    terms[neighbourIndex]?.scope === 'named' &&
-    terms[neighbourIndex].term.foods.some(
-      (sense) => sense.foodId !== foodId && isKindOf(sense.foodId, classId),
-    );
-  return terms.length > 1 && (namesKind(index - 1) || namesKind(index + 1));
+  if (terms.length === 1) return false;
+  return (index > 0 && namesKindOf(terms[index - 1], foodId)) || namesKindOf(terms[index + 1], foodId);
 }
 
 function applyBrackets(food: FoodOccurrence, phrase: Phrase): Composition | undefined {
