@@ -4,19 +4,19 @@ import type { LanguageCode } from '../../languages';
 import { getGrammar } from '../../lexicon/load-dictionary';
 import type { Term } from '../../lexicon/match-terms';
 
-const CURRENCY = '[$£¥￥\\u20a0-\\u20bf]';
-const DIGITS = '[0-9０-９]+';
-const CURRENCY_PATTERN = new RegExp(CURRENCY);
+const CURRENCY_PATTERN = /[$£¥￥€₩₪₫₴₹₺₽]/;
 
-/** A number with its affixes: "n°3", "A1", "-10%", "6-8", "£5-£7", "8a", "10th", "18,-", "12,90 €". */
+/** "n°3", "A1", "-10%". */
+const NUMBER_PREFIX_PATTERN = /(?:\bn[or°º]\.? ?|\b[a-z]|(?<!\S)[-+#])?/;
+/** "12,90", "6-8", "1/2", "£5-£7". */
+const NUMBER_PATTERN = /(?:[$£¥￥€₩₪₫₴₹₺₽] ?)?[\d０-９]+(?:[-–〜~:/.,][$£¥￥€₩₪₫₴₹₺₽]?[\d０-９]+)*/;
+/** "8a", "10th", "18,-", "5 €". */
+const NUMBER_SUFFIX_PATTERN = /(?:[%"]|[a-z]{1,2}(?![a-z\u00c0-\u024f'’])|[.,]-| ?[$£¥￥€₩₪₫₴₹₺₽](?! ?\d))?/;
+
+/** Hermes rejects Unicode property escapes here, because Babel lowers them only in regular expression literals. */
 const NUMERIC_LITERAL_PATTERN = new RegExp(
-  [
-    '(?:\\bn[or°º]\\.? ?|\\b[a-z]|(?<!\\S)[-+#](?=\\S))?',
-    `(?:${CURRENCY} ?)?${DIGITS}`,
-    `(?:[-–〜~:/.,]${CURRENCY}?${DIGITS})*`,
-    `(?:[%"]|[a-z]{1,2}(?![\\p{L}'’])|[.,]-| ?${CURRENCY}(?! ?\\d))?`,
-  ].join(''),
-  'giu',
+  NUMBER_PREFIX_PATTERN.source + NUMBER_PATTERN.source + NUMBER_SUFFIX_PATTERN.source,
+  'gi',
 );
 
 /** Emoji, and the selector and joiner that compose them. */
