@@ -15,6 +15,9 @@ buildSync({
     '@menu/server/package.json',
     ...Object.keys(dependencies).filter((name) => !name.startsWith('@menu/')),
   ],
+  // Data inlined as object literals would stay in memory as source text too.
+  loader: { '.json': 'copy' },
+  assetNames: 'data/[name]-[hash]',
   platform: 'node',
   target: 'node20',
   logLevel: 'info',
