@@ -45,7 +45,9 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['zh', '花生菜', 'peanuts', 'contains'],
     ['th', 'ข้าวกุ้งสด', 'crustaceans', 'contains'],
     ['ko', '다진땅콩', 'peanuts', 'contains'],
+    ['ko', '당근약과', 'gluten', 'contains'],
     ['es', 'salmon', 'fish', 'contains'],
+    ['fr', 'pomme Ecrasée', 'fish', 'clear'],
   ],
   'loan words': [
     ['es', 'pollo tikka masala', 'milk', 'possible'],
@@ -224,6 +226,8 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'tomato (G / A)', 'peanuts', 'unknown'],
     ['de', 'Kartoffeln (G): Salz, Muskat', 'milk', 'unknown'],
     ['en', 'sugar, E211, 223', 'sulphites', 'contains'],
+    ['ru', 'сахар, Е160а', 'milk', 'clear'],
+    ['en', 'tomato 4 °C', 'milk', 'clear'],
     ['it', 'pomodoro (7%)', 'milk', 'clear'],
     ['ko', '토마토(2.5)', 'milk', 'contains'],
   ],

@@ -2,9 +2,9 @@ import { expect, it } from 'vitest';
 import { translateReward } from '../../src/restaurants/translate-reward';
 
 it.each([
-  ['Un dolce gratis', 'it', 'en', /^Dessert.*free/],
-  ['Dessert offert', 'it', 'en', /^Dessert.*free/],
-  ['デザート無料', 'ja', 'en', /^Dessert.*free/],
+  ['Un dolce gratis', 'it', 'en', /^Complimentary dessert$/],
+  ['Dessert offert', 'it', 'en', /^Complimentary dessert$/],
+  ['デザート無料', 'ja', 'en', /^Complimentary dessert$/],
   ['A free coffee', 'en', 'de', /^Kaffee (kostenlos|gratis)$/],
   ['Coffee on the house', 'en', 'ja', /コーヒー.*無料/],
 ])('translates %j on a menu in %s into %s', (rewardText, menuLanguage, targetLanguage, expected) => {

@@ -163,6 +163,7 @@ export const grammarSchema = z.strictObject({
   linkers: textListSchema.optional(),
   /** Words under the minimum length that may still be part of a compound. */
   shortCompoundParts: textListSchema.optional(),
+  /** The first two `not` markers must be the plain negations. Translation keeps any other as written. */
   markers: z.partialRecord(markerIdSchema, textListSchema),
   /** The meaning of menu numbers: `eu` for Annex II of EU 1169/2011, or food ids by number. */
   allergenNumbers: z.union([z.literal('eu'), z.record(z.string(), textSchema)]).optional(),

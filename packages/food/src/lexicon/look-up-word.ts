@@ -21,14 +21,15 @@ const MIN_ALTERED_LOAN_LENGTH = 5;
 const MIN_LOAN_LENGTH = 3;
 
 const LATIN_LETTER_PATTERN = /[a-z\u00e0-\u024f\u1e00-\u1eff]/;
-const E_NUMBER_PATTERN = /^(?:[eеε]|ins)[\s-]*(\d{3,4})\(?([a-f]?)/;
+const E_NUMBER_PATTERN = /^(?:[eеε]|ins)[\s-]*(\d{3,4})\(?([a-fабсе]?)/;
+const LATIN_LETTERS_BY_CYRILLIC: Record<string, string> = { а: 'a', б: 'b', с: 'c', е: 'e' };
 
 function listLoanCandidates(word: string, nativeCandidates: readonly Lemma[]): Lemma[] {
   const eNumberMatch = E_NUMBER_PATTERN.exec(word);
   const loanDictionary = getDictionary(LOAN_LANGUAGE);
   if (eNumberMatch) {
-    const [, digits, letter] = eNumberMatch;
-    const fullKey = `e${digits}${letter}`;
+    const [, digits, letter = ''] = eNumberMatch;
+    const fullKey = `e${digits}${LATIN_LETTERS_BY_CYRILLIC[letter] ?? letter}`;
     return [createUninflectedLemma(loanDictionary.meanings.has(fullKey) ? fullKey : `e${digits}`)];
   }
   if (!LATIN_LETTER_PATTERN.test(word)) return [];
@@ -54,6 +55,22 @@ function findLemmas(candidates: readonly Lemma[], dictionary: Dictionary): Lemma
   return lemmas;
 }
 
+function hasTypedAccents(key: string, word: string, unaccentedWord: string): boolean {
+  return [...key].every((letter, index) => word[index] === letter || word[index] === unaccentedWord[index]);
+}
+
+/** French omits the accent of a capital: "Emincé". The accents that the word has must be right. */
+function findPartlyAccentedLemmas(word: string, dictionary: Dictionary): Lemma[] {
+  const { script, wordSeparation } = dictionary.grammar;
+  const unaccentedWord = script === 'Latin' && wordSeparation === 'spaces' ? removeAccents(word) : word;
+  if (unaccentedWord === word) return [];
+  const candidates = listLemmaCandidates(word, dictionary, isPlainRule);
+  const unaccentedCandidates = candidates.map(({ key, rule }) => ({ key: removeAccents(key), rule }));
+  return findLemmas(unaccentedCandidates, dictionary).filter(({ key }) =>
+    hasTypedAccents(key, word, unaccentedWord),
+  );
+}
+
 /** Only foods are borrowed: another language's stop words and function words mean nothing here. */
 export function selectLoanMeaning(lemmas: readonly Lemma[]): Meaning | undefined {
   const meaning = mergeMeanings(lemmas, getDictionary(LOAN_LANGUAGE));
@@ -64,7 +81,8 @@ export function selectLoanMeaning(lemmas: readonly Lemma[]): Meaning | undefined
 /** Looks one folded word up in the menu's language, and as a loan word. */
 export function lookUpWord(word: string, dictionary: Dictionary): WordLookup {
   const candidates = listLemmaCandidates(word, dictionary, isPlainRule);
-  const lemmas = findLemmas(candidates, dictionary);
+  let lemmas = findLemmas(candidates, dictionary);
+  if (lemmas.length === 0) lemmas = findPartlyAccentedLemmas(word, dictionary);
   const nativeMeaning = mergeMeanings(lemmas, dictionary);
   const loanLemmas = findLemmas(listLoanCandidates(word, candidates), getDictionary(LOAN_LANGUAGE));
   if (dictionary.meanings.has(word)) return { meaning: nativeMeaning, lemmas, loanLemmas };

@@ -108,6 +108,10 @@ export function resolveWord(word: string, wholeWord: WordLookup, dictionary: Dic
   if (wholePart.meaning) return [wholePart];
 
   const suffixedParts = splitMarkerEnding(word, dictionary);
-  if (suffixedParts) return suffixedParts;
-  return canBeCompound(word, dictionary) ? splitWord(word, dictionary) : [wholePart];
+  if (!canBeCompound(word, dictionary)) return suffixedParts ?? [wholePart];
+  const compoundParts = splitWord(word, dictionary);
+  // The last syllable of a food can spell an ending: the 과 of 약과 is not "and".
+  const isCompound =
+    !suffixedParts || (isUnderstood(compoundParts) && compoundParts.length < suffixedParts.length);
+  return isCompound ? compoundParts : suffixedParts;
 }

@@ -16,14 +16,14 @@ export interface Token {
 
 /** A word with digits: an E-number that no unit follows, or a vitamin code. */
 const CODE_PATTERN =
-  /(?:[eEеЕεΕ]|[iI][nN][sS])[ \t-]*\d{3,4}(?!\d|\s*(?:gr?|GR?|[mc]l|[MC]L)(?![a-zA-Z]))[a-fA-F]?(?:\([a-fivA-FIV]{1,3}\)|[ivIV]{0,3})|[bdkBDK]\d\d?(?!\d)/y;
+  /(?:[eEеЕεΕ]|[iI][nN][sS])[ \t-]*\d{3,4}(?!\d|\s*(?:gr?|GR?|[mc]l|[MC]L)(?![a-zA-Z]))[a-fA-FабсеАБСЕ]?(?:\([a-fivA-FIV]{1,3}\)|[ivIV]{0,3})|[bdkBDK]\d\d?(?!\d)/y;
 
 /** The length of "INS", the longest run of letters that starts a code. */
 const MAX_CODE_LETTER_COUNT = 3;
 
 /** A number with its unit. */
 const NUMBER_PATTERN =
-  /\p{Nd}+(?:[.,xX×⁄]\p{Nd}+)*(?:[ \t]*(?:%|(?:[kmKM]?[gG][rR]?|[mcdMCD]?[lL]|[mcMC][mM]|[oO][zZ])(?![\p{L}'’])))?/uy;
+  /\p{Nd}+(?:[.,xX×⁄]\p{Nd}+)*(?:[ \t]*(?:%|(?:[kmKM]?[gG][rR]?|[mcdMCD]?[lL]|[mcMC][mM]|[oO][zZ]|°[cCfF])(?![\p{L}'’])))?/uy;
 
 /** Signs that stand for a word: a conjunction, an ellipsis, or question marks in place of a list element. */
 const WORD_SIGN_PATTERNS = new Map([
