@@ -137,8 +137,9 @@ describe('a constituent of a food in the name', () => {
 
 describe('a recipe export', () => {
   const productLabel =
-    'patty (peas, carrot, onion, leek, potato, rice, garlic, thyme, cumin, paprika, sugar, water, salt, E461)';
-  const exportedIngredients = [productLabel, 'tomato (tomato)', 'cucumber (cucumber)', 'lemon'];
+    'patty (peas, carrot, onion, leek, potato, rice, garlic, thyme, cumin, paprika, sugar, water, salt, ' +
+    'parsnip, beetroot, spinach, lentils, basil, sage, mint, dill, ginger, nutmeg, lime, E461)';
+  const exportedIngredients = [productLabel, 'tomato (tomato, salt, E202)', 'cucumber', 'lemon'];
 
   it.each(['cod (Zorblatus quuxis)', 'Zorblat almonds (almonds)', 'jam (plum, sugar, zorblat (E425), E202)'])(
     'explains the unknown words of "%s"',
@@ -155,6 +156,11 @@ describe('a recipe export', () => {
     'tomato, zorblat',
   ])('does not explain the unknown word of "%s"', (ingredient) => {
     expect(classifyAllergen({ ingredients: [...exportedIngredients, ingredient] }, 'milk')).toBe('unknown');
+  });
+
+  it('makes a bracket of two foods complete', () => {
+    const ingredients = [...exportedIngredients, 'penne (durum wheat, water)'];
+    expect(classifyAllergen({ ingredients }, 'lupin')).toBe('clear');
   });
 
   it("is not a cook's list with one bought product", () => {
@@ -268,6 +274,16 @@ describe('components', () => {
   it.each(['roast potato', 'Roast-Potatoes'])('finds a component that the dish spells "%s"', (ingredient) => {
     const components = [{ name: 'roast potatoes', ingredients: ['potato', 'butter'] }];
     expect(classifyAllergen({ ingredients: [ingredient], components }, 'milk')).toBe('contains');
+  });
+
+  it('finds a component that the dish spells without its accent', () => {
+    const components = [{ name: 'Épinards', ingredients: ['épinards', 'crème'] }];
+    expect(classifyAllergen({ ingredients: ['Epinards'], components }, 'milk', 'fr')).toBe('contains');
+  });
+
+  it('does not take a component whose name is the end of another word', () => {
+    const components = [{ name: 'apple dip', ingredients: ['apple', 'sugar'] }];
+    expect(classifyAllergen({ ingredients: ['pineapple dip'], components }, 'soy')).toBe('unknown');
   });
 
   it('applies the component of a plain food to its varieties', () => {

@@ -45,3 +45,13 @@ describe('resolveLanguage', () => {
     expect(resolveLanguage(languageTag)).toBe(expected);
   });
 });
+
+describe("a restriction that names a cuisine's own ingredient", () => {
+  it.each([
+    ['貝', 'ja', 'molluscs'],
+    ['乳製品', 'ja', 'milk'],
+    ['虾仁', 'zh', 'shrimp'],
+  ])('"%s" in %s resolves to the core food %s', (text, language, expectedId) => {
+    expect(findFoodIds(text, language)).toEqual([expectedId]);
+  });
+});

@@ -45,7 +45,7 @@ test('a card shows how many stamps are to go', async () => {
 
 test("a card shows its reward in the diner's language", async () => {
   await renderLoyaltyCard([3]);
-  expect(screen.getByText(/^Dessert.*free/)).toBeVisible();
+  expect(screen.getByText('Complimentary dessert')).toBeVisible();
 });
 
 test("a card's history also shows the reward in the restaurant's words", async () => {

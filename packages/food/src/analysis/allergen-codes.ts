@@ -15,6 +15,8 @@ export interface CodeList {
   hasUnknownCode: boolean;
   /** The run is all that a bracket holds. */
   fillsBracket: boolean;
+  /** The run follows an allergen label, or is too long to be anything else. */
+  isUnambiguous: boolean;
 }
 
 /** The terms from `firstIndex` to `lastIndex` have the shape of codes. */
@@ -28,6 +30,7 @@ interface CodeRun {
 const NUMBER_CODE_PATTERN = /^\d\d?(?:[.,]\d\d?)*$/;
 const RAISED_OR_CIRCLED_DIGIT_PATTERN = /[¹²³⁰-⁹①-⑳]/;
 const MAX_LETTER_CODE_LENGTH = 3;
+const MIN_UNAMBIGUOUS_CODE_COUNT = 3;
 const APOSTROPHE_PATTERN = /['’＇]/;
 const CURRENCY_PATTERN = /[$£¥\u20a0-\u20bf]/;
 
@@ -100,11 +103,11 @@ function isQuantity({ text, terms, firstIndex, lastIndex }: CodeRun): boolean {
   return nearbyTerms.some(({ foods }) => foods.some(({ foodId }) => isKindOf(foodId, 'vitamin')));
 }
 
-/** In brackets that hold no food or unit, after an allergen label, raised, starred, or the whole text. */
+/** In brackets that hold no food or unit, raised, starred, or the whole text. */
 function isMarkedAsCodes(run: CodeRun): boolean {
   const { text, terms, firstIndex, lastIndex } = run;
   const start = terms[firstIndex]?.start ?? 0;
-  if (findLabelTerm(run) || lastIndex - firstIndex + 1 === terms.length) return true;
+  if (lastIndex - firstIndex + 1 === terms.length) return true;
   if (
     RAISED_OR_CIRCLED_DIGIT_PATTERN.test(text.charAt(start)) ||
     /^\*\d/.test(text.slice(Math.max(0, start - 1), start + 1))
@@ -123,6 +126,12 @@ function isMarkedAsCodes(run: CodeRun): boolean {
   );
 }
 
+/** The run ends the text, or is the last element of a list: "(1 wheat, 7)". */
+function endsList({ terms, firstIndex, lastIndex }: CodeRun): boolean {
+  const isFollowedByWord = isWord(terms[lastIndex + 1]) || isWord(terms[lastIndex + 2]);
+  return lastIndex === terms.length - 1 || (terms[firstIndex - 1]?.type === 'separator' && !isFollowedByWord);
+}
+
 function parseCodeRun(run: CodeRun, grammar: Grammar): CodeList | undefined {
   const start = run.terms[run.firstIndex]?.start ?? 0;
   const end = run.terms[run.lastIndex]?.end ?? 0;
@@ -138,9 +147,18 @@ function parseCodeRun(run: CodeRun, grammar: Grammar): CodeList | undefined {
   const fillsBracket =
     run.terms[run.firstIndex - 1]?.type === 'open_bracket' &&
     run.terms[run.lastIndex + 1]?.type === 'close_bracket';
-  const uncertainList = { start, end, foodIds, hasUnknownCode, fillsBracket, isCertain: false };
+  const isUnambiguous = findLabelTerm(run) !== undefined || codes.length >= MIN_UNAMBIGUOUS_CODE_COUNT;
+  const uncertainList = {
+    start,
+    end,
+    foodIds,
+    hasUnknownCode,
+    fillsBracket,
+    isUnambiguous,
+    isCertain: false,
+  };
 
-  if (isMarkedAsCodes(run) || codes.length >= 3) {
+  if (isUnambiguous || isMarkedAsCodes(run)) {
     const isCount = codes.length === 1 && COMMON_COUNTS.includes(codes.join());
     const isCertain = !isCount && !hasUnknownCode && findLabelTerm(run)?.marker !== 'may_contain';
     return { ...uncertainList, isCertain };
@@ -148,10 +166,16 @@ function parseCodeRun(run: CodeRun, grammar: Grammar): CodeList | undefined {
   // Unmarked, "1,50" is a price, "1,7" may be one, and a lone "7" or "G" at the end is merely not understood.
   if (codes.length === 2 && !hasUnknownCode) return uncertainList;
   const couldBeCodes = !hasUnknownCode || codes.every((code) => /^[a-z]$/.test(code));
-  const isLast = run.lastIndex === run.terms.length - 1;
-  return couldBeCodes && (codes.length === 2 || isLast)
+  return couldBeCodes && (codes.length === 2 || endsList(run))
     ? { ...uncertainList, foodIds: [], hasUnknownCode: true }
     : undefined;
+}
+
+function continuesCodeRun(terms: readonly Term[], index: number, text: string): boolean {
+  return (
+    hasCodeShape(terms, index, text) ||
+    (isCodeSeparator(terms[index], text) && hasCodeShape(terms, index + 1, text))
+  );
 }
 
 export function findCodeLists(text: string, terms: readonly Term[], grammar: Grammar): CodeList[] {
@@ -159,7 +183,7 @@ export function findCodeLists(text: string, terms: readonly Term[], grammar: Gra
   for (let index = 0; index < terms.length; index++) {
     if (!hasCodeShape(terms, index, text)) continue;
     const firstIndex = index;
-    while (hasCodeShape(terms, index + (isCodeSeparator(terms[index + 1], text) ? 2 : 1), text)) index++;
+    while (continuesCodeRun(terms, index + 1, text)) index++;
     const codeList = parseCodeRun({ text, terms, firstIndex, lastIndex: index }, grammar);
     if (codeList) codeLists.push(codeList);
   }

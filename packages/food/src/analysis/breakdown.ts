@@ -57,7 +57,7 @@ export function hasPercentage({ children }: Phrase): boolean {
 }
 
 /** "(or rice flour)", "(with corn)" and "(vegan option: …)" offer something else instead of describing the food. */
-function hasAlternativeInBrackets({ children: [firstChild] }: Phrase): boolean {
+export function hasAlternativeInBrackets({ children: [firstChild] }: Phrase): boolean {
   if (!firstChild) return false;
   const isClaimLabel =
     firstChild.hasColon && !hasFood(firstChild) && firstChild.terms.some(({ term }) => isClaimTerm(term));

@@ -18,7 +18,12 @@ function indexPhrasesByOffset(phrases: readonly Phrase[], index: Map<number, Phr
 }
 
 /** A label has letters of its own, as in "culture (type A)", but a kitchen can add its codes: "spices (L, M)". */
-function isSupplierText({ start, end, fillsBracket }: CodeList, phrase: Phrase, text: string): boolean {
+function isSupplierText(
+  { start, end, fillsBracket, isUnambiguous }: CodeList,
+  phrase: Phrase,
+  text: string,
+): boolean {
+  if (isUnambiguous) return false;
   if (phrase.isLabelNote) return SUPPLIER_INITIALS_PATTERN.test(text.slice(start, end));
   return phrase.label !== undefined && (!fillsBracket || isProductDetail(phrase));
 }

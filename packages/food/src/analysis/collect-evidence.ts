@@ -7,6 +7,7 @@ import { type IngredientList, summariseIngredientList } from './ingredient-list'
 import type { FoodMention, Mention, UnknownMention } from './mention';
 import { parseDishTexts, type ParsedText } from './parse-dish-texts';
 import { createPredictedComposition, findEnclosingWord, type WordPredictor } from './predicted-evidence';
+import { applySpecification } from './product-details';
 import { reconcileHeading, reconcileWithList } from './reconcile-with-list';
 
 export interface TextEvidence {
@@ -69,6 +70,8 @@ function appendFoodEvidence(evidence: Evidence[], source: ParsedText, list: Ingr
       composition = reconcileHeading(mention, list);
     } else if (kind === 'named' && source.field !== 'ingredients') {
       composition = reconcileWithList(mention, source, list);
+    } else if (kind === 'named' && list.isRecipeExport) {
+      composition = applySpecification(mention);
     }
     if (isInformative(mention, composition))
       evidence.push(createEvidence(kind, mention, source, composition, mention.foodId));

@@ -1,4 +1,4 @@
-import { foldPhrase } from '../lexicon/fold-text';
+import { foldPhrase, removeAccents } from '../lexicon/fold-text';
 import { computeTextHash, EMPTY_TEXT_HASH, extendHash } from '../lexicon/text-hash';
 import { memoiseByKey } from '../memoise';
 import type { Component } from './dish-input';
@@ -17,10 +17,15 @@ const MAX_HASHED_LENGTH = 3;
 
 const stemTables = new WeakMap<readonly Component[], StemTable>();
 
-/** Each word of the name without its last letters, so that "potatoes" is found in "potato". */
+/** Kitchens type one name with and without its accents. */
+export function foldComponentText(text: string): string {
+  return removeAccents(foldPhrase(text));
+}
+
+/** Each word of the name without its last letters, so that the name "potatoes" matches the text "potato". */
 export const listNameStems = memoiseByKey(
   (name: string): string[] =>
-    (foldPhrase(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
+    (foldComponentText(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
       word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH)),
     ),
   MAX_CACHED_NAME_COUNT,
@@ -29,6 +34,15 @@ export const listNameStems = memoiseByKey(
 export function mayNameComponent(foldedText: string, { name }: Component): boolean {
   const stems = listNameStems(name);
   return stems.length > 0 && stems.every((stem) => foldedText.includes(stem));
+}
+
+/** "Roast potatoes" is one term and "roast potato" two, but two matching stems are no coincidence. */
+export function isInflectedName(foldedText: string, { name }: Component): boolean {
+  const stems = listNameStems(name);
+  const words = foldedText.split(' ');
+  const isInflectedStem = (word: string): boolean =>
+    stems.some((stem) => word.startsWith(stem) && word.length <= stem.length + 2 * MAX_ENDING_LENGTH);
+  return stems.length > 1 && words.length === stems.length && words.every(isInflectedStem);
 }
 
 function createStemTable(names: readonly string[]): StemTable {

@@ -1,9 +1,14 @@
 import { getComposition } from '../graph/composition';
 import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
-import { foldPhrase } from '../lexicon/fold-text';
 import { matchTerms, type Term } from '../lexicon/match-terms';
-import { getStemTable, listCandidateIndices, listNameStems, mayNameComponent } from './component-names';
+import {
+  foldComponentText,
+  getStemTable,
+  isInflectedName,
+  listCandidateIndices,
+  mayNameComponent,
+} from './component-names';
 import type { Component, DishText } from './dish-input';
 
 /** The components whose name occurs, in any inflection, in the dish's text or in another such component. */
@@ -16,7 +21,7 @@ export function listUsedComponents<Item extends Component>(
   const usedIndices = new Set<number>();
   const pendingTexts = [dish.name, dish.description ?? '', ...dish.ingredients];
   for (let text = pendingTexts.pop(); text !== undefined; text = pendingTexts.pop()) {
-    const foldedText = foldPhrase(text);
+    const foldedText = foldComponentText(text);
     for (const index of listCandidateIndices(foldedText, stemTable)) {
       const component = components[index] as Item;
       if (usedIndices.has(index) || !mayNameComponent(foldedText, component)) continue;
@@ -35,7 +40,7 @@ export interface ComponentReference {
 
 /** A known term is compared by its foods, which ignores inflection, and any other term by its spelling. */
 function listTermKeys(text: string, terms: readonly Term[]): string[] {
-  return terms.map(({ foods, start, end }) => foods[0]?.foodId ?? foldPhrase(text.slice(start, end)));
+  return terms.map(({ foods, start, end }) => foods[0]?.foodId ?? foldComponentText(text.slice(start, end)));
 }
 
 /** A kitchen's "rice" with butter also describes its "basmati rice". */
@@ -53,14 +58,11 @@ export function findComponentReferences(
   language: LanguageCode,
   components: readonly Component[],
 ): ComponentReference[] {
-  const foldedText = foldPhrase(text);
+  const foldedText = foldComponentText(text);
   return components
     .filter((component) => mayNameComponent(foldedText, component))
     .flatMap((component) => {
-      // "Roast potatoes" is one term and "roast potato" two, but two matching stems are no coincidence.
-      const stemCount = listNameStems(component.name).length;
-      if (stemCount > 1 && foldedText.split(' ').length === stemCount)
-        return [{ component, start: 0, end: text.length }];
+      if (isInflectedName(foldedText, component)) return [{ component, start: 0, end: text.length }];
 
       const terms = matchTerms(text, language);
       const textKeys = listTermKeys(text, terms);

@@ -2,7 +2,7 @@ import { getCertainAllergens, getComposition } from '../graph/composition';
 import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import { getGrammar } from '../lexicon/load-dictionary';
-import { listMissingAllergens } from './breakdown';
+import { hasSubstitute, listMissingAllergens } from './breakdown';
 import { hasSense, isAdjective } from './clause-terms';
 import type { Phrase } from './parse-phrases';
 import { getOwnLabel } from './product-label';
@@ -50,10 +50,11 @@ function isMadeFromMilk(foodId: string): boolean {
 
 /** "Yoghurt (coconut milk, …)", where the full label of the product itself has no milk. */
 function isLabelledAsImitation(foodId: string, phrase: Phrase): boolean {
-  if (phrase.foodIds.length > 1 || !isMadeFromMilk(foodId)) return false;
-  return (
-    getOwnLabel(phrase) === 'full' && listMissingAllergens(foodId, phrase.bracketFoodIds).includes('milk')
-  );
+  if (phrase.foodIds.length > 1 || !isMadeFromMilk(foodId) || getOwnLabel(phrase) !== 'full') return false;
+  const { bracketFoodIds } = phrase;
+  const hasPlantBase =
+    hasSubstitute('milk', bracketFoodIds) || bracketFoodIds.some((id) => isKindOf(id, 'vegetable_oil'));
+  return hasPlantBase && listMissingAllergens(foodId, bracketFoodIds).includes('milk');
 }
 
 /** A label must state the milk of a "butter flavouring" that has any. */

@@ -1,6 +1,7 @@
 import { getFoodEntry } from '../graph/food-graph';
 import { getGrammar } from '../lexicon/load-dictionary';
 import { matchSubterms, type Term } from '../lexicon/match-terms';
+import { isSourceOf } from './breakdown';
 import { isAdjective, isFoodTerm, isStopWord } from './clause-terms';
 import { createFoodMention, type TextContext } from './food-mentions';
 import type { EllipsisMention, FoodMention } from './mention';
@@ -58,6 +59,12 @@ export function listEllipsisMentions(
   return mentions;
 }
 
+/** "Kuh- und Hafermilch" */
+export function hasSuspendedHyphen(phrase: Phrase | undefined, text: string): boolean {
+  const end = phrase?.terms[phrase.terms.length - 1]?.term.end;
+  return end !== undefined && /^[-－]\s/.test(text.slice(end, end + 2));
+}
+
 /** In "whole or oat milk" the alternative without a food shares the head noun of the other. */
 export function listSharedHeadMentions(
   firstPhrase: Phrase | undefined,
@@ -70,12 +77,15 @@ export function listSharedHeadMentions(
     : [secondPhrase, firstPhrase];
   const foodTerm = fullPhrase?.terms.find(({ term }) => isFoodTerm(term))?.term;
   if (!ellipticalPhrase || !foodTerm) return [];
-  const hasSuspendedHyphen = ellipticalPhrase.terms.some(({ term }) => text.startsWith('- ', term.end));
-  if (hasFood(ellipticalPhrase) && !hasSuspendedHyphen) return [];
+  if (hasFood(ellipticalPhrase) && !hasSuspendedHyphen(ellipticalPhrase, text)) return [];
 
   const subterms = matchSubterms(text.slice(foodTerm.start, foodTerm.end), language);
   const headSenses = subterms[isHeadFinal ? subterms.length - 1 : 0]?.foods ?? [];
-  return headSenses.map(({ foodId }) =>
+  // In "Reis- und Maismehl" the first food is the source of its flour.
+  const unsourcedSenses = headSenses.filter(
+    ({ foodId }) => !ellipticalPhrase.foodIds.some((id) => isSourceOf(id, foodId)),
+  );
+  return unsourcedSenses.map(({ foodId }) =>
     createFoodMention(foodTerm, fullPhrase, 'may_contain', foodId, getPossibleComposition(foodId)),
   );
 }

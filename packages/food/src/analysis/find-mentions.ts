@@ -3,7 +3,7 @@ import { matchTerms } from '../lexicon/match-terms';
 import { computeTextHash, HASH_VALUE_COUNT } from '../lexicon/text-hash';
 import { GenerationalCache } from '../memoise';
 import { appendCodeMentions } from './code-mentions';
-import { listEllipsisMentions, listSharedHeadMentions } from './ellipses';
+import { hasSuspendedHyphen, listEllipsisMentions, listSharedHeadMentions } from './ellipses';
 import { appendFoodMentions, type TextContext } from './food-mentions';
 import type { MentionLists, Mentions } from './mention';
 import { parsePhrases, type Phrase } from './parse-phrases';
@@ -27,8 +27,8 @@ const mentionCache = new GenerationalCache<string, CacheEntry>(
 /** The length of the last text with each hash. A collision only makes a text be cached earlier or later. */
 const textLengthsByHash = new Uint16Array(HASH_VALUE_COUNT);
 
-/** Returns whether `text` has probably been recorded before. */
-function recordOccurrence(text: string): boolean {
+/** Records `text`, and returns whether it has probably been recorded before. */
+function testAndSetOccurrence(text: string): boolean {
   const hash = computeTextHash(text);
   const hasOccurred = textLengthsByHash[hash] === text.length;
   textLengthsByHash[hash] = text.length;
@@ -43,7 +43,7 @@ function appendPhraseMentions(
   phrases.forEach((phrase, index) => {
     if (phrase.terms.some(isUnknownTerm))
       mentions.unknowns.push(...listUnknownMentions(phrases, index, context.text));
-    if (phrase.isAlternative)
+    if (phrase.isAlternative || hasSuspendedHyphen(phrases[index - 1], context.text))
       mentions.foods.push(...listSharedHeadMentions(phrases[index - 1], phrase, context));
     appendFoodMentions(mentions.foods, phrase, context);
     if (phrase.children.length > 0) appendPhraseMentions(mentions, phrase.children, context);
@@ -76,6 +76,6 @@ export function findMentions(text: string, language: LanguageCode, isLikelyToRec
   if (cacheEntry?.language === language) return cacheEntry.mentions;
 
   const mentions = computeMentions(text, language);
-  if (isLikelyToRecur || recordOccurrence(text)) mentionCache.set(text, { language, mentions });
+  if (isLikelyToRecur || testAndSetOccurrence(text)) mentionCache.set(text, { language, mentions });
   return mentions;
 }

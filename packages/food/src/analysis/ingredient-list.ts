@@ -1,10 +1,10 @@
 import { removeDuplicates } from '../graph/id-lists';
-import { isIndustrialAdditive } from './additives';
 import { hasMinorIngredient, MIN_FULL_LIST_LENGTH } from './breakdown';
 import type { FoodMention } from './mention';
 import { listNamedFoods, type ParsedText } from './parse-dish-texts';
 
-const MIN_RECIPE_EXPORT_FOOD_COUNT = 15;
+const MIN_RECIPE_EXPORT_FOOD_COUNT = 20;
+const MIN_LABEL_COUNT = 2;
 const MIN_SPECIFIED_SHARE = 1 / 3;
 
 /** Fewer entries are the labels of bought products, which can leave out the sauce that is served with them. */
@@ -23,8 +23,9 @@ export interface IngredientList {
   hasSubrecipes: boolean;
 }
 
-function isFromManufacturer({ foodId, phrase }: FoodMention): boolean {
-  return phrase?.label !== undefined || isIndustrialAdditive(foodId);
+function countLabels(foods: readonly FoodMention[]): number {
+  const labelEntries = foods.filter(({ phrase }) => phrase?.label && !phrase.parent?.label);
+  return new Set(labelEntries.map(({ phrase }) => phrase?.parent)).size;
 }
 
 function hasBracketedFood({ foods }: ParsedText): boolean {
@@ -32,8 +33,15 @@ function hasBracketedFood({ foods }: ParsedText): boolean {
 }
 
 /** A cook's list with one bought product has a label too. */
-function hasManySpecifications(ingredientTexts: readonly ParsedText[]): boolean {
-  return ingredientTexts.filter(hasBracketedFood).length >= MIN_SPECIFIED_SHARE * ingredientTexts.length;
+function hasManySpecifications(
+  ingredientTexts: readonly ParsedText[],
+  foods: readonly FoodMention[],
+): boolean {
+  const entryCount = ingredientTexts.length;
+  return (
+    countLabels(foods) >= Math.min(MIN_LABEL_COUNT, entryCount) &&
+    ingredientTexts.filter(hasBracketedFood).length >= MIN_SPECIFIED_SHARE * entryCount
+  );
 }
 
 export function summariseIngredientList(ingredientTexts: readonly ParsedText[]): IngredientList {
@@ -41,9 +49,7 @@ export function summariseIngredientList(ingredientTexts: readonly ParsedText[]):
   const foodIds = removeDuplicates(foods.map(({ foodId }) => foodId));
   const hasMinorFood = hasMinorIngredient(foodIds);
   const isRecipeExport =
-    foodIds.length >= MIN_RECIPE_EXPORT_FOOD_COUNT &&
-    foods.some(isFromManufacturer) &&
-    hasManySpecifications(ingredientTexts);
+    foodIds.length >= MIN_RECIPE_EXPORT_FOOD_COUNT && hasManySpecifications(ingredientTexts, foods);
   return {
     foods,
     foodIds,

@@ -1,17 +1,19 @@
 import { getCertainIds, getComposition } from '../graph/composition';
 import { isAllergenCode } from '../restrictions';
-import type { Phrase } from './parse-phrases';
+import { hasFood, type Phrase } from './parse-phrases';
 import { getOwnLabel } from './product-label';
 
 function hasUsualAllergens(foodId: string, ingredientIds: readonly string[]): boolean {
   const listedIds = ingredientIds.flatMap(getCertainIds);
   const usualIds = [...getCertainIds(foodId), ...(getComposition(foodId).often ?? [])];
-  return usualIds.filter(isAllergenCode).every((allergen) => listedIds.includes(allergen));
+  const usualAllergens = usualIds.filter(isAllergenCode);
+  return usualAllergens.length > 0 && usualAllergens.every((allergen) => listedIds.includes(allergen));
 }
 
-/** "Fat blend/cooking cream (…)" names one product twice. In "pesto/ketchup (…)" the label lacks the pesto's nuts. */
+/** "Fat blend/cooking cream (…)" names one product twice. Two recipes, as in "pesto/ketchup (…)", are a choice. */
 function isAliasOfProduct(alias: Phrase, product: Phrase, text: string): boolean {
-  if (alias.children.length > 0 || !getOwnLabel(product)) return false;
+  if (alias.children.length > 0 || !hasFood(product) || !getOwnLabel(product)) return false;
+  if (product.foodIds.some((id) => getComposition(id).isComposite)) return false;
   const separator = text.slice(alias.terms[alias.terms.length - 1]?.term.end, product.terms[0]?.term.start);
   return (
     separator.normalize('NFKC').trim() === '/' &&

@@ -1,8 +1,10 @@
-import { getComposition } from '../graph/composition';
+import { type Composition, getComposition } from '../graph/composition';
 import { getFoodEntry } from '../graph/food-graph';
 import { memoiseByKey } from '../memoise';
 import { isAllergenCode } from '../restrictions';
 import { isIndustrialAdditive } from './additives';
+import { hasAlternativeInBrackets, listMissingAllergens, MIN_EXACT_BREAKDOWN_LENGTH } from './breakdown';
+import type { FoodMention } from './mention';
 import { hasFood, hasIngredientConnective, type Phrase } from './parse-phrases';
 
 /** One specific ingredient, such as cod or almond, and not a recipe or a general word such as "herbs". */
@@ -37,4 +39,13 @@ function isNameOfAdditive({ label, bracketFoodIds }: Phrase): boolean {
 /** Whether the phrase stands where a supplier's specification gives a brand, an origin, a species or a second name. */
 export function isProductDetail(phrase: Phrase): boolean {
   return isNoteOnSingleIngredient(phrase) || isBrandOfListedFood(phrase) || isNameOfAdditive(phrase);
+}
+
+/** A supplier's specification is complete however short it is: "pasta (durum wheat, water)". */
+export function applySpecification({ foodId, phrase, composition }: FoodMention): Composition {
+  if (!composition.unverified || !phrase || phrase.bracketEntryCount < MIN_EXACT_BREAKDOWN_LENGTH)
+    return composition;
+  const isComplete =
+    !hasAlternativeInBrackets(phrase) && listMissingAllergens(foodId, phrase.bracketFoodIds).length === 0;
+  return isComplete ? { ...composition, unverified: undefined } : composition;
 }

@@ -36,7 +36,7 @@ import {
 import { hasSourceModifier } from './source-modifier';
 
 /** A food as one text spells it. */
-export interface FoodOccurrence {
+interface FoodOccurrence {
   foodId: string;
   quote: string;
   language: LanguageCode;

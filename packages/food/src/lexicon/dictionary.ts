@@ -121,7 +121,7 @@ export class Dictionary {
     const foldedName = this.foldText(name);
     if (TOKEN_BOUNDARY_PATTERN.test(foldedName)) {
       return tokeniseText(foldedName)
-        .map(({ text }) => (text === '&' || text === '+' ? this.conjunctionKey : text))
+        .map(({ text }) => this.createTokenKey(text))
         .join(' ');
     }
     // An equal copy would double the memory of the name.

@@ -1,5 +1,5 @@
 import type { MarkerId } from '../data/data-schemas';
-import { getFoodEntry } from '../graph/food-graph';
+import { getFoodEntry, isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
 import type { Dictionary, FoodSense } from './dictionary';
 import { findPhrase, type PhraseMatch } from './find-phrase';
@@ -7,6 +7,7 @@ import { getDictionary } from './load-dictionary';
 import { splitWord } from './resolve-word';
 import { createSegmentPart, type Segment, segmentText } from './segment-text';
 import type { PunctuationType } from './tokenise-text';
+import { needsPreposition } from './word-order';
 
 /** A word, phrase or punctuation mark of a text. A `known` term without foods or a marker is a stop word. */
 export interface Term {
@@ -71,13 +72,39 @@ function sharesNegation(
   );
 }
 
+/** In French "pizza sauce tomate" the pizza has a sauce, and English "pizza sauce" does not apply. */
+function isDishBeforeSauce(
+  segment: Segment,
+  nextSegment: Segment | undefined,
+  { grammar }: Dictionary,
+): boolean {
+  if (!needsPreposition(grammar) || nextSegment?.part.meaning?.foods[0]?.foodId !== 'sauce') return false;
+  return (
+    segment.part.meaning?.foods.some(({ foodId, isModifier }) => !isModifier && isKindOf(foodId, 'dish')) ??
+    false
+  );
+}
+
+function isMisreadPhrase(
+  segments: readonly Segment[],
+  index: number,
+  match: PhraseMatch,
+  dictionary: Dictionary,
+): boolean {
+  const segment = segments[index] as Segment;
+  return (
+    sharesNegation(segment, segments[index + match.segmentCount], match) ||
+    (match.segmentCount === 2 && isDishBeforeSauce(segment, segments[index + 1], dictionary))
+  );
+}
+
 function matchSegments(segments: readonly Segment[], dictionary: Dictionary): Term[] {
   const terms: Term[] = [];
   let index = 0;
   while (index < segments.length) {
     const segment = segments[index] as Segment;
     const match = findPhrase(segments, index, dictionary);
-    if (!match || sharesNegation(segment, segments[index + match.segmentCount], match)) {
+    if (!match || isMisreadPhrase(segments, index, match, dictionary)) {
       terms.push(createSegmentTerm(segment));
       index++;
       continue;

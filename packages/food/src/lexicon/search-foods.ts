@@ -1,3 +1,4 @@
+import { getCertainAllergens, getCertainIds, getComposition } from '../graph/composition';
 import { getCoreEntries, isKindOf, isMenuWord } from '../graph/food-graph';
 import { type LanguageCode, resolveLanguage } from '../languages';
 import { memoiseByKey } from '../memoise';
@@ -78,11 +79,23 @@ const getFoodIdsByRestrictionSynonym = memoiseByKey(
     ),
 );
 
+/** Core foods are no kinds of a cuisine's own entry, so a restriction on its "shellfish" would not match a clam. */
+function generaliseRestriction(foodId: string): string {
+  if (getCoreEntries().has(foodId) || getComposition(foodId).isComposite) return foodId;
+  return (
+    getCertainIds(foodId).find((id) => getCoreEntries().has(id) && getCertainAllergens(id).length > 0) ??
+    foodId
+  );
+}
+
 /** The foods that the whole of `text` names as a restriction, in the language or as a loan word. */
 export function findFoodIds(text: string, languageTag: string): string[] {
   const language = resolveLanguage(languageTag) ?? LOAN_LANGUAGE;
   const terms = matchTerms(text, language);
   const foodIds = terms.length === 1 ? terms.flatMap(({ foods }) => foods.map(({ foodId }) => foodId)) : [];
   const broaderId = getFoodIdsByRestrictionSynonym(language).get(foldPhrase(text));
-  return foodIds.filter((foodId) => !isMenuWord(foodId)).concat(broaderId ?? []);
+  return foodIds
+    .filter((foodId) => !isMenuWord(foodId))
+    .map(generaliseRestriction)
+    .concat(broaderId ?? []);
 }

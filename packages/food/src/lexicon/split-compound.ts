@@ -188,7 +188,7 @@ function listKnownParts(search: CompoundSearch, start: number): WordPart[] {
   return parts;
 }
 
-function offerPart(
+function updateCheapestSegmentation(
   cheapestByEnd: (Segmentation | undefined)[],
   previous: Segmentation,
   lastPart: WordPart,
@@ -208,9 +208,15 @@ function findCheapestParts(search: CompoundSearch, allowsUnknownParts: boolean):
     const previous = cheapestByEnd[start];
     if (!previous) continue;
     if (allowsUnknownParts)
-      offerPart(cheapestByEnd, previous, createUnknownPart(start, start + 1), UNKNOWN_CHARACTER_COST);
+      updateCheapestSegmentation(
+        cheapestByEnd,
+        previous,
+        createUnknownPart(start, start + 1),
+        UNKNOWN_CHARACTER_COST,
+      );
     const knownParts = (partsByStart[start] ??= listKnownParts(search, start));
-    for (const part of knownParts) offerPart(cheapestByEnd, previous, part, computePartCost(part));
+    for (const part of knownParts)
+      updateCheapestSegmentation(cheapestByEnd, previous, part, computePartCost(part));
   }
 
   const parts: WordPart[] = [];
