@@ -286,6 +286,16 @@ describe('components', () => {
     expect(classifyAllergen({ ingredients: ['pineapple dip'], components }, 'soy')).toBe('unknown');
   });
 
+  it.each(['Rice (steamed)', 'Rice 5kg'])('adds the allergens of "%s" to plain rice', (name) => {
+    const components = [{ name, ingredients: ['rice', 'butter'] }];
+    expect(classifyAllergen({ ingredients: ['rice'], components }, 'milk')).toBe('contains');
+  });
+
+  it('does not explain a sauce by a component whose annotation the dish lacks', () => {
+    const components = [{ name: 'Sauce (kids)', ingredients: ['tomato'] }];
+    expect(classifyAllergen({ ingredients: ['sauce'], components }, 'milk')).toBe('unknown');
+  });
+
   it('applies the component of a plain food to its varieties', () => {
     const components = [{ name: 'rice', ingredients: ['rice', 'sesame oil'] }];
     expect(classifyAllergen({ ingredients: ['basmati rice'], components }, 'sesame')).toBe('contains');

@@ -196,6 +196,8 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'tomato. May contain traces of other allergens', 'milk', 'unknown'],
     ['es', 'tomate (puede contener trazas)', 'milk', 'unknown'],
     ['en', 'potato (shared fryer)', 'milk', 'unknown'],
+    ['de', 'Reis, siehe Verpackung', 'milk', 'unknown'],
+    ['en', 'tomato, Devon, salt', 'milk', 'unknown'],
     ['en', 'tomato, ?', 'milk', 'unknown'],
     ['ja', 'トマト、塩など', 'milk', 'unknown'],
   ],

@@ -14,6 +14,7 @@ const MAX_CACHED_NAME_COUNT = 5000;
 const MIN_STEM_LENGTH = 4;
 const MAX_ENDING_LENGTH = 2;
 const MAX_HASHED_LENGTH = 3;
+const ANNOTATION_PATTERN = /(?: ?[([（]| \d).*/;
 
 const stemTables = new WeakMap<readonly Component[], StemTable>();
 
@@ -31,13 +32,18 @@ export const listNameStems = memoiseByKey(
   MAX_CACHED_NAME_COUNT,
 );
 
+/** "Rice (steamed)" and "Rice 5kg" become "Rice". */
+export function removeAnnotation(name: string): string {
+  return name.replace(ANNOTATION_PATTERN, '') || name;
+}
+
 export function mayNameComponent(foldedText: string, { name }: Component): boolean {
-  const stems = listNameStems(name);
+  const stems = listNameStems(removeAnnotation(name));
   return stems.length > 0 && stems.every((stem) => foldedText.includes(stem));
 }
 
 /** "Roast potatoes" is one term and "roast potato" two, but two matching stems are no coincidence. */
-export function isInflectedName(foldedText: string, { name }: Component): boolean {
+export function isInflectedName(foldedText: string, name: string): boolean {
   const stems = listNameStems(name);
   const words = foldedText.split(' ');
   const isInflectedStem = (word: string): boolean =>
@@ -49,7 +55,7 @@ function createStemTable(names: readonly string[]): StemTable {
   const indicesByHash = new Map<number, number[]>();
   const countIndices = (hash: number): number => indicesByHash.get(hash)?.length ?? 0;
   names.forEach((name, index) => {
-    const [hash] = listNameStems(name)
+    const [hash] = listNameStems(removeAnnotation(name))
       .map((stem) => computeTextHash(stem.slice(0, MAX_HASHED_LENGTH)))
       .sort((first, second) => countIndices(first) - countIndices(second));
     if (hash !== undefined) indicesByHash.set(hash, [...(indicesByHash.get(hash) ?? []), index]);

@@ -8,6 +8,7 @@ import {
   isInflectedName,
   listCandidateIndices,
   mayNameComponent,
+  removeAnnotation,
 } from './component-names';
 import type { Component, DishText } from './dish-input';
 
@@ -36,6 +37,8 @@ export interface ComponentReference {
   component: Component;
   start: number;
   end: number;
+  /** The text lacks the name's annotation, so the component adds its foods but explains nothing. */
+  isPartial: boolean;
 }
 
 /** A known term is compared by its foods, which ignores inflection, and any other term by its spelling. */
@@ -53,25 +56,51 @@ function isVarietyOf(term: Term | undefined, key: string): boolean {
   );
 }
 
+function findNameRanges(
+  text: string,
+  name: string,
+  language: LanguageCode,
+): { start: number; end: number }[] {
+  if (isInflectedName(foldComponentText(text), name)) return [{ start: 0, end: text.length }];
+
+  const terms = matchTerms(text, language);
+  const textKeys = listTermKeys(text, terms);
+  const nameKeys = listTermKeys(name, matchTerms(name, language));
+  return terms.flatMap(({ start }, index) => {
+    const isMatch = nameKeys.every(
+      (key, offset) => textKeys[index + offset] === key || isVarietyOf(terms[index + offset], key),
+    );
+    return isMatch ? [{ start, end: terms[index + nameKeys.length - 1]?.end ?? start }] : [];
+  });
+}
+
 export function findComponentReferences(
   text: string,
   language: LanguageCode,
   components: readonly Component[],
 ): ComponentReference[] {
   const foldedText = foldComponentText(text);
-  return components
-    .filter((component) => mayNameComponent(foldedText, component))
-    .flatMap((component) => {
-      if (isInflectedName(foldedText, component)) return [{ component, start: 0, end: text.length }];
-
-      const terms = matchTerms(text, language);
-      const textKeys = listTermKeys(text, terms);
-      const nameKeys = listTermKeys(component.name, matchTerms(component.name, language));
-      return terms.flatMap(({ start }, index) => {
-        const isMatch = nameKeys.every(
-          (key, offset) => textKeys[index + offset] === key || isVarietyOf(terms[index + offset], key),
-        );
-        return isMatch ? [{ component, start, end: terms[index + nameKeys.length - 1]?.end ?? start }] : [];
-      });
-    });
+  const candidates = components.filter((component) => mayNameComponent(foldedText, component));
+  const fullReferences = candidates.flatMap((component) =>
+    findNameRanges(text, component.name, language).map((range) => ({
+      component,
+      ...range,
+      isPartial: false,
+    })),
+  );
+  // "Sauce (fish)" in the text does not also mean the component "Sauce (meat)".
+  const partialReferences = candidates
+    .filter(({ name }) => removeAnnotation(name) !== name)
+    .flatMap((component) =>
+      findNameRanges(text, removeAnnotation(component.name), language).map((range) => ({
+        component,
+        ...range,
+        isPartial: true,
+      })),
+    )
+    .filter(
+      ({ start, end }) =>
+        !fullReferences.some((reference) => reference.start <= start && end <= reference.end),
+    );
+  return [...fullReferences, ...partialReferences];
 }

@@ -22,7 +22,7 @@ function impliesFood({ term, scope }: ScopedTerm): boolean {
   });
 }
 
-/** A whole ingredient of stop words names no food: it is a maker, a place, or "see packet". */
+/** A whole ingredient of stop words names no food: it is a maker or a place. */
 function hasOnlyStopWords({ terms }: Phrase): boolean {
   return terms.length > 0 && terms.every(({ term }) => isStopWord(term));
 }
@@ -45,7 +45,8 @@ export function listEllipsisMentions(
   phrases.forEach((phrase, index) => {
     const { terms, children, sentenceIndex, connective } = phrase;
     if (hasFood(phrase) || sentenceIndex > 0 || phrase.hasColon || children.some(hasFood)) return;
-    const omitsFood = terms.some(impliesFood) || (phrases.length === 1 && hasOnlyStopWords(phrase));
+    const isIngredient = phrases.length === 1 || (hasFood(phrases[index - 1]) && hasFood(phrases[index + 1]));
+    const omitsFood = terms.some(impliesFood) || (isIngredient && hasOnlyStopWords(phrase));
     if (!omitsFood || terms.some(({ term }) => term.type === 'unknown')) return;
     const isNextToFood = hasFood(phrases[index - 1]) || hasFood(phrases[index + 1]);
     if (isNextToFood && terms.some((scopedTerm) => isCoordinatedAdjective(scopedTerm, textTerms))) return;

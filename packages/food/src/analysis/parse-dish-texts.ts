@@ -90,7 +90,8 @@ function parseText(
       ingredientIds = listNamedFoods(parsedIngredients).map(({ foodId }) => foodId);
       ingredientIdsByComponent.set(component, ingredientIds);
     }
-    if (ingredientIds.length > 0) applyComponent(parsedText, reference, ingredientIds, language);
+    if (ingredientIds.length > 0 && !reference.isPartial)
+      applyComponent(parsedText, reference, ingredientIds, language);
   }
   return parsedText;
 }
