@@ -1,4 +1,4 @@
-import { foldPhrase, removeAccents } from '../lexicon/fold-text';
+import { foldUnaccentedPhrase } from '../lexicon/fold-text';
 import { computeTextHash, EMPTY_TEXT_HASH, extendHash } from '../lexicon/text-hash';
 import { memoiseByKey } from '../memoise';
 import type { Component } from './dish-input';
@@ -18,15 +18,10 @@ const ANNOTATION_PATTERN = /(?: ?[([（]| \d).*/;
 
 const stemTables = new WeakMap<readonly Component[], StemTable>();
 
-/** Kitchens type one name with and without its accents. */
-export function foldComponentText(text: string): string {
-  return removeAccents(foldPhrase(text));
-}
-
 /** Each word of the name without its last letters, so that the name "potatoes" matches the text "potato". */
-export const listNameStems = memoiseByKey(
+const listNameStems = memoiseByKey(
   (name: string): string[] =>
-    (foldComponentText(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
+    (foldUnaccentedPhrase(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
       word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH)),
     ),
   MAX_CACHED_NAME_COUNT,

@@ -1,9 +1,9 @@
 import { getComposition } from '../graph/composition';
 import { isKindOf } from '../graph/food-graph';
 import type { LanguageCode } from '../languages';
+import { foldUnaccentedPhrase } from '../lexicon/fold-text';
 import { matchTerms, type Term } from '../lexicon/match-terms';
 import {
-  foldComponentText,
   getStemTable,
   isInflectedName,
   listCandidateIndices,
@@ -22,7 +22,7 @@ export function listUsedComponents<Item extends Component>(
   const usedIndices = new Set<number>();
   const pendingTexts = [dish.name, dish.description ?? '', ...dish.ingredients];
   for (let text = pendingTexts.pop(); text !== undefined; text = pendingTexts.pop()) {
-    const foldedText = foldComponentText(text);
+    const foldedText = foldUnaccentedPhrase(text);
     for (const index of listCandidateIndices(foldedText, stemTable)) {
       const component = components[index] as Item;
       if (usedIndices.has(index) || !mayNameComponent(foldedText, component)) continue;
@@ -43,7 +43,9 @@ export interface ComponentReference {
 
 /** A known term is compared by its foods, which ignores inflection, and any other term by its spelling. */
 function listTermKeys(text: string, terms: readonly Term[]): string[] {
-  return terms.map(({ foods, start, end }) => foods[0]?.foodId ?? foldComponentText(text.slice(start, end)));
+  return terms.map(
+    ({ foods, start, end }) => foods[0]?.foodId ?? foldUnaccentedPhrase(text.slice(start, end)),
+  );
 }
 
 /** A kitchen's "rice" with butter also describes its "basmati rice". */
@@ -61,7 +63,7 @@ function findNameRanges(
   name: string,
   language: LanguageCode,
 ): { start: number; end: number }[] {
-  if (isInflectedName(foldComponentText(text), name)) return [{ start: 0, end: text.length }];
+  if (isInflectedName(foldUnaccentedPhrase(text), name)) return [{ start: 0, end: text.length }];
 
   const terms = matchTerms(text, language);
   const textKeys = listTermKeys(text, terms);
@@ -79,7 +81,7 @@ export function findComponentReferences(
   language: LanguageCode,
   components: readonly Component[],
 ): ComponentReference[] {
-  const foldedText = foldComponentText(text);
+  const foldedText = foldUnaccentedPhrase(text);
   const candidates = components.filter((component) => mayNameComponent(foldedText, component));
   const fullReferences = candidates.flatMap((component) =>
     findNameRanges(text, component.name, language).map((range) => ({

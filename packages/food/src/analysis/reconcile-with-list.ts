@@ -5,11 +5,12 @@ import {
   getCertainAllergens,
   getComposition,
   listDefiningIds,
+  selectTrackedIds,
 } from '../graph/composition';
 import { collectReachableIds, getFoodEntry, isKindOf, isMenuWord } from '../graph/food-graph';
 import { subtractIds } from '../graph/id-lists';
 import { memoiseByKey } from '../memoise';
-import { isAllergenCode, TRACKED_FOOD_IDS } from '../restrictions';
+import { isAllergenCode } from '../restrictions';
 import { MIN_EXACT_BREAKDOWN_LENGTH } from './breakdown';
 import { hasSense } from './clause-terms';
 import type { IngredientList } from './ingredient-list';
@@ -110,10 +111,6 @@ function isPlausibleRecipe({ foodId, composition }: FoodMention, list: Ingredien
       (getFoodEntry(foodId).isMixture ? MIN_EXACT_BREAKDOWN_LENGTH : MIN_RECIPE_LENGTH) &&
     requiredIds.every((id) => isCertainInList(id, list.foods))
   );
-}
-
-function selectTrackedIds(foodIds: readonly string[] = []): string[] {
-  return foodIds.filter((id) => TRACKED_FOOD_IDS.includes(id));
 }
 
 /** The more detailed the list and the less specific the dish, the less remains of what the dish often contains. */

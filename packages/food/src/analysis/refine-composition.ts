@@ -1,17 +1,18 @@
 import {
   type Composition,
   expandIdentities,
+  expandTrackedIdentities,
   getCertainAllergens,
   getCertainIds,
   getComposition,
   listConstituentIds,
   listOftenConstituentIds,
   createComposition,
+  selectTrackedIds,
 } from '../graph/composition';
 import { getFoodEntry, getIdentityIds, isMenuWord } from '../graph/food-graph';
 import { hasCommonId, subtractIds } from '../graph/id-lists';
 import { memoiseByKey } from '../memoise';
-import { TRACKED_FOOD_IDS } from '../restrictions';
 import type { Claim } from './claims';
 
 /** The food without its recipe, for when the text states what it is made of. */
@@ -36,7 +37,7 @@ export const getSourcedComposition = memoiseByKey((foodId: string): Composition 
   const { is, always, often = [], unverified = [], isComposite } = getComposition(foodId);
   if (!isComposite || getCertainAllergens(foodId).length === 0) return getIdentityComposition(foodId);
   const openIds = [...(always ?? []), ...often, ...unverified];
-  return { is, unverified: openIds.filter((id) => TRACKED_FOOD_IDS.includes(id)), isComposite };
+  return { is, unverified: selectTrackedIds(openIds), isComposite };
 });
 
 /** A recipe, or a product such as flour whose raw material is only a default. */
@@ -106,7 +107,7 @@ function listReplacementRisks(
   { is = [], always = [], often = [], unverified = [] }: Composition,
   claim: Claim,
 ): string[] {
-  const openIds = expandIdentities([
+  return expandTrackedIdentities([
     ...is,
     ...always,
     ...often,
@@ -114,5 +115,4 @@ function listReplacementRisks(
     ...claim.freeFromIds,
     ...REPLACEMENT_IDS,
   ]);
-  return openIds.filter((id) => TRACKED_FOOD_IDS.includes(id));
 }

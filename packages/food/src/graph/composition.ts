@@ -60,8 +60,12 @@ export const listOftenConstituentIds = memoiseByKey((foodId: string): readonly s
   collectRelatedIds(listConstituentIds(foodId), listOftenTargets),
 );
 
-function expandTrackedIdentities(foodIds: readonly string[]): string[] {
-  return expandIdentities(foodIds).filter((id) => TRACKED_FOOD_IDS.includes(id));
+export function selectTrackedIds(foodIds: readonly string[] = []): string[] {
+  return foodIds.filter((id) => TRACKED_FOOD_IDS.includes(id));
+}
+
+export function expandTrackedIdentities(foodIds: readonly string[]): string[] {
+  return selectTrackedIds(expandIdentities(foodIds));
 }
 
 const listAllTrackedIds = createLazyGetter(() => expandTrackedIdentities(TRACKED_FOOD_IDS));

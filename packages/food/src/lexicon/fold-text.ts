@@ -71,3 +71,8 @@ export function removeAccents(text: string): string {
     .replace(/[łđø]/g, (letter) => STROKED_LETTERS[letter] ?? letter)
     .normalize('NFC');
 }
+
+/** For names that people type both with and without their accents. */
+export function foldUnaccentedPhrase(text: string): string {
+  return removeAccents(foldPhrase(text));
+}

@@ -60,11 +60,14 @@ function hasTypedAccents(key: string, word: string, unaccentedWord: string): boo
 }
 
 /** French omits the accent of a capital: "Emincé". The accents that the word has must be right. */
-function findPartlyAccentedLemmas(word: string, dictionary: Dictionary): Lemma[] {
+function findPartlyAccentedLemmas(
+  word: string,
+  candidates: readonly Lemma[],
+  dictionary: Dictionary,
+): Lemma[] {
   const { script, wordSeparation } = dictionary.grammar;
   const unaccentedWord = script === 'Latin' && wordSeparation === 'spaces' ? removeAccents(word) : word;
   if (unaccentedWord === word) return [];
-  const candidates = listLemmaCandidates(word, dictionary, isPlainRule);
   const unaccentedCandidates = candidates.map(({ key, rule }) => ({ key: removeAccents(key), rule }));
   return findLemmas(unaccentedCandidates, dictionary).filter(({ key }) =>
     hasTypedAccents(key, word, unaccentedWord),
@@ -82,7 +85,7 @@ export function selectLoanMeaning(lemmas: readonly Lemma[]): Meaning | undefined
 export function lookUpWord(word: string, dictionary: Dictionary): WordLookup {
   const candidates = listLemmaCandidates(word, dictionary, isPlainRule);
   let lemmas = findLemmas(candidates, dictionary);
-  if (lemmas.length === 0) lemmas = findPartlyAccentedLemmas(word, dictionary);
+  if (lemmas.length === 0) lemmas = findPartlyAccentedLemmas(word, candidates, dictionary);
   const nativeMeaning = mergeMeanings(lemmas, dictionary);
   const loanLemmas = findLemmas(listLoanCandidates(word, candidates), getDictionary(LOAN_LANGUAGE));
   if (dictionary.meanings.has(word)) return { meaning: nativeMeaning, lemmas, loanLemmas };

@@ -2,7 +2,7 @@ import { getCertainAllergens, getCertainIds, getComposition } from '../graph/com
 import { getCoreEntries, isKindOf, isMenuWord } from '../graph/food-graph';
 import { type LanguageCode, resolveLanguage } from '../languages';
 import { memoiseByKey } from '../memoise';
-import { foldPhrase, removeAccents } from './fold-text';
+import { foldPhrase, foldUnaccentedPhrase } from './fold-text';
 import { getNameEntries } from './food-names';
 import { LOAN_LANGUAGE } from './load-dictionary';
 import { matchTerms } from './match-terms';
@@ -22,7 +22,7 @@ const KATAKANA_OFFSET = 0x60;
 
 /** Search ignores accents and the kind of kana: a diner confirms the suggestion, so a loose match is harmless. */
 function createSearchKey(text: string): string {
-  return removeAccents(foldPhrase(text)).replace(/[ァ-ヶ]/g, (kana) =>
+  return foldUnaccentedPhrase(text).replace(/[ァ-ヶ]/g, (kana) =>
     String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
   );
 }

@@ -39,7 +39,7 @@ function getTemplateText(marker: MarkerId, { language }: SourceText): string {
 }
 
 /** "Almost", "except" and "cannot" are `not` markers too, but do not mean "not". */
-export function isQualifier(term: Term, index: number, source: SourceText): boolean {
+export function isQualifier(term: Term, source: SourceText): boolean {
   if (term.marker !== 'not' || source.text.charAt(term.end) === '-') return false;
   const text = getTermText(term, source);
   const plainNegations = getGrammar(source.language).markers.not?.slice(0, PLAIN_NEGATION_COUNT) ?? [];
@@ -117,7 +117,7 @@ function disambiguateMarker(term: Term, index: number, source: SourceText): Term
   // "E.g." and "main ingredients" also tell the analyser that a list is incomplete, but do not mean "etc.".
   const introducesList =
     marker === 'et_cetera' && (isFoodTerm(terms[index + 1]) || terms[index + 1]?.type === 'colon');
-  return introducesList || isQualifier(term, index, source) ? createUnknownTerm(term) : term;
+  return introducesList || isQualifier(term, source) ? createUnknownTerm(term) : term;
 }
 
 /** A marker groups the wordings that have one effect on a verdict. This separates those that translate differently. */

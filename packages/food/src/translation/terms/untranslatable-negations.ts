@@ -10,7 +10,7 @@ function isStatementTerm(term: Term | undefined): boolean {
 
 /** "Almost nut-free", "all cakes except brownies are vegan". */
 function qualifiesStatement(term: Term, index: number, source: SourceText): boolean {
-  if (!isQualifier(term, index, source)) return false;
+  if (!isQualifier(term, source)) return false;
   const { terms } = source;
   const clauseIndices = [...listClauseIndices(terms, index, -1), ...listClauseIndices(terms, index, 1)];
   return clauseIndices.some((clauseIndex) => isStatementTerm(terms[clauseIndex]));
