@@ -102,6 +102,8 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'stock (chicken stock)', 'celery', 'possible'],
     ['en', 'stock (chicken, water, onion, salt)', 'celery', 'clear'],
     ['en', 'peanut sauce (water, sugar, salt)', 'peanuts', 'contains'],
+    ['de', 'Erdnusssoße (Wasser, Zucker, Salz, Tomate, Zwiebel, Knoblauch, E202)', 'peanuts', 'contains'],
+    ['de', 'Käsesauce (Wasser, Zucker, Salz, Tomate, Zwiebel, Knoblauch, E202)', 'milk', 'contains'],
     ['en', 'egg pasta (wheat flour, water, potato starch, salt)', 'eggs', 'contains'],
     ['en', 'sauce (tomato, dressing (oil, salt, spices (mustard)), salt)', 'mustard', 'contains'],
     ['en', 'zorblat (water, pea protein, salt)', 'fish', 'clear'],

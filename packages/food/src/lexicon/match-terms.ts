@@ -4,8 +4,7 @@ import type { LanguageCode } from '../languages';
 import type { Dictionary, FoodSense } from './dictionary';
 import { findPhrase, type PhraseMatch } from './find-phrase';
 import { getDictionary } from './load-dictionary';
-import { splitWord } from './resolve-word';
-import { createSegmentPart, type Segment, segmentText } from './segment-text';
+import { type Segment, segmentCompound, segmentText } from './segment-text';
 import type { PunctuationType } from './tokenise-text';
 import { needsPreposition } from './word-order';
 
@@ -140,14 +139,6 @@ export function matchSubterms(termText: string, language: LanguageCode): Term[] 
       .map((halves) => halves.flatMap((half) => matchSegments(half, dictionary)));
     return divisions.reduce((shortest, terms) => (terms.length < shortest.length ? terms : shortest));
   }
-  const word = dictionary.foldText(termText);
-  if (dictionary.grammar.wordSeparation === 'spaces' || word.length !== termText.length) return [];
-  return splitWord(word, dictionary, word.length - 1).map((part) =>
-    createSegmentTerm({
-      type: 'word',
-      start: part.start,
-      end: part.end,
-      part: createSegmentPart(part, [], [], dictionary),
-    }),
-  );
+  if (dictionary.grammar.wordSeparation === 'spaces') return [];
+  return segmentCompound(termText, dictionary).map(createSegmentTerm);
 }

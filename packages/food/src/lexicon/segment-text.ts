@@ -4,7 +4,7 @@ import type { PhraseState } from './find-phrase';
 import { createUninflectedLemma, type Lemma } from './lemmatise-word';
 import { getDictionary, LOAN_LANGUAGE } from './load-dictionary';
 import { lookUpWord } from './look-up-word';
-import { resolveWord } from './resolve-word';
+import { resolveWord, splitWord } from './resolve-word';
 import { getScriptLimitsAt } from './script-limits';
 import { createUnknownPart, type WordPart } from './split-compound';
 import { type Token, tokeniseText } from './tokenise-text';
@@ -56,7 +56,7 @@ function createSteps(
   return steps;
 }
 
-export function createSegmentPart(
+function createSegmentPart(
   { end, meaning, isUncertain }: WordPart,
   nativeSteps: readonly PhraseStep[],
   loanSteps: readonly PhraseStep[],
@@ -170,5 +170,16 @@ export function segmentText(text: string, dictionary: Dictionary): Segment[] {
     appendSegments(segments, token, resolveToken(token), text, dictionary);
     previousToken = token;
   }
+  return segments;
+}
+
+/** Divides one word into shorter parts, even if the dictionary has the whole word. */
+export function segmentCompound(text: string, dictionary: Dictionary): Segment[] {
+  const word = dictionary.foldText(text);
+  const parts = splitWord(word, dictionary, word.length - 1).map((part) =>
+    createSegmentPart(part, NO_STEPS, NO_STEPS, dictionary),
+  );
+  const segments: Segment[] = [];
+  appendSegments(segments, { type: 'word', text, start: 0, end: text.length }, parts, text, dictionary);
   return segments;
 }

@@ -2,11 +2,10 @@ import type { NameEntry } from '../../data/data-schemas';
 import { getCoreEntries, getFoodEntry } from '../../graph/food-graph';
 import type { FoodSense } from '../../lexicon/dictionary';
 import { findNameEntry } from '../../lexicon/food-names';
-import type { Term } from '../../lexicon/match-terms';
+import { matchSubterms, type Term } from '../../lexicon/match-terms';
 import { memoiseByKey } from '../../memoise';
 import { createUnknownTerm, shiftTerms } from '../terms/create-terms';
 import { paraphraseText } from '../terms/paraphrase-text';
-import { splitTerm } from '../terms/split-term';
 import { getRole } from '../word-predicates';
 import { isInRecipe, listPartIds } from './literal-parts';
 
@@ -33,7 +32,7 @@ function splitIntoCoreTerms(term: Term, text: string, foodId: string): Term[] {
   if (term.foods.length === 0 || coreSenses.length > 0) return [{ ...term, foods: coreSenses }];
   const isOwnName = term.foods.some((sense) => sense.foodId === foodId);
   const isSplittable = !isOwnName || term.end - term.start === text.length;
-  const subterms = isSplittable ? splitTerm(text.slice(term.start, term.end), 'en') : [];
+  const subterms = isSplittable ? matchSubterms(text.slice(term.start, term.end), 'en') : [];
   if (subterms.length < 2) return [isOwnName ? createUnknownTerm(term) : term];
   return shiftTerms(subterms, term.start).flatMap((subterm) => splitIntoCoreTerms(subterm, text, foodId));
 }

@@ -1,9 +1,8 @@
 import { getCoreEntries } from '../../graph/food-graph';
 import type { LanguageCode } from '../../languages';
 import type { FoodSense } from '../../lexicon/dictionary';
-import type { Term } from '../../lexicon/match-terms';
+import { matchSubterms, type Term } from '../../lexicon/match-terms';
 import { createUnknownTerm, shiftTerms } from '../terms/create-terms';
-import { splitTerm } from '../terms/split-term';
 import { describesVariety, isGeneralPart, isInRecipe } from './literal-parts';
 import { lacksAccents } from './spellings';
 
@@ -19,7 +18,7 @@ function narrowSenses(part: Term, text: string, foodId: string, language: Langua
 
 /** Splits a name, and again each part that is a shorter name of the same food but not that of its general kind. */
 export function splitName(text: string, { foodId, isVariety }: FoodSense, language: LanguageCode): Term[] {
-  const parts = splitTerm(text, language).map((part) => narrowSenses(part, text, foodId, language));
+  const parts = matchSubterms(text, language).map((part) => narrowSenses(part, text, foodId, language));
   if (parts.length < 2) return [];
   return parts.flatMap((part) => {
     const [sense] = part.foods;

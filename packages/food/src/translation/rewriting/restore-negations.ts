@@ -1,13 +1,13 @@
 import { getFoodEntry } from '../../graph/food-graph';
 import type { LanguageCode } from '../../languages';
-import { splitTerm } from '../terms/split-term';
+import { matchSubterms } from '../../lexicon/match-terms';
 import { createImpliedMarker, type Word } from '../word';
 import { isListSeparator } from '../word-predicates';
 
 /** The side on which a claim such as "dairy-free" or "senza uova" has its negation, or undefined for any other word. */
 function findNegationSide(word: Word | undefined, language: LanguageCode): 'before' | 'after' | undefined {
   if (!word?.foodId || !getFoodEntry(word.foodId).freeFrom) return undefined;
-  return splitTerm(word.text, language)[0]?.marker === 'without' ? 'before' : 'after';
+  return matchSubterms(word.text, language)[0]?.marker === 'without' ? 'before' : 'after';
 }
 
 /** In "egg- and dairy-free" the egg has no marker of its own, and would be translated as an ingredient. */

@@ -2,13 +2,12 @@ import type { LanguageCode } from '../../languages';
 import type { FoodSense } from '../../lexicon/dictionary';
 import { findNameEntry } from '../../lexicon/food-names';
 import { getGrammar } from '../../lexicon/load-dictionary';
-import type { Term } from '../../lexicon/match-terms';
+import { matchSubterms, type Term } from '../../lexicon/match-terms';
 import { removeInitialCapital } from '../capitalise-text';
 import { hasTrait } from '../food-traits';
 import type { LanguagePair } from '../language-pair';
 import { type NameRendering, type Rendering, selectRendering } from '../names/select-rendering';
 import { shiftTerms } from '../terms/create-terms';
-import { splitTerm } from '../terms/split-term';
 import { createWord, type Word } from '../word';
 import { getRole, hasNounSense, isFood } from '../word-predicates';
 import { markNegations } from './mark-negations';
@@ -79,7 +78,7 @@ function createOtherWord({ type, marker, start, end }: Term, text: string): Word
 /** The preposition of an untranslated phrase ("de Burgos") can be translated even so. */
 function splitPreposition(term: Term, text: string, language: LanguageCode): Rendering | undefined {
   if (term.marker || !text.includes(' ')) return undefined;
-  const [preposition, nextTerm] = splitTerm(text, language);
+  const [preposition, nextTerm] = matchSubterms(text, language);
   if (preposition?.marker !== 'of' || !nextTerm) return undefined;
   return { parts: [preposition, { ...term, start: nextTerm.start, end: text.length }] };
 }

@@ -6,8 +6,8 @@ import { isGeneralPart } from '../names/literal-parts';
 import { getRole, hasNounSense } from '../word-predicates';
 import { shiftTerms } from './create-terms';
 import { disambiguateMarkers } from './disambiguate-markers';
+import { listSubterms } from './list-subterms';
 import { markLiterals } from './mark-literals';
-import { listSubterms } from './split-term';
 
 function isAdjectiveTerm(term: Term | undefined): boolean {
   return term?.foods[0] !== undefined && getRole(term.foods[0]) === 'adjective';
