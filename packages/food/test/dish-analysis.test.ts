@@ -193,12 +193,26 @@ describe('menu codes in the name', () => {
     ['Rice ①⑦', 'contains'],
     ['Rice 1,3,7 €12', 'contains'],
     ['Rice. Allergens: 1, 3 and 7', 'contains'],
+    ['Rice (1, 7, 8 almonds)', 'contains'],
+    ['Rice (1,7,8 almonds)', 'contains'],
+    ['Rice 1-7-8 almonds', 'contains'],
+    ['Rice. Allergens: 7, 8 almonds', 'contains'],
+    ['Rice (1 wheat, 7, 8 almonds)', 'possible'],
+    ['Rice (7,8 almonds)', 'possible'],
+    ['Rice (7-8 almonds)', 'possible'],
+    ['Rice (7 and 8 almonds)', 'possible'],
     ['Rice 1,7', 'possible'],
+    ['Rice (7, almonds)', 'unknown'],
+    ['Rice (1 wheat, 7, celery)', 'unknown'],
+    ['Rice (G, H almonds)', 'unknown'],
     ['Rice 7', 'unknown'],
     ['Rice (Mk)', 'unknown'],
     ['Rice G', 'unknown'],
     ['Rice 🥛', 'unknown'],
     ['Rice (7 pieces)', 'clear'],
+    ['Rice (5, 7, 9 pieces)', 'clear'],
+    ['Rice (1,7 kg)', 'clear'],
+    ['Rice (7-8 prawns)', 'clear'],
     ['Rice 7,50 €', 'clear'],
     ['Rice (V, GF)', 'clear'],
     ['1/2 chicken', 'clear'],
@@ -279,6 +293,14 @@ describe('components', () => {
   it('finds a component that the dish spells without its accent', () => {
     const components = [{ name: 'Épinards', ingredients: ['épinards', 'crème'] }];
     expect(classifyAllergen({ ingredients: ['Epinards'], components }, 'milk', 'fr')).toBe('contains');
+  });
+
+  it.each([
+    ['Möhren', 'Moehren'],
+    ['Moehren', 'Möhren'],
+  ])('finds the component "%s" in the spelling "%s"', (name, ingredient) => {
+    const components = [{ name, ingredients: ['Karotten', 'Butter'] }];
+    expect(classifyAllergen({ ingredients: [ingredient], components }, 'milk', 'de')).toBe('contains');
   });
 
   it('does not take a component whose name is the end of another word', () => {

@@ -226,6 +226,11 @@ const CASES_BY_RULE: Record<string, IngredientCase[]> = {
     ['en', 'coffee, white', 'milk', 'unknown'],
     ['en', 'tomato (italian)', 'mustard', 'clear'],
   ],
+  'words for both "thickened" and "concentrated"': [
+    ['pl', 'buraki zagęszczone', 'gluten', 'unknown'],
+    ['pl', 'zagęszczony sok jabłkowy', 'gluten', 'clear'],
+    ['cs', 'zahuštěná mrkev', 'gluten', 'unknown'],
+  ],
   codes: [
     ['en', 'preservative E 220', 'sulphites', 'contains'],
     ['it', 'pomodoro e 220 g di riso', 'sulphites', 'clear'],

@@ -1,6 +1,8 @@
 import type { Grammar } from '../data/data-schemas';
 import { getOwnValue } from '../data/get-own-value';
-import { isKindOf } from '../graph/food-graph';
+import { getCertainAllergens } from '../graph/composition';
+import { getFoodEntry, isKindOf } from '../graph/food-graph';
+import { hasCommonId } from '../graph/id-lists';
 import type { Term } from '../lexicon/match-terms';
 import { EU_ALLERGEN_ORDER } from '../restrictions';
 import { hasSense, isClaimTerm, isWord, listClauseIndices } from './clause-terms';
@@ -33,6 +35,11 @@ const MAX_LETTER_CODE_LENGTH = 3;
 const MIN_UNAMBIGUOUS_CODE_COUNT = 3;
 const APOSTROPHE_PATTERN = /['’＇]/;
 const CURRENCY_PATTERN = /[$£¥\u20a0-\u20bf]/;
+
+/** Matches "7, 8", "1-7-8" and "G, H", but not the quantities "1,5", "2-3" and "1 1/2". */
+const ENUMERATION_PATTERN = /\d[,;] \d|\d(\W+)\d+\1\d|^[a-z], ?[a-z]/;
+const FRACTION_PATTERN = /1\/[2-4]$/;
+const COUNT_NOUN_IDS = ['piece', 'slice', 'portion', 'person'];
 
 /** "Oysters (6)" is more likely a count than soy. */
 const COMMON_COUNTS = ['6', '12'];
@@ -88,14 +95,35 @@ function findLabelTerm({ terms, firstIndex }: CodeRun): Term | undefined {
     : undefined;
 }
 
+function isUnitTerm(term: Term): boolean {
+  return (
+    hasSense(term, COUNT_NOUN_IDS) ||
+    term.foods.some(({ foodId }) => getFoodEntry(foodId).traits?.includes('unit'))
+  );
+}
+
+/** True for "2 eggs" and "6, 9, 12 pieces". In "7-8 almonds" the word specifies one of `codeFoodIds`. */
+function quantifiesNextWord(
+  { text, terms, firstIndex, lastIndex }: CodeRun,
+  codeFoodIds: readonly string[],
+): boolean {
+  const nextTerm = terms[lastIndex + 1];
+  if (!nextTerm || !isWord(nextTerm) || (nextTerm.marker && nextTerm.marker !== 'of')) return false;
+  const runText = normaliseCodes(text.slice(terms[firstIndex]?.start, terms[lastIndex]?.end));
+  if (ENUMERATION_PATTERN.test(runText)) return isUnitTerm(nextTerm);
+  if (codeFoodIds.length < 2 || FRACTION_PATTERN.test(runText)) return true;
+  return !nextTerm.foods.some(({ foodId }) => hasCommonId(getCertainAllergens(foodId), codeFoodIds));
+}
+
 /** A number before a noun or next to a currency sign, or a letter after a vitamin. */
-function isQuantity({ text, terms, firstIndex, lastIndex }: CodeRun): boolean {
+function isQuantity(run: CodeRun, codeFoodIds: readonly string[]): boolean {
+  const { text, terms, firstIndex, lastIndex } = run;
   const [previousTerm, nextTerm] = [terms[firstIndex - 1], terms[lastIndex + 1]];
   const isCurrency = (term: Term | undefined): boolean =>
     term !== undefined && CURRENCY_PATTERN.test(text.charAt(term.start));
   if (isCurrency(previousTerm) || (isCurrency(nextTerm) && terms[lastIndex + 2]?.type !== 'number'))
     return true;
-  if (isWord(nextTerm) && (!nextTerm?.marker || nextTerm.marker === 'of')) return true;
+  if (quantifiesNextWord(run, codeFoodIds)) return true;
   const nearbyTerms = [
     ...terms.slice(Math.max(0, firstIndex - 2), firstIndex),
     ...terms.slice(lastIndex + 1, lastIndex + 3),
@@ -126,23 +154,24 @@ function isMarkedAsCodes(run: CodeRun): boolean {
   );
 }
 
-/** The run ends the text, or is the last element of a list: "(1 wheat, 7)". */
-function endsList({ terms, firstIndex, lastIndex }: CodeRun): boolean {
-  const isFollowedByWord = isWord(terms[lastIndex + 1]) || isWord(terms[lastIndex + 2]);
-  return lastIndex === terms.length - 1 || (terms[firstIndex - 1]?.type === 'separator' && !isFollowedByWord);
+/** The run ends the text, or is a whole element of a list: "(1 wheat, 7, celery)". */
+function isListElement({ terms, firstIndex, lastIndex }: CodeRun): boolean {
+  const previousType = terms[firstIndex - 1]?.type;
+  const startsElement = previousType === 'separator' || previousType === 'open_bracket';
+  return lastIndex === terms.length - 1 || (startsElement && !isWord(terms[lastIndex + 1]));
 }
 
 function parseCodeRun(run: CodeRun, grammar: Grammar): CodeList | undefined {
   const start = run.terms[run.firstIndex]?.start ?? 0;
   const end = run.terms[run.lastIndex]?.end ?? 0;
-  const isRaised = RAISED_OR_CIRCLED_DIGIT_PATTERN.test(run.text.charAt(start));
-  if (!isRaised && isQuantity(run)) return undefined;
-
   const codes = run.terms
     .slice(run.firstIndex, run.lastIndex + 1)
     .filter((_, offset) => hasCodeShape(run.terms, run.firstIndex + offset, run.text))
     .flatMap((term) => normaliseCodes(run.text.slice(term.start, term.end)).split(/[.,]/));
   const foodIds = codes.flatMap((code) => findCodeFoodId(code, grammar) ?? []);
+  const isRaised = RAISED_OR_CIRCLED_DIGIT_PATTERN.test(run.text.charAt(start));
+  if (!isRaised && isQuantity(run, foodIds)) return undefined;
+
   const hasUnknownCode = foodIds.length < codes.length;
   const fillsBracket =
     run.terms[run.firstIndex - 1]?.type === 'open_bracket' &&
@@ -166,7 +195,7 @@ function parseCodeRun(run: CodeRun, grammar: Grammar): CodeList | undefined {
   // Unmarked, "1,50" is a price, "1,7" may be one, and a lone "7" or "G" at the end is merely not understood.
   if (codes.length === 2 && !hasUnknownCode) return uncertainList;
   const couldBeCodes = !hasUnknownCode || codes.every((code) => /^[a-z]$/.test(code));
-  return couldBeCodes && (codes.length === 2 || endsList(run))
+  return couldBeCodes && (codes.length === 2 || isListElement(run))
     ? { ...uncertainList, foodIds: [], hasUnknownCode: true }
     : undefined;
 }

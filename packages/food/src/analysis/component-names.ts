@@ -1,4 +1,4 @@
-import { foldUnaccentedPhrase } from '../lexicon/fold-text';
+import { foldPhrase, foldUnaccentedPhrase, removeAccents } from '../lexicon/fold-text';
 import { computeTextHash, EMPTY_TEXT_HASH, extendHash } from '../lexicon/text-hash';
 import { memoiseByKey } from '../memoise';
 import type { Component } from './dish-input';
@@ -32,9 +32,16 @@ export function removeAnnotation(name: string): string {
   return name.replace(ANNOTATION_PATTERN, '') || name;
 }
 
-export function mayNameComponent(foldedText: string, { name }: Component): boolean {
+/** Joins the folded spellings of the text's umlauts, so that "Möhren" and "Moehren" contain each other's stem. */
+export function createSearchText(text: string): string {
+  const foldedText = foldPhrase(text);
+  const spellings = [foldedText, foldedText.replace(/([aou])e/g, '$1'), foldedText.replace(/[äöüø]/g, '$&e')];
+  return removeAccents([...new Set(spellings)].join(' '));
+}
+
+export function mayNameComponent(searchText: string, { name }: Component): boolean {
   const stems = listNameStems(removeAnnotation(name));
-  return stems.length > 0 && stems.every((stem) => foldedText.includes(stem));
+  return stems.length > 0 && stems.every((stem) => searchText.includes(stem));
 }
 
 /** "Roast potatoes" is one term and "roast potato" two, but two matching stems are no coincidence. */
@@ -71,13 +78,13 @@ export function getStemTable(components: readonly Component[]): StemTable {
 }
 
 /** A superset of the indices of the components for which `mayNameComponent` is true. */
-export function listCandidateIndices(foldedText: string, { indicesByHash }: StemTable): number[] {
+export function listCandidateIndices(searchText: string, { indicesByHash }: StemTable): number[] {
   const matchedLists = new Set<number[]>();
-  for (let start = 0; start < foldedText.length; start++) {
-    const end = Math.min(foldedText.length, start + MAX_HASHED_LENGTH);
+  for (let start = 0; start < searchText.length; start++) {
+    const end = Math.min(searchText.length, start + MAX_HASHED_LENGTH);
     let hash = EMPTY_TEXT_HASH;
     for (let offset = start; offset < end; offset++) {
-      hash = extendHash(hash, foldedText.charCodeAt(offset));
+      hash = extendHash(hash, searchText.charCodeAt(offset));
       const indices = indicesByHash.get(hash);
       if (indices) matchedLists.add(indices);
     }

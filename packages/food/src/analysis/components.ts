@@ -4,6 +4,7 @@ import type { LanguageCode } from '../languages';
 import { foldUnaccentedPhrase } from '../lexicon/fold-text';
 import { matchTerms, type Term } from '../lexicon/match-terms';
 import {
+  createSearchText,
   getStemTable,
   isInflectedName,
   listCandidateIndices,
@@ -22,10 +23,10 @@ export function listUsedComponents<Item extends Component>(
   const usedIndices = new Set<number>();
   const pendingTexts = [dish.name, dish.description ?? '', ...dish.ingredients];
   for (let text = pendingTexts.pop(); text !== undefined; text = pendingTexts.pop()) {
-    const foldedText = foldUnaccentedPhrase(text);
-    for (const index of listCandidateIndices(foldedText, stemTable)) {
+    const searchText = createSearchText(text);
+    for (const index of listCandidateIndices(searchText, stemTable)) {
       const component = components[index] as Item;
-      if (usedIndices.has(index) || !mayNameComponent(foldedText, component)) continue;
+      if (usedIndices.has(index) || !mayNameComponent(searchText, component)) continue;
       usedIndices.add(index);
       pendingTexts.push(...component.ingredients);
     }
@@ -81,8 +82,8 @@ export function findComponentReferences(
   language: LanguageCode,
   components: readonly Component[],
 ): ComponentReference[] {
-  const foldedText = foldUnaccentedPhrase(text);
-  const candidates = components.filter((component) => mayNameComponent(foldedText, component));
+  const searchText = createSearchText(text);
+  const candidates = components.filter((component) => mayNameComponent(searchText, component));
   const fullReferences = candidates.flatMap((component) =>
     findNameRanges(text, component.name, language).map((range) => ({
       component,
